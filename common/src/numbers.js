@@ -1,0 +1,7 @@
+export function clampNumber (value, min, max) {
+  return Math.min(Math.max(value, min), max)
+}
+
+export function sumNumbers (values) {
+  return values.reduce((sum, value) => sum + value, 0)
+}
