@@ -1,0 +1,17 @@
+import { AppState } from 'react-native'
+
+export function createAppState () {
+  return {
+    /** iOS is 'inactive' under a permission prompt or Control Centre, which counts as active. */
+    subscribeToActivity (listener) {
+      let wasActive = AppState.currentState !== 'background'
+      const subscription = AppState.addEventListener('change', state => {
+        const isActive = state !== 'background'
+        if (isActive === wasActive) return
+        wasActive = isActive
+        listener(isActive)
+      })
+      return () => subscription.remove()
+    }
+  }
+}
