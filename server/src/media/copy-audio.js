@@ -1,0 +1,60 @@
+// A source that is already in the output format is remuxed, which is many times faster than
+// encoding and avoids a second lossy generation.
+import { sumNumbers } from '@takesheet/common/numbers.js'
+import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+
+import { measureAudio, PCM_OUTPUT_ARGS } from './measure-audio.js'
+import {
+  BIT_RATE, buildM4aOutputArgs, CHANNEL_COUNT, SAMPLES_PER_MS, SAMPLES_PER_PACKET
+} from './output-format.js'
+import { readPacketLayout } from './packet-index.js'
+import { runFfmpeg, streamFfmpegOutput } from './run-ffmpeg.js'
+
+const BIT_RATE_TOLERANCE = 10_000
+const BITS_PER_BYTE = 8
+const MICROSECONDS_PER_SECOND = 1_000_000
+
+function hasOutputCodec ({ codec, profile, sampleRate, channelCount }) {
+  return codec === 'aac' && profile === 'LC' &&
+    sampleRate === SAMPLE_RATE && channelCount === CHANNEL_COUNT
+}
+
+/** Measures the packets, because ADTS declares no bit rate. */
+function hasOutputBitRate ({ packetSizes }) {
+  const durationSeconds = packetSizes.length * SAMPLES_PER_PACKET / SAMPLE_RATE
+  const bitRate = sumNumbers(packetSizes) * BITS_PER_BYTE / durationSeconds
+  return Math.abs(bitRate - BIT_RATE) <= BIT_RATE_TOLERANCE
+}
+
+/** ffmpeg skips a packet that it cannot decode, and a phone's decoder may stop at it. */
+function hasUndecodablePacket ({ firstPacketPts, packetSizes }, { sampleCount }) {
+  const expectedSampleCount = firstPacketPts + packetSizes.length * SAMPLES_PER_PACKET
+  return Math.abs(expectedSampleCount - sampleCount) >= SAMPLES_PER_PACKET
+}
+
+/** Rounds `trimStartMs` down to a packet boundary, so that the first note is whole. */
+function buildTrimArgs (trimStartMs) {
+  const packetCount = Math.floor(trimStartMs * SAMPLES_PER_MS / SAMPLES_PER_PACKET)
+  // `-ss 0` would drop an m4a's priming packets, whose timestamps are negative.
+  if (packetCount === 0) return []
+  const startSeconds = packetCount * SAMPLES_PER_PACKET / SAMPLE_RATE
+  return ['-ss', `${Math.floor(startSeconds * MICROSECONDS_PER_SECOND)}us`]
+}
+
+/** Returns `{ measurement, packetLayout }`, or null when `source` has to be encoded instead. */
+export async function copyAudio ({ source, outputPath, trimStartMs, signal }) {
+  if (!hasOutputCodec(source)) return null
+
+  await runFfmpeg([
+    // Drops the partial packet at the end of an interrupted recording.
+    '-fflags', '+discardcorrupt', ...source.inputArgs,
+    '-map', `0:${source.streamIndex}`, '-c:a', 'copy', ...buildTrimArgs(trimStartMs),
+    ...buildM4aOutputArgs(outputPath)
+  ], { signal })
+  const packetLayout = await readPacketLayout(outputPath, { signal })
+  if (!packetLayout.isContiguous || !hasOutputBitRate(packetLayout)) return null
+
+  const pcmChunks = streamFfmpegOutput(['-i', outputPath, ...PCM_OUTPUT_ARGS], { signal })
+  const measurement = await measureAudio(pcmChunks)
+  return hasUndecodablePacket(packetLayout, measurement) ? null : { measurement, packetLayout }
+}

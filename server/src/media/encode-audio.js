@@ -1,0 +1,69 @@
+import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+
+import { measureAudio, PCM_OUTPUT_ARGS } from './measure-audio.js'
+import { MediaError } from './media-error.js'
+import {
+  BIT_RATE, buildM4aOutputArgs, SAMPLES_PER_MS, SAMPLES_PER_PACKET
+} from './output-format.js'
+import { readPacketLayout } from './packet-index.js'
+import { findMaxPeak } from './peaks.js'
+import { streamFfmpegOutput } from './run-ffmpeg.js'
+
+/** -1 dBFS, which leaves room for the encoder's overshoot. */
+const ATTENUATED_PEAK = 10 ** (-1 / 20)
+
+const ENCODER_ARGS = [
+  '-c:a', 'aac', '-b:a', BIT_RATE,
+  // Without noise substitution and intensity stereo, a decoded window equals a full decode.
+  '-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0',
+  // Closes any gap in the source's timestamps. Packet 0 holds the encoder's priming samples.
+  '-bsf:a', `setts=ts=(N-1)*${SAMPLES_PER_PACKET}`
+]
+
+/**
+ * Mono goes to both sides at full level. Otherwise the first two channels are left and right, and
+ * every other one goes to both. `<` normalizes the gains. ffmpeg's `-ac 2` would drop channels.
+ */
+function buildPanFilter (channelCount) {
+  const channels = Array.from({ length: channelCount }, (_, index) => `c${index}`)
+  const [left, right = left, ...centre] = channels
+  return `pan=stereo|c0<${[left, ...centre].join('+')}|c1<${[right, ...centre].join('+')}`
+}
+
+function buildMixFilter (source, trimStartMs) {
+  return [
+    `[0:${source.streamIndex}]aformat=sample_fmts=fltp`,
+    buildPanFilter(source.channelCount),
+    `aresample=${SAMPLE_RATE}`,
+    `atrim=start_sample=${Math.round(trimStartMs * SAMPLES_PER_MS)}`
+  ].join(',')
+}
+
+/** Returns the gain that keeps the mix from clipping. Only float PCM can exceed full scale. */
+async function measureSafeGain (source, mixFilter, signal) {
+  if (!source.codec.startsWith('pcm_f')) return 1
+  const args = [...source.inputArgs, '-filter_complex', mixFilter, ...PCM_OUTPUT_ARGS]
+  const { windowPeaks } = await measureAudio(streamFfmpegOutput(args, { signal }))
+  const maxPeak = findMaxPeak(windowPeaks)
+  return maxPeak > 1 ? ATTENUATED_PEAK / maxPeak : 1
+}
+
+/** Encodes and measures `source` in one ffmpeg run. Returns `{ measurement, packetLayout }`. */
+export async function encodeAudio ({ source, outputPath, trimStartMs, signal }) {
+  const mixFilter = buildMixFilter(source, trimStartMs)
+  const gain = await measureSafeGain(source, mixFilter, signal)
+
+  const measurement = await measureAudio(streamFfmpegOutput([
+    ...source.inputArgs,
+    '-filter_complex', `${mixFilter},volume=${gain},asplit[aac][pcm]`,
+    '-map', '[aac]', ...ENCODER_ARGS, ...buildM4aOutputArgs(outputPath),
+    '-map', '[pcm]', ...PCM_OUTPUT_ARGS
+  ], { signal }))
+  if (measurement.durationMs === 0) {
+    throw new MediaError('unsupported_file', `source has no audio after trimStartMs ${trimStartMs}`)
+  }
+
+  const packetLayout = await readPacketLayout(outputPath, { signal })
+  if (!packetLayout.isContiguous) throw new Error(`packets of ${outputPath} are not contiguous`)
+  return { measurement, packetLayout }
+}

@@ -1,0 +1,3 @@
+export { convertBytes } from './convert-bytes.js'
+export { buildAudioFile, decodeChannels, runInTemporaryDirectory } from './transcode.js'
+export { buildRiffChunk, buildWav, getPulseSample, getSineSample } from './wav.js'
