@@ -1,1 +1,9 @@
-export default {}
+export default {
+  title: '{{trackTitle}} · {{albumTitle}}',
+  comment: '{{name}} commented at {{time}}: {{text}}',
+  reply: '{{name}} replied at {{time}}: {{text}}',
+  take: '{{name}} added a new take: {{takeName}}',
+  takeBatch_one: '{{name}} added {{count}} take',
+  takeBatch_other: '{{name}} added {{count}} takes',
+  unnamedMember: 'Someone'
+}

@@ -1,1 +1,9 @@
-export default {}
+export default {
+  title: '{{trackTitle}} · {{albumTitle}}',
+  comment: '{{name}} comentó en {{time}}: {{text}}',
+  reply: '{{name}} respondió en {{time}}: {{text}}',
+  take: '{{name}} añadió una toma nueva: {{takeName}}',
+  takeBatch_one: '{{name}} añadió {{count}} toma',
+  takeBatch_other: '{{name}} añadió {{count}} tomas',
+  unnamedMember: 'Alguien'
+}
