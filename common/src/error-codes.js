@@ -41,6 +41,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unsupported_file: 415,
   unsupported_image: 415,
 
+  range_not_satisfiable: 416,
+
   conversion_failed: 422,
   beat_detection_failed: 422,
 

@@ -1,0 +1,39 @@
+import { SIGN_IN_CODE_LIFETIME_MS } from '@takesheet/common/limits.js'
+import { buildTimeFromNow } from '../database/database.js'
+import { hashToken } from './tokens.js'
+
+export function insertSignInCode (database, { code, email, inviteToken }) {
+  return database('signInCodes').insert({
+    codeHash: hashToken(code),
+    email,
+    inviteToken,
+    expiresAt: buildTimeFromNow(database, SIGN_IN_CODE_LIFETIME_MS)
+  })
+}
+
+/** Deletes a live code and returns its row, so only one of two concurrent calls receives it. */
+export async function consumeSignInCode (database, code) {
+  const [signInCode] = await database('signInCodes')
+    .where({ codeHash: hashToken(code) })
+    .where('expiresAt', '>', database.fn.now())
+    .delete(['email', 'inviteToken'])
+  return signInCode
+}
+
+export function insertSession (database, { userId, token }) {
+  return database('sessions').insert({ userId, tokenHash: hashToken(token) })
+}
+
+export function findSessionByToken (database, token) {
+  return database('sessions')
+    .where({ tokenHash: hashToken(token) })
+    .first('id', 'userId', 'lastUsedAt')
+}
+
+export function markSessionUsed (database, id) {
+  return database('sessions').where({ id }).update({ lastUsedAt: database.fn.now() })
+}
+
+export function deleteSession (database, id) {
+  return database('sessions').where({ id }).delete()
+}
