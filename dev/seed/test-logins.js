@@ -18,10 +18,11 @@ export const KIM = {
   displayName: 'Kim Ito',
   description: 'Drums; shares two albums with Mara'
 }
-const NOOR = {
+export const EMPTY_LOGIN = {
   email: 'noor@example.com',
   displayName: 'Noor Haddad',
   description: 'Empty library'
 }
 
-export const TEST_LOGINS = [MARA, JAVI, LIIS, KIM, NOOR]
+export const BAND_LOGINS = [MARA, JAVI, LIIS, KIM]
+export const TEST_LOGINS = [...BAND_LOGINS, EMPTY_LOGIN]

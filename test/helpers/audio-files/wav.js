@@ -6,15 +6,16 @@ const FLOAT_FORMAT_TAG = 3
 const MAX_INT16 = 32_767
 const BEAT_INTERVAL_SECONDS = 0.5
 
-/** Returns a repeatable pseudo-random value from -1 to 1. */
-function getNoiseSample (seconds, channelIndex) {
-  return Math.sin(seconds * 1e6 + channelIndex) * 1e4 % 1
+/** Returns a pseudo-random value from -1 to 1 that depends only on `seed`. */
+export function getNoise (seed) {
+  const scaledSine = Math.sin(seed * 1e5) * 1e4
+  return 2 * (scaledSine - Math.round(scaledSine))
 }
 
 /** A noise burst on each beat at 120 BPM, over a tone. Noise makes an encoder use its bit rate. */
 export function getPulseSample (seconds, channelIndex) {
   const envelope = 0.05 + 0.5 * Math.exp(-12 * (seconds % BEAT_INTERVAL_SECONDS))
-  return envelope * getNoiseSample(seconds, channelIndex) + 0.1 * getSineSample(seconds, 220)
+  return envelope * getNoise(seconds + channelIndex) + 0.1 * getSineSample(seconds, 220)
 }
 
 export function getSineSample (seconds, frequencyHz) {
@@ -41,10 +42,18 @@ function buildFormatChunk ({ isFloat, channelCount, sampleRate }) {
   return buildRiffChunk('fmt ', body)
 }
 
-/**
- * Returns a 16-bit or 32-bit float WAV file. `getSample(seconds, channelIndex)` gives the signal,
- * and `metadataChunks` follow the samples.
- */
+/** `samples` is an interleaved Int16Array or Float32Array. `metadataChunks` follow the samples. */
+export function encodeWav (samples, { sampleRate, channelCount, metadataChunks = [] }) {
+  return buildRiffChunk(
+    'RIFF',
+    'WAVE',
+    buildFormatChunk({ isFloat: samples instanceof Float32Array, channelCount, sampleRate }),
+    buildRiffChunk('data', samples.buffer),
+    ...metadataChunks
+  )
+}
+
+/** Returns a 16-bit or 32-bit float WAV file of the signal `getSample(seconds, channelIndex)`. */
 export function buildWav ({
   durationMs = SECOND_MS,
   sampleRate = SAMPLE_RATE,
@@ -57,12 +66,5 @@ export function buildWav ({
   const floats = new Float32Array(frameCount * channelCount).map((_, index) =>
     getSample(Math.floor(index / channelCount) / sampleRate, index % channelCount))
   const samples = isFloat ? floats : new Int16Array(floats.map(sample => sample * MAX_INT16))
-
-  return buildRiffChunk(
-    'RIFF',
-    'WAVE',
-    buildFormatChunk({ isFloat, channelCount, sampleRate }),
-    buildRiffChunk('data', samples.buffer),
-    ...metadataChunks
-  )
+  return encodeWav(samples, { sampleRate, channelCount, metadataChunks })
 }
