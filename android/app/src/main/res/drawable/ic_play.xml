@@ -1,0 +1,13 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="48dp"
+  android:height="48dp"
+  android:viewportWidth="48"
+  android:viewportHeight="48">
+  <path
+    android:fillColor="@color/accent"
+    android:pathData="M0,24a24,24 0,0 1,48 0a24,24 0,0 1,-48 0z" />
+  <path
+    android:fillColor="@color/text_on_accent"
+    android:pathData="M19,15l14,9l-14,9z" />
+</vector>
