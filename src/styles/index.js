@@ -1,0 +1,6 @@
+export * from './motion.js'
+export * from './opacity.js'
+export * from './spacing.js'
+export * from './text-metrics.js'
+export * from './theme-provider.jsx'
+export * from './typography.js'

@@ -1,0 +1,1 @@
+export const OPACITY = { pressed: 0.6, pending: 0.6, disabled: 0.4 }

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native'
+import { PAGE_MARGIN, SIZES, SPACING, useTheme } from '#styles/index.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useIsFocused } from '#views/navigation/navigation-context.js'
+import { TextLink } from '../buttons/text-link.jsx'
+import { Icon } from '../text/icon.jsx'
+import { Text } from '../text/text.jsx'
+
+const TOKENS_BY_TONE = {
+  warning: { text: 'warningText', fill: 'warningBackground' },
+  danger: { text: 'danger', fill: 'accentBackground' },
+  neutral: { text: 'textPrimary', fill: 'divider' }
+}
+
+/** A full-width notice with an optional action. `tone` is a key of TOKENS_BY_TONE. */
+export function Banner ({ message, icon, tone = 'warning', actionLabel, onAction, style }) {
+  const { colours } = useTheme()
+  const isFocused = useIsFocused()
+  const { text, fill } = TOKENS_BY_TONE[tone]
+  useAnnouncement(isFocused ? message : null)
+
+  return (
+    <View role='status' style={[styles.banner, { backgroundColor: colours[fill] }, style]}>
+      {icon && <Icon name={icon} size={18} colour={text} />}
+      <Text variant='detail' colour={text} style={styles.message}>{message}</Text>
+      {Boolean(actionLabel) && (
+        <TextLink label={actionLabel} variant='detailBold' colour={text} onPress={onAction} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingLeft: PAGE_MARGIN,
+    paddingRight: SPACING.md
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm }
+})

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native'
+import { PAGE_MARGIN, SPACING } from '#styles/index.js'
+import { IconTile } from '../artwork/icon-tile.jsx'
+import { RecordSleeve } from '../artwork/record-sleeve.jsx'
+import { Text } from '../text/text.jsx'
+
+/**
+ * Centres a drawing, `title`, `message` and buttons (`children`) in the free space of a scrolling
+ * parent. The drawing is `icon` on a tile, or else the record sleeve.
+ */
+export function EmptyState ({ icon, title, message, isCompact = false, style, children }) {
+  const drawingHeight = isCompact ? 72 : 128
+
+  return (
+    <View style={[styles.container, style]}>
+      {icon
+        ? <IconTile icon={icon} size={drawingHeight} />
+        : <RecordSleeve height={drawingHeight} />}
+      <View style={styles.text}>
+        <Text role='heading' variant={isCompact ? 'bodyBold' : 'title'} align='center'>
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text variant='paragraph' colour='textMuted' align='center'>{message}</Text>
+        )}
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: PAGE_MARGIN
+  },
+  text: { gap: SPACING.md, width: '100%', maxWidth: 310 },
+  actions: { gap: SPACING.sm, width: '100%', maxWidth: 264 }
+})

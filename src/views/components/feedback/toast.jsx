@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent } from 'react'
+import { StyleSheet } from 'react-native'
+import Animated, { FadeIn } from 'react-native-reanimated'
+import { FADE_DURATION_MS, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
+import { TextLink } from '../buttons/text-link.jsx'
+import { Text } from '../text/text.jsx'
+
+const MESSAGE_DURATION_MS = 4000
+const ACTION_DURATION_MS = 8000
+const ENTERING_ANIMATION = FadeIn.duration(FADE_DURATION_MS)
+
+/**
+ * A message above the mini player, and above the record button with `hasRecordButton`. It calls
+ * `onDismiss` after `durationMs` or after its action. Give each toast its own `key`.
+ */
+export function Toast ({
+  message,
+  actionLabel,
+  durationMs = actionLabel ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  hasRecordButton,
+  onAction,
+  onDismiss,
+  style
+}) {
+  const styles = useStyles(createStyles)
+  const bottom = useBottomInset({ hasRecordButton })
+  const handleTimeout = useEffectEvent(() => onDismiss?.())
+  useAnnouncement([message, actionLabel].filter(Boolean).join(', '))
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => handleTimeout(), durationMs)
+    return () => clearTimeout(timeoutId)
+  }, [durationMs])
+
+  function handleAction () {
+    onAction()
+    onDismiss?.()
+  }
+
+  return (
+    <Animated.View
+      role='status'
+      entering={ENTERING_ANIMATION}
+      style={[styles.toast, !actionLabel && styles.passive, { bottom }, style]}
+    >
+      <Text variant='detail' colour='background' style={styles.message}>{message}</Text>
+      {Boolean(actionLabel) && (
+        <TextLink label={actionLabel} variant='button' colour='background' onPress={handleAction} />
+      )}
+    </Animated.View>
+  )
+}
+
+const createStyles = ({ colours, floatingShadow }) => StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    right: PAGE_MARGIN,
+    left: PAGE_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    minHeight: SIZES.control,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colours.textPrimary,
+    boxShadow: floatingShadow
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: SPACING.md }
+})

@@ -1,0 +1,8 @@
+import { View } from 'react-native'
+import { BORDER_WIDTH, useTheme } from '#styles/index.js'
+
+/** A horizontal hairline: 'divider' between rows, or 'border' between sections. */
+export function Divider ({ colour = 'divider', style }) {
+  const { colours } = useTheme()
+  return <View style={[{ height: BORDER_WIDTH, backgroundColor: colours[colour] }, style]} />
+}

@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native'
+import { BORDER_WIDTH, OPACITY, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
+import { Touchable } from '../buttons/touchable.jsx'
+import { Icon } from '../text/icon.jsx'
+import { Text } from '../text/text.jsx'
+
+/**
+ * A row of content. `leading`, `titleAccessory` and `trailing` are part of the press target.
+ * `leadingAction` and `trailingAction` hold buttons of their own, outside that target, where a
+ * screen reader can reach them. Other props go to Touchable.
+ */
+export function ListRow ({
+  title,
+  detail,
+  leading,
+  titleAccessory,
+  trailing,
+  leadingAction,
+  trailingAction,
+  hasChevron = false,
+  isActive = false,
+  isPending = false,
+  onPress,
+  ...touchableProps
+}) {
+  const styles = useStyles(createStyles)
+  const restingColour = isPending ? 'textMuted' : 'textPrimary'
+  const bodyStyle = [
+    styles.body,
+    leadingAction && styles.afterAction,
+    trailingAction && styles.beforeAction
+  ]
+  const content = (
+    <>
+      {leading && <View style={isPending && styles.pending}>{leading}</View>}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text
+            variant='bodyBold'
+            colour={isActive ? 'accentText' : restingColour}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
+        {Boolean(detail) && (
+          <Text variant='detail' colour='textMuted' numberOfLines={2}>{detail}</Text>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name='chevron-right' size={20} colour='textMuted' />}
+    </>
+  )
+
+  return (
+    <View style={[styles.row, isActive && styles.active]}>
+      {leadingAction}
+      {onPress && (
+        <Touchable feedback='highlight' onPress={onPress} style={bodyStyle} {...touchableProps}>
+          {content}
+        </Touchable>
+      )}
+      {!onPress && <View accessible style={bodyStyle}>{content}</View>}
+      {trailingAction && <View style={styles.trailingAction}>{trailingAction}</View>}
+    </View>
+  )
+}
+
+const createStyles = ({ colours }) => StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: BORDER_WIDTH,
+    borderColor: colours.divider
+  },
+  active: { backgroundColor: colours.accentBackground },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.listRow,
+    paddingVertical: SPACING.md,
+    paddingLeft: PAGE_MARGIN,
+    paddingRight: PAGE_MARGIN
+  },
+  afterAction: { paddingLeft: 0 },
+  beforeAction: { paddingRight: SPACING.xs },
+  pending: { opacity: OPACITY.pending },
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexShrink: 1 },
+  trailingAction: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 }
+})

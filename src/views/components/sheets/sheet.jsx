@@ -1,0 +1,100 @@
+import { useLayoutEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, Pressable, StyleSheet } from 'react-native'
+import { ReactNativeModal } from 'react-native-modal'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { FADE_DURATION_MS, MOVE_DURATION_MS, ThemeProvider, useStyles } from '#styles/index.js'
+import { useIsFocused } from '#views/navigation/navigation-context.js'
+import { PressLock } from '../buttons/touchable.jsx'
+import { SheetPanel } from './sheet-panel.jsx'
+import { useSheetTurn } from './sheet-queue.jsx'
+
+function createAnimationProps (animationIn, animationOut, durationMs) {
+  return {
+    animationIn,
+    animationOut,
+    animationInTiming: durationMs,
+    animationOutTiming: durationMs,
+    backdropTransitionInTiming: durationMs,
+    backdropTransitionOutTiming: durationMs
+  }
+}
+
+const SLIDE_PROPS = createAnimationProps('slideInUp', 'slideOutDown', MOVE_DURATION_MS)
+const FADE_PROPS = createAnimationProps('fadeIn', 'fadeOut', FADE_DURATION_MS)
+
+// Only `onDismiss` waits for iOS to remove the modal, and Android never calls it.
+const HIDDEN_EVENT_PROP = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide'
+
+/** Returns `value`, or its last visible value, so that a closing sheet keeps its content. */
+function useLastVisibleValue (value, isVisible) {
+  const valueRef = useRef(value)
+  useLayoutEffect(() => {
+    if (isVisible) valueRef.current = value
+  })
+  return isVisible ? value : valueRef.current
+}
+
+/**
+ * A bottom sheet with `title`, `detail`, scrolling `children` (inside the page margins with
+ * `isPadded`) and a pinned `footer`. Keep it mounted and toggle `isVisible`, and render sheets as
+ * siblings, never nested. `onClose` reports a swipe, a backdrop press or Android's back button.
+ * Open a system dialog, such as the share sheet, from `onHidden`: iOS closes it with the modal.
+ */
+export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const frame = useSafeAreaFrame()
+  const isMotionReduced = useReducedMotion()
+  const isFocused = useIsFocused()
+  const { isShown, releaseTurn } = useSheetTurn(Boolean(isVisible) && isFocused)
+  const panelProps = useLastVisibleValue(contentProps, isVisible)
+
+  function handleClose () {
+    if (isShown) onClose()
+  }
+
+  function handleHidden () {
+    releaseTurn()
+    if (!isVisible) onHidden?.()
+  }
+
+  return (
+    <ReactNativeModal
+      aria-label={panelProps.title}
+      isVisible={isShown}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      navigationBarTranslucent
+      useNativeDriver
+      backdropOpacity={1}
+      customBackdrop={
+        <Pressable
+          role='button'
+          aria-label={t('common.dismiss')}
+          onPress={handleClose}
+          style={styles.backdrop}
+        />
+      }
+      onBackButtonPress={handleClose}
+      onModalShow={onShown}
+      style={styles.modal}
+      {...{ [HIDDEN_EVENT_PROP]: handleHidden }}
+      {...(isMotionReduced ? FADE_PROPS : SLIDE_PROPS)}
+    >
+      {/* A sheet follows the phone's appearance, also over an always-dark page. */}
+      <ThemeProvider>
+        <PressLock isLocked={!isShown}>
+          <SheetPanel {...panelProps} onClose={handleClose} />
+        </PressLock>
+      </ThemeProvider>
+    </ReactNativeModal>
+  )
+}
+
+const createStyles = ({ colours }) => StyleSheet.create({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colours.scrim }
+})

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { SIZES, SPACING } from '#styles/index.js'
+import { Icon, IconButton, Text, Touchable } from '#views/components/index.js'
+import { useNavigation } from '#views/navigation/index.js'
+
+// Aligns the 24 pt icon of a 44 pt button with the page margin.
+const EDGE_PADDING = 6
+
+function BackButton ({ parentLabel, onPress }) {
+  const { t } = useTranslation()
+  return (
+    <Touchable
+      aria-label={parentLabel ? t('common.backTo', { page: parentLabel }) : t('common.back')}
+      onPress={onPress}
+      style={styles.backButton}
+    >
+      <View style={styles.backIcon}><Icon name='chevron-left' /></View>
+      <Text variant='label' colour='textMuted' numberOfLines={1} style={styles.backLabel}>
+        {parentLabel}
+      </Text>
+    </Touchable>
+  )
+}
+
+/**
+ * Leads with Back and the parent page's `backLabel`, or with Close when given a `closeIcon`
+ * ('close' or 'chevron-down'). `onBack` replaces going back. `children` fill the middle.
+ */
+export function PageHeader ({ backLabel, closeIcon, onBack, actions, children }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const handleBack = onBack ?? navigation.goBack
+
+  return (
+    <View style={styles.header}>
+      {closeIcon
+        ? <IconButton icon={closeIcon} label={t('common.close')} onPress={handleBack} />
+        : <BackButton parentLabel={backLabel} onPress={handleBack} />}
+      <View style={styles.middle}>{children}</View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.control,
+    paddingHorizontal: EDGE_PADDING
+  },
+  backButton: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    minHeight: SIZES.touchTarget
+  },
+  backIcon: { alignItems: 'center', width: SIZES.touchTarget },
+  backLabel: { flexShrink: 1, paddingRight: SPACING.sm },
+  middle: { flex: 1 },
+  // As wide as the close button when empty, so that the middle is centred on the page.
+  actions: { flexDirection: 'row', alignItems: 'center', minWidth: SIZES.touchTarget }
+})

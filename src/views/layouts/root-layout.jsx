@@ -1,0 +1,34 @@
+import { ErrorBoundary } from 'react-error-boundary'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { ThemeProvider, useStyles } from '#styles/index.js'
+import { SheetQueueProvider } from '#views/components/sheets/sheet-queue.jsx'
+import { BottomInsetProvider } from './bottom-inset.jsx'
+import { CrashScreen } from './crash-screen.jsx'
+
+function RootView ({ children }) {
+  const styles = useStyles(createStyles)
+  return <GestureHandlerRootView style={styles.root}>{children}</GestureHandlerRootView>
+}
+
+/** Provides what every view needs, apart from services and translations, which go around it. */
+export function RootLayout ({ children }) {
+  return (
+    <ThemeProvider>
+      <RootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <BottomInsetProvider>
+              <SheetQueueProvider>{children}</SheetQueueProvider>
+            </BottomInsetProvider>
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </RootView>
+    </ThemeProvider>
+  )
+}
+
+const createStyles = ({ colours }) => StyleSheet.create({
+  root: { flex: 1, backgroundColor: colours.background }
+})
