@@ -1,9 +1,9 @@
 import { HTTP_STATUS_BY_ERROR_CODE } from '@takesheet/common/error-codes.js'
 
-/** A refusal that the client receives as `{ code, message, ...details }`. */
+/** The client receives it as `{ code, message, ...details }`. `cause` is only logged. */
 export class ApiError extends Error {
-  constructor (code, message, details = {}) {
-    super(message)
+  constructor (code, message, { cause, ...details } = {}) {
+    super(message, { cause })
     this.name = 'ApiError'
     this.code = code
     this.statusCode = HTTP_STATUS_BY_ERROR_CODE[code]

@@ -1,11 +1,12 @@
 import { LIMIT_SECONDS_BY_PLAN, hasQuotaFor } from '@takesheet/common/plans.js'
 import { ApiError } from '../http/api-error.js'
+import { getPlan } from '../plans/queries.js'
 import { selectUsedMs } from './queries.js'
 
 /** Returns `{ plan, usedMs }`. Lock the user first when the result decides a write. */
 export async function getUsage (database, userId) {
   const { usedMs } = await selectUsedMs(database, userId).first()
-  return { plan: 'free', usedMs }
+  return { plan: await getPlan(database, userId), usedMs }
 }
 
 /** Throws 402 unless `durationMs` more fits. With 0, it refuses only a user over the limit. */
