@@ -107,7 +107,7 @@ const NOTIFICATION_TABLES = `
 
   create table pending_import_notifications (
     take_id uuid primary key references takes on delete cascade,
-    sequence_number bigserial
+    ready_at timestamptz(3) not null default now()
   );
 `
 

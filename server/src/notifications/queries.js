@@ -1,5 +1,6 @@
 /** A session has one token, and a token belongs to the session that registered it last. */
 export async function replacePushToken (transaction, pushToken) {
+  await transaction('sessions').where({ id: pushToken.sessionId }).forNoKeyUpdate()
   await transaction('pushTokens').where({ sessionId: pushToken.sessionId }).delete()
   await transaction('pushTokens').insert(pushToken).onConflict('token').merge()
 }
@@ -35,7 +36,7 @@ export function findCommentDetails (database, commentId) {
     .join('comments', 'comments.takeId', 'takes.id')
     .join('users', 'users.id', 'comments.authorId')
     .where({ 'comments.id': commentId, isDeleted: false })
-    .first('takeId', 'parentId', 'atMs', 'body', 'authorId', { authorName: 'displayName' })
+    .first('comments.*', { authorName: 'displayName' })
 }
 
 /** Returns those of the takes that are not deleted, oldest first. */
@@ -59,12 +60,11 @@ function selectSiblingImports (database, takeId) {
     .where({ sourceType: 'import', deletionId: null })
 }
 
-/** Returns the ids in the order in which the takes became ready. */
-export function listPendingImportIds (database, takeId) {
+/** Returns `[{ id, ageMs }]`, where `ageMs` is the time since the take became ready. */
+export function listPendingImports (database, takeId) {
   return selectSiblingImports(database, takeId)
     .join('pendingImportNotifications', 'takeId', 'takes.id')
-    .orderBy('sequenceNumber')
-    .pluck('takes.id')
+    .select('id', database.raw('extract(epoch from now() - ready_at) * 1000 as age_ms'))
 }
 
 export async function hasUnfinishedImports (database, takeId) {

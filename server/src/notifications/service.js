@@ -1,22 +1,23 @@
-import { SECOND_MS } from '@takesheet/common/time.js'
-import { insertPendingImport } from './queries.js'
-import { IMPORT_BATCH_QUEUE, NOTIFICATION_QUEUE } from './queues.js'
+import { ApiError } from '../http/api-error.js'
+import { addToImportBatch } from './import-batches.js'
+import { replacePushToken } from './queries.js'
+import { NOTIFICATION_QUEUE } from './queues.js'
 
-/** Imports that become ready less than this far apart belong to one batch. */
-export const IMPORT_DEBOUNCE_MS = 15 * SECOND_MS
+export async function registerPushToken ({ database, pushSender }, pushToken) {
+  if (!pushSender.supportsPlatform(pushToken.platform)) {
+    const message = `platform ${pushToken.platform} has no push credentials configured`
+    throw new ApiError('service_unavailable', message)
+  }
+  await database.transaction(transaction => replacePushToken(transaction, pushToken))
+}
 
 /** Call in the transaction that creates the comment. */
-export async function enqueueCommentNotification ({ jobs }, transaction, comment) {
-  await jobs.enqueueJob(transaction, NOTIFICATION_QUEUE, { commentId: comment.id })
+export function enqueueCommentNotification ({ jobs }, transaction, comment) {
+  return jobs.enqueueJob(transaction, NOTIFICATION_QUEUE, { commentId: comment.id })
 }
 
 /** Call in the transaction that makes the take ready. */
-export async function enqueueTakeNotification ({ jobs }, transaction, take) {
-  if (take.sourceType === 'recording') {
-    return jobs.enqueueJob(transaction, NOTIFICATION_QUEUE, { takeIds: [take.id] })
-  }
-  await insertPendingImport(transaction, take.id)
-  await jobs.enqueueJob(transaction, IMPORT_BATCH_QUEUE, { takeId: take.id, deferralCount: 0 }, {
-    startAfter: IMPORT_DEBOUNCE_MS / SECOND_MS
-  })
+export function enqueueTakeNotification (context, transaction, take) {
+  if (take.sourceType === 'import') return addToImportBatch(context, transaction, take.id)
+  return context.jobs.enqueueJob(transaction, NOTIFICATION_QUEUE, { takeIds: [take.id] })
 }

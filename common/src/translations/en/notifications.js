@@ -1,5 +1,4 @@
 export default {
-  title: '{{trackTitle}} · {{albumTitle}}',
   comment: '{{name}} commented at {{time}}: {{text}}',
   reply: '{{name}} replied at {{time}}: {{text}}',
   take: '{{name}} added a new take: {{takeName}}',

@@ -1,5 +1,4 @@
 export default {
-  title: '{{trackTitle}} · {{albumTitle}}',
   comment: '{{name}} comentó en {{time}}: {{text}}',
   reply: '{{name}} respondió en {{time}}: {{text}}',
   take: '{{name}} añadió una toma nueva: {{takeName}}',

@@ -1,5 +1,4 @@
 export default {
-  title: '{{trackTitle}} · {{albumTitle}}',
   comment: '{{name}} kommenteeris kohal {{time}}: {{text}}',
   reply: '{{name}} vastas kohal {{time}}: {{text}}',
   take: '{{name}} lisas uue võtte: {{takeName}}',
