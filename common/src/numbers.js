@@ -1,4 +1,5 @@
 export function clampNumber (value, min, max) {
+  'worklet'
   return Math.min(Math.max(value, min), max)
 }
 

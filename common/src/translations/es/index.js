@@ -2,6 +2,7 @@ import album from './album.js'
 import chooseTrack from './choose-track.js'
 import comments from './comments.js'
 import common from './common.js'
+import edits from './edits.js'
 import emails from './emails.js'
 import errors from './errors.js'
 import imports from './imports.js'
@@ -26,6 +27,7 @@ export default {
   chooseTrack,
   comments,
   common,
+  edits,
   emails,
   errors,
   imports,

@@ -1,0 +1,4 @@
+export default {
+  deleted: 'Se ha eliminado «{{title}}»',
+  inviteMessage: 'Únete a «{{title}}» en Takesheet. El enlace dura un día.'
+}

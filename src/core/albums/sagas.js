@@ -1,0 +1,65 @@
+import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+
+import { sendRequest } from '#core/api/sagas.js'
+import { pickImage } from '#core/images/sagas.js'
+import { selectAlbum, selectAlbums } from '#core/library/index.js'
+import { syncLibrary } from '#core/library/sagas.js'
+import { selectUser } from '#core/profile/index.js'
+import { enqueueDeletion, waitForQueue } from '#core/queue/sagas.js'
+import { takeOperation } from '#core/utils/operations.js'
+import { getService } from '#core/utils/saga-effects.js'
+
+import {
+  addAlbum, deleteAlbumWithUndo, pickCover, removeMember, revokeInvites, shareAlbum
+} from './actions.js'
+import { createAlbum, deleteAlbum, restoreAlbum, setCover } from './mutations.js'
+
+function * enqueueNewAlbum ({ payload: { albumId, title } }) {
+  const { id, displayName, avatarUrl } = yield select(selectUser)
+  const albums = yield select(selectAlbums)
+  const sortIndex = Math.min(0, ...albums.map(album => album.sortIndex)) - 1
+  yield put(createAlbum({ albumId, title, sortIndex, creator: { id, displayName, avatarUrl } }))
+}
+
+function * enqueuePickedCover (albumId) {
+  const imagePath = yield call(pickImage)
+  if (imagePath) yield put(setCover({ albumId, imagePath }))
+}
+
+function * enqueueAlbumDeletion ({ payload: albumId }) {
+  const album = yield select(selectAlbum, albumId)
+  if (!album) return
+  const payload = { albumId, title: album.title }
+  yield call(enqueueDeletion, deleteAlbum(payload), restoreAlbum({ ...payload, album }))
+}
+
+function * shareInviteLink (albumId) {
+  const shareSheet = yield call(getService, 'shareSheet')
+  const i18n = yield getContext('i18n')
+  const { title } = yield select(selectAlbum, albumId)
+  yield call(waitForQueue)
+  const request = { method: 'POST', path: `/albums/${albumId}/invites`, body: {} }
+  const { url } = yield call(sendRequest, request)
+  yield call(shareSheet.shareLink, { url, message: i18n.t('edits.inviteMessage', { title }) })
+}
+
+function * deleteInvites (albumId) {
+  yield call(sendRequest, { method: 'DELETE', path: `/albums/${albumId}/invites` })
+}
+
+function * deleteMembership ({ albumId, userId }) {
+  yield call(waitForQueue)
+  yield call(sendRequest, { method: 'DELETE', path: `/albums/${albumId}/members/${userId}` })
+  yield call(syncLibrary)
+}
+
+export function * watchAlbums () {
+  yield all([
+    takeEvery(addAlbum.match, enqueueNewAlbum),
+    takeEvery(deleteAlbumWithUndo.match, enqueueAlbumDeletion),
+    takeOperation(pickCover, enqueuePickedCover),
+    takeOperation(shareAlbum, shareInviteLink),
+    takeOperation(revokeInvites, deleteInvites),
+    takeOperation(removeMember, deleteMembership)
+  ])
+}

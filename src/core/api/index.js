@@ -1,0 +1,1 @@
+export { ApiError, getErrorCode, isNotFound, isRefusal } from './api-error.js'

@@ -1,0 +1,36 @@
+import { createAction, createSlice } from '@reduxjs/toolkit'
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: { isOnline: true, isCellular: false, isActive: true, languageTags: [] },
+  reducers: {
+    setOnline (state, { payload: isOnline }) {
+      state.isOnline = isOnline
+    },
+    // A connection can be up and pass nothing, so only a response from the server sets isOnline.
+    setNetworkStatus (state, { payload: { isConnected, isCellular } }) {
+      state.isOnline &&= isConnected
+      state.isCellular = isCellular
+    },
+    setActive (state, { payload: isActive }) {
+      state.isActive = isActive
+    },
+    setLanguageTags (state, { payload: languageTags }) {
+      state.languageTags = languageTags
+    }
+  },
+  selectors: {
+    selectIsOnline: state => state.isOnline,
+    selectIsCellular: state => state.isCellular,
+    selectIsActive: state => state.isActive,
+    selectLanguageTags: state => state.languageTags
+  }
+})
+
+/** Ends every backoff at once and synchronizes the library. */
+export const retryRequests = createAction('device/retryRequests')
+
+export const { setActive, setLanguageTags, setNetworkStatus, setOnline } = deviceSlice.actions
+export const {
+  selectIsActive, selectIsCellular, selectIsOnline, selectLanguageTags
+} = deviceSlice.selectors

@@ -1,0 +1,3 @@
+export function * watchImports () {}
+
+export function * watchIncomingShares () {}

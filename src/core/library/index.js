@@ -1,0 +1,5 @@
+export { compareBySortIndex, findTake, findTrack } from './album-state.js'
+export * from './selectors.js'
+export * from './slice.js'
+export { isTakeNew } from './summaries.js'
+export { selectIsLibraryCurrent } from './sync-selectors.js'

@@ -1,0 +1,107 @@
+import { parseLink } from '@takesheet/common/links.js'
+import { all, call, put, select, takeLatest } from 'redux-saga/effects'
+
+import { getErrorCode } from '#core/api/index.js'
+import { selectAlbum, selectTake, selectTrack } from '#core/library/index.js'
+import { syncLibrary } from '#core/library/sagas.js'
+import {
+  LIBRARY_PATH, PENDING_PATH, getAlbumPath, getInvitePath, getSeatCodePath, getTrackStack,
+  resetStack
+} from '#core/navigation/index.js'
+import { playAlbum, showTake } from '#core/player/index.js'
+import { selectPreference, setPreferences } from '#core/preferences/index.js'
+import { selectUser } from '#core/profile/index.js'
+import { openRecorder, selectIsRecorderBusy } from '#core/recorder/index.js'
+import { activateSession, selectSessionStatus } from '#core/session/index.js'
+import { signInWithCode } from '#core/sign-in/index.js'
+import { showErrorToast, showToast } from '#core/toasts/index.js'
+import { getService, waitForState, watchEvents } from '#core/utils/saga-effects.js'
+
+import { openLink } from './actions.js'
+
+/** Returns the entity, after a sync if it is new to this device. Reports a missing one. */
+function * findLinkedEntity (selectEntity, id) {
+  try {
+    if (!(yield select(selectEntity, id))) yield call(syncLibrary)
+  } catch (error) {
+    yield put(showErrorToast(getErrorCode(error)))
+    return undefined
+  }
+  const entity = yield select(selectEntity, id)
+  if (!entity) yield put(showErrorToast('not_found'))
+  return entity
+}
+
+function * openAlbumLink ({ id, parameters }) {
+  if (!(yield call(findLinkedEntity, selectAlbum, id))) return
+  yield put(resetStack([LIBRARY_PATH, getAlbumPath(id)]))
+  if (parameters.action === 'play') yield put(playAlbum({ albumId: id }))
+}
+
+function * openTrackLink ({ id }) {
+  const track = yield call(findLinkedEntity, selectTrack, id)
+  if (track) yield put(resetStack(getTrackStack(track)))
+}
+
+function * openTakeLink ({ id, parameters }) {
+  const take = yield call(findLinkedEntity, selectTake, id)
+  if (!take) return
+  yield put(resetStack(getTrackStack({ id: take.trackId, albumId: take.albumId })))
+  yield put(showTake({ takeId: id, positionMs: Number(parameters.atMs) || 0 }))
+}
+
+/** Only this install's widget, icon menu and voice phrases know the token that starts recording. */
+function * openRecordLink ({ parameters }) {
+  const links = yield call(getService, 'links')
+  const launchToken = yield call(links.getLaunchToken)
+  yield put(openRecorder({ shouldStart: parameters.launchToken === launchToken }))
+}
+
+const OPEN_EFFECT_BY_LINK_TYPE = {
+  albums: link => call(openAlbumLink, link),
+  tracks: link => call(openTrackLink, link),
+  takes: link => call(openTakeLink, link),
+  record: link => call(openRecordLink, link),
+  library: () => put(resetStack([LIBRARY_PATH])),
+  pending: () => put(resetStack([LIBRARY_PATH, PENDING_PATH])),
+  invite: link => put(resetStack([LIBRARY_PATH, getInvitePath(link.id)])),
+  seat: link => put(resetStack([LIBRARY_PATH, getSeatCodePath(link.id)])),
+  'sign-in': () => put(showToast({ messageKey: 'errors.already_signed_in' }))
+}
+
+function * openLinkSignedOut (link) {
+  if (link.type === 'sign-in') yield put(signInWithCode(link.id))
+  if (['invite', 'seat'].includes(link.type)) yield put(setPreferences({ pendingLink: link }))
+}
+
+function * routeLink ({ payload: link }) {
+  yield call(waitForState, state => selectSessionStatus(state) !== 'loading')
+  const sessionStatus = yield select(selectSessionStatus)
+  if (sessionStatus === 'signedOut') return yield call(openLinkSignedOut, link)
+
+  if (link.type === 'record' && (yield select(selectIsRecorderBusy))) return
+  yield call(waitForState, state => selectUser(state)?.displayName && !selectIsRecorderBusy(state))
+  yield OPEN_EFFECT_BY_LINK_TYPE[link.type](link)
+}
+
+function * openPendingLink () {
+  const pendingLink = yield select(selectPreference, 'pendingLink')
+  if (!pendingLink) return
+  yield call(waitForState, state => selectUser(state)?.displayName)
+  yield put(setPreferences({ pendingLink: null }))
+  yield put(openLink(pendingLink))
+}
+
+function * handleUrl (url) {
+  const link = parseLink(url)
+  if (link) yield put(openLink(link))
+}
+
+export function * watchLinks () {
+  const links = yield call(getService, 'links')
+  yield all([
+    takeLatest(openLink.match, routeLink),
+    takeLatest(activateSession.match, openPendingLink),
+    call(watchEvents, links.subscribeToLinks, handleUrl)
+  ])
+}

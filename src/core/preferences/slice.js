@@ -1,0 +1,32 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+/** Settings of this device, which outlast a sign-out. */
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: {
+    viewMode: 'grid',
+    albumSortOrder: 'manual',
+    takeSortOrder: 'newest',
+    recordButtonSide: 'right',
+    lastTempo: 120,
+    countInBars: 0,
+    isRecorderClickOn: false,
+    clickVolume: 0.7,
+    areDoneCommentsHidden: false,
+    hasRequestedPushPermission: false,
+    // An invite or seat link that opens after sign-in.
+    pendingLink: null
+  },
+  reducers: {
+    setPreferences (state, { payload: changes }) {
+      Object.assign(state, changes)
+    }
+  },
+  selectors: {
+    selectPreferences: state => state,
+    selectPreference: (state, name) => state[name]
+  }
+})
+
+export const { setPreferences } = preferencesSlice.actions
+export const { selectPreference, selectPreferences } = preferencesSlice.selectors

@@ -1,0 +1,3 @@
+export * from './definitions.js'
+export * from './selectors.js'
+export * from './slice.js'

@@ -1,0 +1,30 @@
+import { combineSlices } from '@reduxjs/toolkit'
+
+import { commentsSlice } from './comments/index.js'
+import { deviceSlice } from './device/index.js'
+import { downloadsSlice } from './downloads/index.js'
+import { imagesSlice } from './images/index.js'
+import { importsSlice } from './imports/index.js'
+import { librarySlice } from './library/index.js'
+import { navigationSlice } from './navigation/index.js'
+import { playerSlice } from './player/index.js'
+import { preferencesSlice } from './preferences/index.js'
+import { queueSlice } from './queue/index.js'
+import { recorderSlice } from './recorder/index.js'
+import { clearSession, sessionSlice } from './session/index.js'
+import { signInSlice } from './sign-in/index.js'
+import { takeDataSlice } from './take-data/index.js'
+import { toastsSlice } from './toasts/index.js'
+import { uploadsSlice } from './uploads/index.js'
+
+const reduceSlices = combineSlices(
+  commentsSlice, deviceSlice, downloadsSlice, imagesSlice, importsSlice, librarySlice,
+  navigationSlice, playerSlice, preferencesSlice, queueSlice, recorderSlice, sessionSlice,
+  signInSlice, takeDataSlice, toastsSlice, uploadsSlice
+)
+
+/** Only the device's own state outlasts a session, so the next account sees nothing of it. */
+export function reduceRootState (state, action) {
+  if (!clearSession.match(action)) return reduceSlices(state, action)
+  return reduceSlices({ device: state.device, preferences: state.preferences }, action)
+}

@@ -1,0 +1,16 @@
+// Paths are relative to the Documents directory, whose absolute path changes with an iOS update.
+
+/** Holds only what the server can supply again. It is excluded from backups. */
+export const CACHE_DIRECTORY = 'cache'
+
+export function getAccountPaths (userId) {
+  return {
+    keyPrefix: `users/${userId}/`,
+    recordingDirectory: `recordings/${userId}`,
+    unsentImageDirectory: `unsent-images/${userId}`,
+    albumDirectory: `${CACHE_DIRECTORY}/${userId}/albums`,
+    takeDirectory: `${CACHE_DIRECTORY}/${userId}/takes`,
+    imageDirectory: `${CACHE_DIRECTORY}/${userId}/images`,
+    exportPath: `${CACHE_DIRECTORY}/${userId}/export`
+  }
+}

@@ -1,0 +1,34 @@
+const FORMAT_VERSION = 1
+
+export function encodeStoredValue (value) {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, value })
+}
+
+/** Returns null for missing or corrupt `text`, so that one bad record does not affect the rest. */
+export function decodeStoredValue (text, location) {
+  if (text === null) return null
+  try {
+    return JSON.parse(text).value ?? null
+  } catch (error) {
+    console.warn(`ignoring the corrupt value at ${location}: ${error.name}`)
+    return null
+  }
+}
+
+export async function readStoredFile (fileSystem, path) {
+  if (!await fileSystem.statFile(path)) return null
+  try {
+    return decodeStoredValue(await fileSystem.readText(path), path)
+  } catch (error) {
+    console.warn(`ignoring the unreadable file ${path}: ${error.message}`)
+    return null
+  }
+}
+
+let temporaryFileCount = 0
+
+export async function writeStoredFile (fileSystem, path, value) {
+  const temporaryPath = `${path}.${temporaryFileCount++}.partial`
+  await fileSystem.writeText(temporaryPath, encodeStoredValue(value))
+  await fileSystem.moveFile(temporaryPath, path)
+}

@@ -1,0 +1,2 @@
+export * from './slice.js'
+export { buildLocalTake } from './upload-record.js'

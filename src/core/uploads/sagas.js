@@ -1,0 +1,111 @@
+// Follows each upload record's take on the server, and resumes uploads that were refused.
+import { createSelector } from '@reduxjs/toolkit'
+import { getRemainingMs } from '@takesheet/common/plans.js'
+import { all, call, put, select, takeEvery } from 'redux-saga/effects'
+
+import { retryRequests, selectIsCellular } from '#core/device/index.js'
+import {
+  requestDownloads, selectCachedByteCounts, selectIsTakeCached
+} from '#core/downloads/index.js'
+import {
+  findTake, findTrack, selectConfirmedAlbums, selectIsLibraryCurrent, selectTake
+} from '#core/library/index.js'
+import { selectConfirmedUser } from '#core/session/index.js'
+import { selectOpenTakeId } from '#core/take-data/index.js'
+import { retryTake } from '#core/takes/index.js'
+import { watchState } from '#core/utils/saga-effects.js'
+
+import { deleteUploadRecord, keepUploadRecord } from './record-sagas.js'
+import {
+  clearUploadFailure, keepUpload, retryUpload, selectUploadFailure, selectUploadFailuresById,
+  selectUploadRecord, selectUploadRecordsById, setUploadFailure, updateUploadRecord
+} from './slice.js'
+import { sendKeptTakes } from './transfer-sagas.js'
+
+function * resendRecord (id) {
+  yield put(updateUploadRecord({ id, changes: { stage: 'kept' } }))
+  yield put(clearUploadFailure(id))
+}
+
+function * reconcileSentRecord ({ id }, take) {
+  // Sending again finds out whether the take is deleted, or restarts its upload after a retry.
+  if (!take || take.status === 'uploading') {
+    yield call(resendRecord, id)
+  } else if (take.status === 'failed') {
+    const failure = yield select(selectUploadFailure, id)
+    if (!failure) yield put(setUploadFailure({ id, errorCode: take.failureCode, isRefused: true }))
+  } else {
+    yield put(clearUploadFailure(id))
+    if (take.status === 'ready') yield put(updateUploadRecord({ id, changes: { stage: 'ready' } }))
+  }
+}
+
+function * reconcileReadyRecord ({ id }, take) {
+  if (!take || (yield select(selectIsTakeCached, id))) {
+    // The stream player may be reading the file of the open take.
+    if (id !== (yield select(selectOpenTakeId))) yield call(deleteUploadRecord, id)
+  } else if (!(yield select(selectIsCellular))) {
+    yield put(requestDownloads({ takeIds: [id], reason: 'upload' }))
+  }
+}
+
+/** Resumes an upload whose deleted destination has been restored. */
+function * reconcileKeptRecord ({ id, trackId, isCreateSent }, take) {
+  const failure = yield select(selectUploadFailure, id)
+  if (failure?.errorCode !== 'not_found') return
+  const track = findTrack(yield select(selectConfirmedAlbums), trackId)
+  if (take || (track && !isCreateSent)) yield put(clearUploadFailure(id))
+}
+
+const RECONCILE_SAGA_BY_STAGE = {
+  kept: reconcileKeptRecord,
+  sent: reconcileSentRecord,
+  ready: reconcileReadyRecord
+}
+
+const selectReconcileInputs = createSelector(
+  [
+    selectIsLibraryCurrent, selectConfirmedAlbums, selectUploadRecordsById, selectCachedByteCounts,
+    selectIsCellular, selectOpenTakeId
+  ],
+  (...inputs) => inputs
+)
+
+function * reconcileRecords () {
+  for (const id of Object.keys(yield select(selectUploadRecordsById))) {
+    if (!(yield select(selectIsLibraryCurrent))) return
+    const record = yield select(selectUploadRecord, id)
+    const reconcileRecord = RECONCILE_SAGA_BY_STAGE[record?.stage]
+    if (!reconcileRecord || record.deletedAt) continue
+    yield call(reconcileRecord, record, findTake(yield select(selectConfirmedAlbums), id))
+  }
+}
+
+function * retryRefusedUpload ({ payload: takeId }) {
+  const take = yield select(selectTake, takeId)
+  if (take?.status === 'failed') yield put(retryTake({ albumId: take.albumId, takeId }))
+  else yield put(clearUploadFailure(takeId))
+  yield put(retryRequests())
+}
+
+function selectRemainingMs (state) {
+  return getRemainingMs(selectConfirmedUser(state))
+}
+
+function * resumeUploadsThatFit (remainingMs) {
+  for (const { id, errorCode } of Object.values(yield select(selectUploadFailuresById))) {
+    if (errorCode !== 'quota_exceeded') continue
+    const { durationMs } = (yield select(selectTake, id)) ?? (yield select(selectUploadRecord, id))
+    if (durationMs <= remainingMs) yield put(retryUpload(id))
+  }
+}
+
+export function * watchUploads () {
+  yield all([
+    takeEvery(keepUpload.match, keepUploadRecord),
+    takeEvery(retryUpload.match, retryRefusedUpload),
+    call(watchState, selectReconcileInputs, reconcileRecords),
+    call(watchState, selectRemainingMs, resumeUploadsThatFit),
+    call(sendKeptTakes)
+  ])
+}

@@ -1,0 +1,135 @@
+// Sends kept takes one at a time: POST /takes, then the source in chunks.
+import { MAX_TAKE_BYTE_COUNT } from '@takesheet/common/limits.js'
+import { call, put, race, select, take as takeAction } from 'redux-saga/effects'
+
+import { ApiError, getErrorCode, isRefusal } from '#core/api/index.js'
+import { sendBytes, sendRequest, waitBeforeRetry } from '#core/api/sagas.js'
+import { selectIsOnline } from '#core/device/index.js'
+import { receiveRevisions, receiveTake, requestSync } from '#core/library/index.js'
+import { getDefinition, selectMutations } from '#core/queue/index.js'
+import { moveTake } from '#core/takes/index.js'
+import { getService, waitForState } from '#core/utils/saga-effects.js'
+
+import {
+  clearUploadFailure, keepUpload, selectUnsentRecords, selectUploadFailure, selectUploadRecord,
+  setUploadFailure, setUploadProgress, updateUploadRecord
+} from './slice.js'
+
+const CHUNK_BYTE_COUNT = 1_000_000
+
+function isDestinationPending (state, record) {
+  return selectMutations(state).some(mutation =>
+    getDefinition(mutation).createsDestination && mutation.payload.albumId === record.albumId
+  )
+}
+
+function selectSendableIds (state) {
+  if (!selectIsOnline(state)) return null
+  const records = selectUnsentRecords(state).filter(record =>
+    record.stage === 'kept' &&
+    !selectUploadFailure(state, record.id)?.isRefused &&
+    !isDestinationPending(state, record)
+  )
+  return records.length > 0 ? records.map(record => record.id) : null
+}
+
+function buildCreateRequest (record) {
+  const { id, trackId, name, sourceType, recordedAt, timeZone, trimStartMs } = record
+  const body = { id, trackId, name, sourceType, recordedAt, timeZone, trimStartMs }
+  if (record.durationMs) body.durationMs = record.durationMs
+  if (record.tempoBpm) body.tempoBpm = record.tempoBpm
+  return { method: 'POST', path: '/takes', body }
+}
+
+function * sendCreateRequest (record) {
+  const { id, isCreateSent } = record
+  yield put(updateUploadRecord({ id, changes: { isCreateSent: true } }))
+  try {
+    return yield call(sendRequest, buildCreateRequest(record))
+  } catch (error) {
+    if (isRefusal(error)) yield put(updateUploadRecord({ id, changes: { isCreateSent } }))
+    throw error
+  }
+}
+
+/** The request is idempotent, so it also tells a resumed upload its offset. */
+function * createServerTake (id) {
+  const { revisions, ...take } = yield call(sendCreateRequest, yield select(selectUploadRecord, id))
+  yield put(receiveTake({ take, revision: revisions[take.albumId] }))
+
+  const { albumId, trackId, isCreated } = yield select(selectUploadRecord, id)
+  const isMovedSinceRequest = !isCreated && trackId !== take.trackId
+  if (isMovedSinceRequest) yield put(moveTake({ albumId, trackId, takeId: id, take }))
+  yield put(updateUploadRecord({ id, changes: { isCreated: true } }))
+  return take
+}
+
+/** Returns the number of bytes that the server has afterwards. */
+function * sendChunk ({ id, filePath }, byteOffset, totalByteCount) {
+  const fileSystem = yield call(getService, 'fileSystem')
+  const bytes = yield call(fileSystem.readBytes, filePath, byteOffset, CHUNK_BYTE_COUNT)
+  const range = `bytes ${byteOffset}-${byteOffset + bytes.length - 1}/${totalByteCount}`
+  const headers = { 'Content-Range': range }
+  const request = { method: 'PUT', path: `/takes/${id}/source`, headers }
+  try {
+    const { receivedBytes, revisions = {} } = yield call(sendBytes, request, bytes)
+    yield put(receiveRevisions(revisions))
+    return receivedBytes
+  } catch (error) {
+    if (error.code !== 'offset_mismatch') throw error
+    return error.details.receivedBytes
+  }
+}
+
+function * uploadTakeSource (id) {
+  const fileSystem = yield call(getService, 'fileSystem')
+  const record = yield select(selectUploadRecord, id)
+  const { byteCount } = yield call(fileSystem.statFile, record.filePath)
+  if (byteCount > MAX_TAKE_BYTE_COUNT) {
+    const message = `byteCount ${byteCount} exceeds ${MAX_TAKE_BYTE_COUNT}`
+    throw new ApiError({ code: 'take_too_large', message, status: 413 })
+  }
+
+  const take = yield call(createServerTake, id)
+  let { receivedBytes } = take
+  while (take.status === 'uploading' && receivedBytes < byteCount) {
+    yield put(setUploadProgress({ id, progress: receivedBytes / byteCount }))
+    receivedBytes = yield call(sendChunk, record, receivedBytes, byteCount)
+  }
+  yield put(clearUploadFailure(id))
+  yield put(updateUploadRecord({ id, changes: { stage: 'sent' } }))
+}
+
+function isUploadCancelled (state, id) {
+  const record = selectUploadRecord(state, id)
+  return !record || record.deletedAt !== null
+}
+
+/** Returns false after a failure that calls for a backoff. */
+function * attemptUpload (id) {
+  try {
+    yield race([call(waitForState, isUploadCancelled, id), call(uploadTakeSource, id)])
+    return true
+  } catch (error) {
+    if (!(error instanceof ApiError)) console.error(`upload of take ${id} failed`, error)
+    const isRefused = isRefusal(error)
+    if (isRefused) yield put(requestSync())
+    yield put(setUploadFailure({ id, errorCode: getErrorCode(error), isRefused }))
+    return isRefused
+  } finally {
+    yield put(setUploadProgress({ id, progress: undefined }))
+  }
+}
+
+export function * sendKeptTakes () {
+  let failureCount = 0
+  while (true) {
+    let hasFailed = false
+    for (const id of yield call(waitForState, selectSendableIds)) {
+      const sendableIds = yield select(selectSendableIds)
+      if (sendableIds?.includes(id) && !(yield call(attemptUpload, id))) hasFailed = true
+    }
+    failureCount = hasFailed ? failureCount + 1 : 0
+    if (hasFailed) yield race([call(waitBeforeRetry, failureCount), takeAction(keepUpload.match)])
+  }
+}

@@ -1,0 +1,56 @@
+// An upload record describes one audio file on this device until the server has converted it.
+// Its id is the take's id. Its `stage` is one of:
+//   draft  being recorded or imported, or awaiting keep or discard
+//   kept   waiting for its upload, or uploading
+//   sent   the server has the whole source, and the take is `processing` or `failed`
+//   ready  the take is `ready`; the file plays in place of the AAC copy until that is cached
+
+export function buildUploadRecord (fields) {
+  return {
+    stage: 'draft',
+    albumId: null,
+    trackId: null,
+    name: null,
+    durationMs: 0,
+    trimStartMs: 0,
+    tempoBpm: null,
+    peaks: null,
+    isCreateSent: false,
+    isCreated: false,
+    deletedAt: null,
+    ...fields
+  }
+}
+
+export function isValidUploadRecord (record) {
+  return Boolean(record.id && record.stage && record.filePath && record.recordedAt)
+}
+
+/** Returns the take that stands for `record` until the server has one. */
+export function buildLocalTake (record) {
+  const { id, albumId, trackId, uploaderId, name, sourceType, recordedAt, createdAt } = record
+  return {
+    id,
+    albumId,
+    trackId,
+    uploaderId,
+    name,
+    sourceType,
+    recordedAt,
+    createdAt,
+    uploaderName: record.uploaderName,
+    durationMs: record.durationMs,
+    tempoBpm: record.tempoBpm,
+    thumbnailPeaks: record.peaks,
+    colour: 'none',
+    status: 'uploading',
+    failureCode: null,
+    beatOffsetFix: 0,
+    beatRateMultiplier: 1,
+    openCommentCount: 0,
+    lastCommentAt: null,
+    lastCommentAuthorId: null,
+    isOpened: true,
+    seenCommentAt: null
+  }
+}
