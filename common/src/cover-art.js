@@ -69,8 +69,12 @@ const MOTIFS = [
   { name: 'tape', buildShapes: buildTapeShapes }
 ]
 
-const COVER_ARTS = MOTIFS.flatMap(({ name, buildShapes }) =>
-  COVER_GRADIENTS.map(gradient => ({ gradient, motif: name, shapes: buildShapes(gradient[0]) })))
+export const COVER_ARTS = MOTIFS.flatMap(motif => COVER_GRADIENTS.map((gradient, index) => ({
+  name: `${motif.name}-${index}`,
+  motif: motif.name,
+  gradient,
+  shapes: motif.buildShapes(gradient[0])
+})))
 
 function pickById (values, id) {
   const hash = [...id].reduce(
@@ -80,7 +84,7 @@ function pickById (values, id) {
   return values[hash % values.length]
 }
 
-/** Returns `{ gradient: [topLeftColour, bottomRightColour], motif, shapes }`. */
+/** Returns `{ name, motif, gradient: [topLeftColour, bottomRightColour], shapes }`. */
 export function getCoverArt (albumId) {
   return pickById(COVER_ARTS, albumId)
 }

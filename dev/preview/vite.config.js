@@ -26,6 +26,6 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes: MODULE_TYPES }
+    rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } }
   }
 }))

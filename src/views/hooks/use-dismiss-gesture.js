@@ -6,47 +6,38 @@ const CROSS_AXIS_RANGE = [-20, 20]
 /** A release counts as if the finger had kept its velocity for this long. */
 const PROJECTION_SECONDS = 0.2
 
-const CONFIG_BY_DIRECTION = {
-  right: { activeOffsetX: ACTIVATION_DISTANCE, failOffsetY: CROSS_AXIS_RANGE },
-  down: { activeOffsetY: ACTIVATION_DISTANCE, failOffsetX: CROSS_AXIS_RANGE }
-}
-
 /**
  * Returns a pan that writes its distance in `direction` ('right' or 'down') to the shared value
- * `offset`. On release it calls `onRelease(isDismissed)`. Other options go to `usePanGesture`.
+ * `offset`. On release it calls `onRelease(isDismissed)`.
  */
 export function useDismissGesture ({
   direction,
   offset,
   dismissDistance,
+  isEnabled = true,
+  hitSlop = 0,
   onStart,
-  onRelease,
-  ...panConfig
+  onRelease
 }) {
   const isHorizontal = direction === 'right'
 
-  function handleActivate () {
-    'worklet'
-    if (onStart) scheduleOnRN(onStart)
-  }
-
-  function handleUpdate (event) {
-    'worklet'
-    offset.set(Math.max(0, isHorizontal ? event.translationX : event.translationY))
-  }
-
-  function handleDeactivate (event) {
-    'worklet'
-    const velocity = isHorizontal ? event.velocityX : event.velocityY
-    const projectedOffset = offset.get() + velocity * PROJECTION_SECONDS
-    scheduleOnRN(onRelease, !event.canceled && projectedOffset > dismissDistance)
-  }
-
   return usePanGesture({
-    ...CONFIG_BY_DIRECTION[direction],
-    ...panConfig,
-    onActivate: handleActivate,
-    onUpdate: handleUpdate,
-    onDeactivate: handleDeactivate
+    enabled: isEnabled,
+    hitSlop,
+    activeOffsetX: isHorizontal ? ACTIVATION_DISTANCE : undefined,
+    activeOffsetY: isHorizontal ? undefined : ACTIVATION_DISTANCE,
+    failOffsetX: isHorizontal ? undefined : CROSS_AXIS_RANGE,
+    failOffsetY: isHorizontal ? CROSS_AXIS_RANGE : undefined,
+    onActivate: () => {
+      if (onStart) scheduleOnRN(onStart)
+    },
+    onUpdate: event => {
+      offset.set(Math.max(0, isHorizontal ? event.translationX : event.translationY))
+    },
+    onDeactivate: event => {
+      const velocity = isHorizontal ? event.velocityX : event.velocityY
+      const projectedOffset = offset.get() + velocity * PROJECTION_SECONDS
+      scheduleOnRN(onRelease, !event.canceled && projectedOffset > dismissDistance)
+    }
   })
 }
