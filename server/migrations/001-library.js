@@ -37,9 +37,11 @@ const ALBUM_TABLES = `
 
   create table deletions (
     id uuid primary key default gen_random_uuid(),
+    album_id uuid not null,
     deleted_by uuid references users on delete set null,
     deleted_at timestamptz(3) not null default clock_timestamp()
   );
+  create index on deletions (album_id);
   create index on deletions (deleted_by);
   create index on deletions (deleted_at);
 
@@ -55,6 +57,8 @@ const ALBUM_TABLES = `
   );
   create index on albums (created_by);
   create index on albums (deletion_id) where deletion_id is not null;
+
+  alter table deletions add foreign key (album_id) references albums on delete cascade;
 
   create table memberships (
     album_id uuid not null references albums on delete cascade,
@@ -126,7 +130,8 @@ const TAKE_TABLES = `
     created_at timestamptz(3) not null default clock_timestamp(),
     foreign key (album_id, track_id) references tracks (album_id, id)
   );
-  create index on takes (album_id, track_id);
+  create index on takes (album_id);
+  create index on takes (track_id);
   create index on takes (album_id) include (duration_ms) where deletion_id is null;
   create index on takes (uploader_id) include (duration_ms)
     where deletion_id is null and status <> 'failed';

@@ -15,3 +15,8 @@ export async function lockMemberAlbum (transaction, access) {
   await lockAlbums(transaction, [access.albumId])
   return getMemberAlbum(transaction, access)
 }
+
+/** Returns the `{ albumId, userId }` of a request to `/albums/:id`. */
+export function getAlbumAccess (request) {
+  return { albumId: request.params.id, userId: request.userId }
+}

@@ -24,9 +24,9 @@ export function createIdConflictError (id) {
   return new ApiError('id_conflict', `id ${id} is already in use`)
 }
 
-/** Throws `code` when `count`, which includes the rows being added, exceeds `limit`. */
-export function assertWithinLimit (code, count, limit) {
-  if (count > limit) {
-    throw new ApiError(code, `count ${count} would exceed the limit of ${limit}`, { limit })
+/** Throws `code` when `value`, which includes whatever is being added, exceeds `limit`. */
+export function assertWithinLimit (code, value, limit) {
+  if (value > limit) {
+    throw new ApiError(code, `${code}: ${value} exceeds the limit of ${limit}`, { limit })
   }
 }

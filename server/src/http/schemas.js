@@ -33,6 +33,11 @@ export function buildArraySchema (itemSchema) {
   return { type: 'array', items: itemSchema }
 }
 
+/** Ids in their new order. A client's list can also hold rows that were deleted meanwhile. */
+export function buildOrderSchema (maxRowCount) {
+  return { type: 'array', items: uuidSchema, maxItems: 2 * maxRowCount }
+}
+
 /** Properties that the schema does not list are removed from requests and responses. */
 export function buildObjectSchema (requiredProperties, optionalProperties = {}) {
   return {

@@ -1,10 +1,20 @@
-/** Returns a subquery for the milliseconds that count against `userId`, a value or a column. */
-export function selectUsedMs (database, userId) {
-  return database('takes as countedTakes')
-    .where('countedTakes.uploaderId', userId)
-    // A literal, so that a prepared statement can use the partial index with this predicate.
-    .whereRaw("counted_takes.deletion_id is null and counted_takes.status <> 'failed'")
-    .select(database.raw('coalesce(sum(counted_takes.duration_ms), 0) as used_ms'))
+const USAGE_COLUMNS = `
+  get_user_plan(:userId:) as plan,
+  (
+    select coalesce(sum(counted.duration_ms), 0) from takes as counted
+    where counted.uploader_id = :userId:
+      and counted.deletion_id is null and counted.status <> 'failed'
+  ) as used_ms
+`
+
+/** Returns the columns `plan` and `usedMs` of the user in `userIdColumn`, for a `select`. */
+export function buildUsageColumns (database, userIdColumn) {
+  return database.raw(USAGE_COLUMNS, { userId: userIdColumn })
+}
+
+/** Returns `{ plan, usedMs }`. Lock the user first when the result decides a write. */
+export function getUsage (database, userId) {
+  return database('users').where({ id: userId }).first(buildUsageColumns(database, 'users.id'))
 }
 
 /** Sums the declared sizes of the user's unfinished, failed and deleted sources. */
