@@ -55,6 +55,7 @@ const SEAT_TABLES = `
     pool_id uuid not null references seat_pools on delete cascade,
     student_id uuid not null references users on delete cascade,
     album_id uuid references albums on delete set null,
+    generated_title text,
     sequence_number bigserial,
     is_released boolean not null default false,
     primary key (pool_id, student_id)

@@ -55,6 +55,17 @@ export function updateClaim (database, { poolId, studentId }, changes) {
   return database('seatClaims').where({ poolId, studentId }).update(changes)
 }
 
+/** Returns `[{ albumId, displayName }]`, with the name of each claim's other user. */
+export function listAlbumsWithGeneratedTitle (database, userId) {
+  return database('seatClaims')
+    .join('seatPools', 'seatPools.id', 'poolId')
+    .join('albums', { 'albums.id': 'albumId', 'albums.title': 'generatedTitle' })
+    .joinRaw('join users on users.id in (teacher_id, student_id)')
+    .whereRaw('? in (teacher_id, student_id)', [userId])
+    .whereNot('users.id', userId)
+    .select('albumId', 'displayName')
+}
+
 /**
  * Returns the students, oldest claim first, with the totals of their own takes in the shared
  * album. Once that album is deleted or the teacher has left it, `albumId` is null.

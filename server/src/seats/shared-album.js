@@ -1,10 +1,10 @@
 import { MAX_ALBUM_TITLE_LENGTH } from '@takesheet/common/limits.js'
 import { truncateText } from '@takesheet/common/text.js'
-import { insertAlbum, lockAlbums } from '../albums/queries.js'
+import { insertAlbum, lockAlbums, updateAlbum } from '../albums/queries.js'
 import { addMember } from '../members/add-member.js'
 import { listMemberIds } from '../members/queries.js'
 import { publishAlbumChange } from '../realtime/events.js'
-import { findClaim, updateClaim } from './queries.js'
+import { findClaim, listAlbumsWithGeneratedTitle, updateClaim } from './queries.js'
 
 const NAME_SEPARATOR = ' & '
 const MAX_NAME_LENGTH = Math.floor((MAX_ALBUM_TITLE_LENGTH - NAME_SEPARATOR.length) / 2)
@@ -36,7 +36,15 @@ export async function ensureSharedAlbum (context, transaction, { poolId, teacher
 
   const album = await insertAlbum(transaction, { title: buildTitle(users), createdBy: teacher.id })
   for (const user of users) await addMember(transaction, { albumId: album.id, userId: user.id })
-  await updateClaim(transaction, claimKey, { albumId: album.id })
+  await updateClaim(transaction, claimKey, { albumId: album.id, generatedTitle: album.title })
   await publishAlbumChange(context, transaction, album.id)
   return album.id
+}
+
+/** Renames the albums that still have their generated title after the other user alone. */
+export async function removeNameFromTitles (context, transaction, userId) {
+  for (const { albumId, displayName } of await listAlbumsWithGeneratedTitle(transaction, userId)) {
+    await updateAlbum(transaction, albumId, { title: buildTitle([{ displayName }]) })
+    await publishAlbumChange(context, transaction, albumId, { isActivity: false })
+  }
 }
