@@ -47,7 +47,7 @@ export const librarySlice = createSlice({
     latestRevisions: {},
     isListStale: true,
     isFetchingList: false,
-    hasSynced: false,
+    syncCount: 0,
     syncErrorCode: null
   },
   reducers: {
@@ -89,7 +89,7 @@ export const librarySlice = createSlice({
     },
     finishSync (state) {
       state.isFetchingList = false
-      state.hasSynced = true
+      state.syncCount++
       state.syncErrorCode = null
     },
     failSync (state, { payload: errorCode }) {
@@ -108,7 +108,8 @@ export const librarySlice = createSlice({
     selectIsListStale: state => state.isListStale,
     selectIsFetchingList: state => state.isFetchingList,
     /** False until the first complete sync of this launch. */
-    selectHasSynced: state => state.hasSynced,
+    selectHasSynced: state => state.syncCount > 0,
+    selectSyncCount: state => state.syncCount,
     selectSyncErrorCode: state => state.syncErrorCode
   }
 })
@@ -122,5 +123,5 @@ export const {
 } = librarySlice.actions
 export const {
   selectConfirmedAlbums, selectHasSynced, selectIsFetchingList, selectIsListStale,
-  selectLatestRevision, selectLatestRevisions, selectSyncErrorCode
+  selectLatestRevision, selectLatestRevisions, selectSyncCount, selectSyncErrorCode
 } = librarySlice.selectors

@@ -1,7 +1,5 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit'
 
-export const TOAST_DURATION_MS = 6000
-
 export const toastsSlice = createSlice({
   name: 'toasts',
   initialState: { toast: null },

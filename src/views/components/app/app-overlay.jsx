@@ -1,0 +1,25 @@
+import { ReturnedCommentSheet } from '#views/components/comments/returned-comment-sheet.jsx'
+import { DestinationPrompt } from '#views/components/destination/destination-prompt.jsx'
+import { ImportSheets } from '#views/components/imports/import-sheets.jsx'
+import { QuotaPrompt } from '#views/components/plan/quota-prompt.jsx'
+import { MiniPlayer } from '#views/components/player/mini-player.jsx'
+import { FloatingRecordButton } from '#views/components/recorder/floating-record-button.jsx'
+
+import { NavigationBridge } from './navigation-bridge.js'
+import { ToastHost } from './toast-host.jsx'
+
+/** What shows above every page of a signed-in user. `route` and `params` are the top page's. */
+export function AppOverlay ({ route, params }) {
+  return (
+    <>
+      <NavigationBridge />
+      {route.hasMiniPlayer && <MiniPlayer />}
+      {route.hasRecordButton && <FloatingRecordButton route={route} params={params} />}
+      <ToastHost hasRecordButton={route.hasRecordButton} />
+      <ImportSheets />
+      <DestinationPrompt />
+      <QuotaPrompt />
+      <ReturnedCommentSheet />
+    </>
+  )
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { dismissToast, selectToast } from '#core/toasts/index.js'
+import { Toast } from '#views/components/index.js'
+
+export function ToastHost ({ hasRecordButton }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const toast = useSelector(selectToast)
+  if (!toast) return null
+
+  const { id, messageKey, values, button } = toast
+  return (
+    <Toast
+      key={id}
+      message={t(messageKey, values)}
+      actionLabel={button && t(button.labelKey)}
+      hasRecordButton={hasRecordButton}
+      onAction={() => dispatch(button.action)}
+      onDismiss={() => dispatch(dismissToast(id))}
+    />
+  )
+}

@@ -1,0 +1,3 @@
+export function ReturnedCommentSheet () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function DestinationPrompt () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ImportSheets () {
+  return null
+}

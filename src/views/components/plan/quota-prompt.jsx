@@ -1,0 +1,3 @@
+export function QuotaPrompt () {
+  return null
+}

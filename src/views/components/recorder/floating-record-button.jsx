@@ -1,0 +1,3 @@
+export function FloatingRecordButton () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function StatusBanner () {
+  return null
+}

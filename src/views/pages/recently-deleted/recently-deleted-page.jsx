@@ -1,0 +1,3 @@
+export function RecentlyDeletedPage () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function SeatCodePage () {
+  return null
+}

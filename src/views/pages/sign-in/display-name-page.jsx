@@ -1,0 +1,3 @@
+export function DisplayNamePage () {
+  return null
+}
