@@ -1,3 +1,4 @@
+import { createFakeBillingService } from '../billing/fake-billing-service.js'
 import { createFakeAudio } from './fake-audio.js'
 import { createFakeDevice } from './fake-device.js'
 import { createFakeFileSystem } from './fake-file-system.js'
@@ -21,7 +22,7 @@ export function createFakeServices (options = {}) {
   const system = createFakeSystem({ device, platform })
   const sharing = createFakeSharing({ device, ...files.controls })
   const audio = createFakeAudio({ device, audioContext, ...files.controls })
-  const { billing } = options
+  const billing = options.billing ?? createFakeBillingService()
 
   /** Cuts these services off from storage, and returns those of the next launch on `device`. */
   function restartApp () {

@@ -1,0 +1,5 @@
+import {
+  checkChromium, checkFfmpeg, checkPostgresql, requirePrerequisites
+} from '#dev/prerequisites.js'
+
+await requirePrerequisites([checkPostgresql, checkFfmpeg, checkChromium])

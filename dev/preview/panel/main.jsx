@@ -1,0 +1,13 @@
+import { createRoot } from 'react-dom/client'
+
+import { claimDeviceId } from './device-id.js'
+import { Preview } from './preview.jsx'
+import './panel.css'
+
+const parameters = new URLSearchParams(location.search)
+const deviceId = await claimDeviceId(parameters.get('device'))
+// A reload keeps the device, and does not repeat the sign-in.
+history.replaceState(null, '', `?device=${deviceId}`)
+
+createRoot(document.getElementById('preview'))
+  .render(<Preview deviceId={deviceId} signInEmail={parameters.get('signIn')} />)
