@@ -4,7 +4,7 @@ import { createEmitter } from '#services/emitter.js'
 
 const INBOX_KEY = 'files'
 
-function chooseFiles (attributes) {
+export function chooseFiles (attributes) {
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), { type: 'file', ...attributes })
     input.addEventListener('change', () => resolve([...input.files]))

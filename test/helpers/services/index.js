@@ -22,14 +22,15 @@ export function createFakeServices (options = {}) {
   const system = createFakeSystem({ device, platform })
   const sharing = createFakeSharing({ device, ...files.controls })
   const audio = createFakeAudio({ device, audioContext, ...files.controls })
-  const billing = options.billing ?? createFakeBillingService()
+  const fakeStore = options.billing ?? createFakeBillingService()
+  const { setNextOutcome, approvePendingPurchases, ...billing } = fakeStore
 
   /** Cuts these services off from storage, and returns those of the next launch on `device`. */
   function restartApp () {
     suspendService(files.services.fileSystem)
     suspendService(system.services.keyValueStorage)
     suspendService(system.services.keychain)
-    return createFakeServices({ ...options, device, billing })
+    return createFakeServices({ ...options, device, billing: fakeStore })
   }
 
   return {
@@ -46,6 +47,8 @@ export function createFakeServices (options = {}) {
       ...system.controls,
       ...sharing.controls,
       ...audio.controls,
+      setNextPurchaseOutcome: setNextOutcome,
+      approvePendingPurchases,
       restartApp
     }
   }
