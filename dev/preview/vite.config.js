@@ -26,6 +26,10 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } }
+    rolldownOptions: {
+      input: ['index.html', 'phone.html'].map(name => path.join(import.meta.dirname, name)),
+      moduleTypes: MODULE_TYPES,
+      checks: { moduleLevelDirective: false }
+    }
   }
 }))

@@ -1,8 +1,14 @@
 import { createRoot } from 'react-dom/client'
 
+import { DARK_COLOURS, LIGHT_COLOURS } from '@takesheet/common/palette.js'
+
 import { claimDeviceId } from './device-id.js'
 import { Preview } from './preview.jsx'
 import './panel.css'
+
+for (const [role, lightColour] of Object.entries(LIGHT_COLOURS)) {
+  document.body.style.setProperty(`--${role}`, `light-dark(${lightColour}, ${DARK_COLOURS[role]})`)
+}
 
 const parameters = new URLSearchParams(location.search)
 const deviceId = await claimDeviceId(parameters.get('device'))
