@@ -7,9 +7,6 @@ import { convertLoopToFrames, createTimeline } from './timeline.js'
 import { FIRST_CHUNK_FRAME_COUNT, startVoice } from './voice.js'
 
 const PREBUFFER_FRAME_COUNT = convertMsToFrames(2000)
-// A replaced voice is heard for the length of the output latency. At the highest rate of
-// replacement, this many voices cover 0.8 s.
-const MAX_RECENT_VOICE_COUNT = 8
 
 /**
  * Plays one take with a loop and a click on one clock. Every setter works while playing or
@@ -30,6 +27,7 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
   // 'paused', 'starting' (resuming the context), 'buffering' or 'playing'.
   let status = 'paused'
   let voice = null
+  // Oldest first. A replaced voice is still heard for the length of the output latency.
   let recentVoices = []
   // The take frame at which the next voice starts; null when it continues the current voice.
   let seekFrame = 0
@@ -44,11 +42,15 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
     if (isBuffering !== wasBuffering) onEvent({ type: 'buffering', isBuffering })
   }
 
-  function getPositionFrame () {
-    if (seekFrame !== null) return seekFrame
+  /** Returns the voice that is heard now, followed by its replacements. */
+  function listAudibleVoices () {
     const audibleFrame = scheduler.getAudibleFrame()
-    const audibleVoice = recentVoices.findLast(({ startFrame }) => startFrame <= audibleFrame)
-    return (audibleVoice ?? recentVoices[0]).getPlayedFrame(audibleFrame)
+    const audibleIndex = recentVoices.findLastIndex(({ startFrame }) => startFrame <= audibleFrame)
+    return recentVoices.slice(Math.max(audibleIndex, 0))
+  }
+
+  function getPositionFrame () {
+    return seekFrame ?? listAudibleVoices()[0].getPlayedFrame(scheduler.getAudibleFrame())
   }
 
   /** Returns the position that is heard now: the audio clock, less the output latency. */
@@ -68,12 +70,18 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
   }
 
   function playTimeline (timeline) {
-    voice?.stopVoice(timeline.contextFrame)
+    const previousVoice = voice
     voice = startVoice({
-      scheduler, takeAudio, clickBuffers, timeline, click, onChunkEnded: handleChunkEnded
+      scheduler,
+      takeAudio,
+      clickBuffers,
+      timeline,
+      click,
+      previousClickGain: previousVoice?.clickGain,
+      onChunkEnded: handleChunkEnded
     })
-    const earlierVoices = seekFrame === null ? recentVoices : []
-    recentVoices = [...earlierVoices, voice].slice(-MAX_RECENT_VOICE_COUNT)
+    previousVoice?.stopVoice(timeline.contextFrame, voice.clickGain)
+    recentVoices = seekFrame === null ? [...listAudibleVoices(), voice] : [voice]
     seekFrame = null
     isVoiceNew = true
     hasDeferredChange = false

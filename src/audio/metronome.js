@@ -14,7 +14,7 @@ const CHANGE_LOOKAHEAD_FRAME_COUNT = convertMsToFrames(500)
 export function createMetronome ({ audioOutput }) {
   const scheduler = createScheduler(audioOutput)
   const clickBuffers = createClickBuffers(scheduler)
-  const gainNode = scheduler.createGainNode(METRONOME_GAIN)
+  let gainNode = null
   // `{ tempoBpm, countInBars, isAudible }`; null while stopped.
   let settings = null
   // `{ contextFrame, beatPosition }`; null until the clock runs. Every click is computed from it
@@ -96,6 +96,7 @@ export function createMetronome ({ audioOutput }) {
     await scheduler.openOutput()
     if (settings !== startSettings) return null
 
+    gainNode ??= scheduler.createGainNode(METRONOME_GAIN)
     anchor = { contextFrame: scheduler.getEarliestFrame(), beatPosition: 0 }
     nextBeatIndex = 0
     scheduleClicks(anchor.contextFrame + LOOKAHEAD_FRAME_COUNT)

@@ -10,9 +10,10 @@ export const SCHEDULING_LEAD_FRAME_COUNT = convertMsToFrames(40)
 /** Schedules buffers on exact context frames, for one metronome, player or scrubber. */
 export function createScheduler (audioOutput) {
   const context = audioOutput.getContext()
-  const owner = Symbol('scheduler')
-  // Also retains the nodes: the phone drops the ended listener of a garbage-collected node.
   const activeSources = new Set()
+  // The phone drops the ended listener of a garbage-collected node. The context's owners are
+  // retained, so these nodes are too, even when the caller has dropped its player.
+  const owner = { activeSources }
   let isOpen = false
   let latencyFrameCount = 0
 
@@ -61,7 +62,10 @@ export function createScheduler (audioOutput) {
     return buffer
   }
 
-  /** Returns a GainNode that is connected to the output. */
+  /**
+   * Returns a GainNode that is connected to the output. Call it only after `openOutput`: the phone
+   * queues graph changes for its audio thread, and blocks the caller when that queue is full.
+   */
   function createGainNode (gain) {
     const gainNode = context.createGain()
     gainNode.gain.value = gain
@@ -69,7 +73,7 @@ export function createScheduler (audioOutput) {
     return gainNode
   }
 
-  function scheduleFade (gainNode, { startFrame, startGain, endGain }) {
+  function scheduleFade (gainNode, startFrame, { from: startGain, to: endGain }) {
     const endFrame = startFrame + CROSSFADE_FRAME_COUNT
     gainNode.gain.setValueAtTime(startGain, startFrame / SAMPLE_RATE)
     gainNode.gain.linearRampToValueAtTime(endGain, endFrame / SAMPLE_RATE)
@@ -125,6 +129,7 @@ export function createScheduler (audioOutput) {
     openOutput,
     closeOutput,
     refreshLatency,
+    getLatencyFrameCount: () => latencyFrameCount,
     getEarliestFrame,
     getAudibleFrame,
     createBuffer,

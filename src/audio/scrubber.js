@@ -27,10 +27,10 @@ function fadeGrainEdges (samples) {
  */
 export function createScrubber ({ audioOutput, takeAudio, onError }) {
   const scheduler = createScheduler(audioOutput)
-  const gainNode = scheduler.createGainNode(1)
   const lastGrainFrame = Math.max(takeAudio.frameCount - GRAIN_FRAME_COUNT, 0)
   // The state of the current drag; null between drags.
   let activeDrag = null
+  let gainNode = null
   let nextContextFrame = 0
 
   function scheduleGrain (takeFrame) {
@@ -38,6 +38,7 @@ export function createScrubber ({ audioOutput, takeAudio, onError }) {
       takeAudio.copyFrames(channels, takeFrame)
       channels.forEach(fadeGrainEdges)
     })
+    gainNode ??= scheduler.createGainNode(1)
     const startFrame = Math.max(nextContextFrame, scheduler.getEarliestFrame())
     scheduler.scheduleBuffer({ buffer, startFrame, gainNode, onEnded: playTargetGrain })
     nextContextFrame = startFrame + GRAIN_INTERVAL_FRAME_COUNT

@@ -24,17 +24,24 @@ const MAX_CLICK_GAIN = 0.6
  *
  * @param {object} options
  * @param {{ grid: object[], volume: number } | null} options.click
+ * @param {number} [options.previousClickGain] The `clickGain` of the voice that it replaces.
  * @param {() => void} options.onChunkEnded Must call `refillQueue` or `stopVoice`.
  */
-export function startVoice ({ scheduler, takeAudio, clickBuffers, timeline, click, onChunkEnded }) {
+export function startVoice ({
+  scheduler, takeAudio, clickBuffers, timeline, click, previousClickGain, onChunkEnded
+}) {
+  const startFrame = timeline.contextFrame
   const clickGain = click ? click.volume * MAX_CLICK_GAIN : 0
   const takeGain = 1 - clickGain
   const takeGainNode = scheduler.createGainNode(0)
-  // Clicks bypass the fades, so a click on the first frame or at a loop join keeps its attack.
+  // Clicks bypass the take's fades, so one on the first frame or at a loop join keeps its attack.
+  // Between two voices their gain moves opposite to the take's, which preserves the headroom.
   const clickGainNode = scheduler.createGainNode(clickGain)
-  const remainingFrameCount = takeAudio.frameCount - timeline.takeFrame + CROSSFADE_FRAME_COUNT
-  const endFrame = timeline.loop ? Infinity : timeline.contextFrame + remainingFrameCount
-  let queueEndFrame = timeline.contextFrame
+  // Silence follows the take for the length of the latency, so the voice ends when that is heard.
+  const remainingFrameCount = takeAudio.frameCount - timeline.takeFrame +
+    CROSSFADE_FRAME_COUNT + scheduler.getLatencyFrameCount()
+  const endFrame = timeline.loop ? Infinity : startFrame + remainingFrameCount
+  let queueEndFrame = startFrame
   let queuedChunkCount = 0
   let isStopped = false
   let isPrefetching = false
@@ -120,26 +127,29 @@ export function startVoice ({ scheduler, takeAudio, clickBuffers, timeline, clic
 
   /** Returns the take frame at `contextFrame`, limited to the audio that has been scheduled. */
   function getPlayedFrame (contextFrame) {
-    const scheduledFrame = clampNumber(contextFrame, timeline.contextFrame, queueEndFrame)
+    const scheduledFrame = clampNumber(contextFrame, startFrame, queueEndFrame)
     return Math.min(getTakeFrame(timeline, scheduledFrame), takeAudio.frameCount)
   }
 
   /** Fades out from `contextFrame`, or from the end of the fade-in if that is later. */
-  function stopVoice (contextFrame) {
-    const startFrame = Math.max(contextFrame, timeline.contextFrame + CROSSFADE_FRAME_COUNT)
+  function stopVoice (contextFrame, nextClickGain = clickGain) {
+    const fadeFrame = Math.max(contextFrame, startFrame + CROSSFADE_FRAME_COUNT)
     isStopped = true
-    scheduler.scheduleFade(takeGainNode, { startFrame, startGain: takeGain, endGain: 0 })
-    scheduler.stopSources(takeGainNode, startFrame + CROSSFADE_FRAME_COUNT)
+    scheduler.scheduleFade(takeGainNode, fadeFrame, { from: takeGain, to: 0 })
+    scheduler.scheduleFade(clickGainNode, fadeFrame, { from: clickGain, to: nextClickGain })
+    scheduler.stopSources(takeGainNode, fadeFrame + CROSSFADE_FRAME_COUNT)
     scheduler.cancelSources(clickGainNode, contextFrame)
   }
 
-  const startFrame = timeline.contextFrame
-  scheduler.scheduleFade(takeGainNode, { startFrame, startGain: 0, endGain: takeGain })
+  const initialClickGain = previousClickGain ?? clickGain
+  scheduler.scheduleFade(takeGainNode, startFrame, { from: 0, to: takeGain })
+  scheduler.scheduleFade(clickGainNode, startFrame, { from: initialClickGain, to: clickGain })
   scheduleChunk(describeNextChunk(FIRST_CHUNK_FRAME_COUNT))
   refillQueue()
 
   return {
     startFrame,
+    clickGain,
     refillQueue,
     stopVoice,
     getStatus,
