@@ -107,21 +107,29 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
     onEvent(event)
   }
 
+  function listPrebufferRanges () {
+    return listFirstRanges(createNextTimeline(), PREBUFFER_FRAME_COUNT)
+  }
+
+  function isPrebuffered () {
+    return takeAudio.hasRanges(listPrebufferRanges())
+  }
+
   async function startAtFrame (takeFrame) {
     holdPosition(takeFrame)
     const startId = latestStartId
-    const ranges = listFirstRanges(createNextTimeline(), PREBUFFER_FRAME_COUNT)
     try {
       const outputOpening = scheduler.openOutput()
-      setStatus(takeAudio.hasRanges(ranges) ? 'starting' : 'buffering')
+      setStatus(isPrebuffered() ? 'starting' : 'buffering')
       await outputOpening
-      while (isLatestStart(startId) && !takeAudio.hasRanges(ranges)) {
-        await takeAudio.loadRanges(ranges)
+      // A seek or a loop change during one load can require another.
+      while (isLatestStart(startId) && !isPrebuffered()) {
+        await takeAudio.loadRanges(listPrebufferRanges())
       }
       if (isLatestStart(startId)) playTimeline(createNextTimeline())
     } catch (error) {
       // A later start reads what it needs again, and reports its own failure.
-      if (isLatestStart(startId)) finishPlayback(takeFrame, { type: 'failed', error })
+      if (isLatestStart(startId)) finishPlayback(getPositionFrame(), { type: 'failed', error })
     }
   }
 
@@ -136,12 +144,17 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
     else startAtFrame(timeline.takeFrame)
   }
 
-  /** Changes that follow one another closely are applied together, ten times a second. */
+  /**
+   * Changes that follow one another closely are applied together: ten times a second while
+   * playing, and after the load in progress while buffering, unless they no longer need it.
+   */
   function applyChange () {
-    if (status === 'paused') return
-    if (!voice) startAtFrame(seekFrame)
-    else if (isVoiceNew) hasDeferredChange = true
-    else replaceVoice()
+    if (status === 'playing') {
+      if (isVoiceNew) hasDeferredChange = true
+      else replaceVoice()
+    } else if (status === 'buffering' && isPrebuffered()) {
+      startAtFrame(seekFrame)
+    }
   }
 
   function handleChunkEnded () {

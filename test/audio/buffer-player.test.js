@@ -225,9 +225,32 @@ describe('with unreliable storage', () => {
     await phone.advanceTime(100)
 
     player.seekTo(7000)
-    await phone.advanceTime(500 + LEAD_MS + 200)
+    await phone.advanceTime(900 + LEAD_MS + 200)
 
     assert.equal(player.getPositionMs(), 7200)
+  })
+
+  test('starts no further reads for a handle drag while buffering', async () => {
+    const { phone, player, storage } = createTestPlayer(take)
+    storage.delayMs = 500
+    player.startPlayback(0)
+
+    for (let startMs = 0; startMs <= 10_000; startMs += 1000) {
+      await phone.advanceTime(10)
+      player.setLoop({ startMs, endMs: 11_000 })
+    }
+
+    assert.equal(storage.readCount, 1)
+  })
+
+  test('stops buffering at once for a seek to loaded audio', async () => {
+    const { phone, player } = await startWithStorage({ delayMs: 60_000 })
+    await phone.advanceTime(6000)
+
+    player.seekTo(1000)
+    await phone.advanceTime(LEAD_MS + 200)
+
+    assert.equal(player.getPositionMs(), 1200)
   })
 })
 

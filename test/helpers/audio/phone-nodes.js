@@ -51,6 +51,7 @@ export function createPhoneGainNode ({ context, automationEvents, onConnect }) {
     linearRampToValueAtTime: (value, seconds) => addEvent({ seconds, value, isRamp: true })
   }
   Object.defineProperty(gain, 'value', {
+    get: () => assert.fail('reading AudioParam.value is not modelled'),
     set: value => gain.setValueAtTime(value, context.currentTime)
   })
   gain.value = 1
@@ -62,6 +63,7 @@ export function createPhoneGainNode ({ context, automationEvents, onConnect }) {
 
 /** Returns an AudioBufferSourceNode that writes its samples and frames to `playback`. */
 export function createPhoneSourceNode ({ context, playback, onConnect }) {
+  let assignedBuffer = null
   const node = {
     onEnded: null,
     connect: onConnect,
@@ -82,8 +84,10 @@ export function createPhoneSourceNode ({ context, playback, onConnect }) {
     }
   }
   Object.defineProperty(node, 'buffer', {
+    get: () => assignedBuffer,
     set (buffer) {
       assert.ok(buffer.length <= MAX_ASSIGNED_FRAME_COUNT, `length ${buffer.length} is too large`)
+      assignedBuffer = buffer
       playback.channels = getChannels(buffer).map(samples => samples.slice())
     }
   })
