@@ -3,12 +3,12 @@
 import { sumNumbers } from '@takesheet/common/numbers.js'
 import { SAMPLE_RATE } from '@takesheet/common/takes.js'
 
-import { measureAudio, PCM_OUTPUT_ARGS } from './measure-audio.js'
+import { measureOutputFile } from './measure-audio.js'
 import {
   BIT_RATE, buildM4aOutputArgs, CHANNEL_COUNT, SAMPLES_PER_MS, SAMPLES_PER_PACKET
 } from './output-format.js'
 import { readPacketLayout } from './packet-index.js'
-import { runFfmpeg, streamFfmpegOutput } from './run-ffmpeg.js'
+import { runFfmpeg } from './run-ffmpeg.js'
 
 const BIT_RATE_TOLERANCE = 10_000
 const BITS_PER_BYTE = 8
@@ -54,7 +54,6 @@ export async function copyAudio ({ source, outputPath, trimStartMs, signal }) {
   const packetLayout = await readPacketLayout(outputPath, { signal })
   if (!packetLayout.isContiguous || !hasOutputBitRate(packetLayout)) return null
 
-  const pcmChunks = streamFfmpegOutput(['-i', outputPath, ...PCM_OUTPUT_ARGS], { signal })
-  const measurement = await measureAudio(pcmChunks)
+  const measurement = await measureOutputFile(outputPath, { signal })
   return hasUndecodablePacket(packetLayout, measurement) ? null : { measurement, packetLayout }
 }

@@ -1,5 +1,6 @@
 import { SAMPLE_RATE } from '@takesheet/common/takes.js'
 
+import { hasCoderOverload } from './coder-overload.js'
 import { measureAudio, PCM_OUTPUT_ARGS } from './measure-audio.js'
 import { MediaError } from './media-error.js'
 import {
@@ -15,7 +16,7 @@ const ATTENUATED_PEAK = 10 ** (-1 / 20)
 const ENCODER_ARGS = [
   '-c:a', 'aac', '-b:a', BIT_RATE,
   // Without noise substitution and intensity stereo, a decoded window equals a full decode.
-  '-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0',
+  '-aac_pns', '0', '-aac_is', '0',
   // Closes any gap in the source's timestamps. Packet 0 holds the encoder's priming samples.
   '-bsf:a', `setts=ts=(N-1)*${SAMPLES_PER_PACKET}`
 ]
@@ -48,19 +49,28 @@ async function measureSafeGain (source, mixFilter, signal) {
   return maxPeak > 1 ? ATTENUATED_PEAK / maxPeak : 1
 }
 
-/** Encodes and measures `source` in one ffmpeg run. Returns `{ measurement, packetLayout }`. */
+/** Encodes the output of `filter` and measures it in the same ffmpeg run. */
+function runEncoder ({ source, filter, outputPath, signal }, coder) {
+  return measureAudio(streamFfmpegOutput([
+    ...source.inputArgs,
+    '-filter_complex', `${filter},asplit[aac][pcm]`,
+    '-map', '[aac]', ...ENCODER_ARGS, '-aac_coder', coder, ...buildM4aOutputArgs(outputPath),
+    '-map', '[pcm]', ...PCM_OUTPUT_ARGS
+  ], { signal }))
+}
+
+/** Returns `{ measurement, packetLayout }`. */
 export async function encodeAudio ({ source, outputPath, trimStartMs, signal }) {
   const mixFilter = buildMixFilter(source, trimStartMs)
   const gain = await measureSafeGain(source, mixFilter, signal)
+  const encoding = { source, filter: `${mixFilter},volume=${gain}`, outputPath, signal }
 
-  const measurement = await measureAudio(streamFfmpegOutput([
-    ...source.inputArgs,
-    '-filter_complex', `${mixFilter},volume=${gain},asplit[aac][pcm]`,
-    '-map', '[aac]', ...ENCODER_ARGS, ...buildM4aOutputArgs(outputPath),
-    '-map', '[pcm]', ...PCM_OUTPUT_ARGS
-  ], { signal }))
+  const measurement = await runEncoder(encoding, 'fast')
   if (measurement.durationMs === 0) {
     throw new MediaError('unsupported_file', `source has no audio after trimStartMs ${trimStartMs}`)
+  }
+  if (await hasCoderOverload(outputPath, measurement, { signal })) {
+    await runEncoder(encoding, 'twoloop')
   }
 
   const packetLayout = await readPacketLayout(outputPath, { signal })

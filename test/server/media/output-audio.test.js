@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { measureToneAmplitude, readIndexedPackets } from '#test/helpers/audio-files/analysis.js'
+import {
+  buildAudioFile, buildWav, convertBytes, decodeChannels, getSineSample
+} from '#test/helpers/audio-files/index.js'
+
+const wavConversion = await convertBytes(buildWav({ durationMs: 2000, sampleRate: 44_100 }))
+
+function getChannelFrequencyHz (channelIndex) {
+  return 300 * (channelIndex + 1)
+}
+
+/** Converts a WAV with its own tone in each channel, and returns `[left, right]`. */
+async function convertTones ({ amplitude = 0.4, ...wavOptions }) {
+  const getSample = (seconds, channelIndex) =>
+    amplitude * getSineSample(seconds, getChannelFrequencyHz(channelIndex))
+  const { m4aBytes } = await convertBytes(buildWav({ ...wavOptions, getSample }))
+  return decodeChannels(m4aBytes)
+}
+
+/** Returns the amplitude of one source channel's tone on each side, to two decimals. */
+function measureChannelLevels (outputChannels, sourceChannelIndex) {
+  const frequencyHz = getChannelFrequencyHz(sourceChannelIndex)
+  return outputChannels
+    .map(samples => Number(measureToneAmplitude(samples, frequencyHz).toFixed(2)))
+}
+
+test('resamples to 48 kHz', () => {
+  assert.equal(wavConversion.packetIndex.sampleCount, 96_000)
+})
+
+test('encodes at 192 kbps', () => {
+  const byteCount = Buffer.concat(readIndexedPackets(wavConversion)).length
+
+  const kilobitsPerSecond = 8 * byteCount / wavConversion.durationMs
+
+  assert.ok(Math.abs(kilobitsPerSecond - 192) < 10, `kilobitsPerSecond is ${kilobitsPerSecond}`)
+})
+
+test('indexes exactly the bytes of the mdat box, which ends the file', () => {
+  const { m4aBytes } = wavConversion
+  const expectedBytes = m4aBytes.subarray(m4aBytes.indexOf('mdat') + 'mdat'.length)
+
+  assert.deepEqual(Buffer.concat(readIndexedPackets(wavConversion)), expectedBytes)
+})
+
+test('starts the index of an encoded take at the priming packet', () => {
+  assert.equal(wavConversion.packetIndex.firstPacketPts, -1024)
+})
+
+test('copies an m4a that is in the output format without changing a sample', async () => {
+  const sourceBytes = await buildAudioFile('m4a')
+
+  const { m4aBytes } = await convertBytes(sourceBytes)
+
+  assert.deepEqual(await decodeChannels(m4aBytes), await decodeChannels(sourceBytes))
+})
+
+test('leaves out the metadata of the source', async () => {
+  const sourceBytes = await buildAudioFile('m4a', { ffmpegArgs: ['-metadata', 'title=Mill Lane'] })
+
+  const { m4aBytes } = await convertBytes(sourceBytes)
+
+  assert.equal(sourceBytes.includes('Mill Lane'), true)
+  assert.equal(m4aBytes.includes('Mill Lane'), false)
+})
+
+test('puts mono on both sides at its own level', async () => {
+  const channels = await convertTones({ channelCount: 1 })
+
+  assert.deepEqual(measureChannelLevels(channels, 0), [0.4, 0.4])
+})
+
+test('keeps left and right apart', async () => {
+  const channels = await convertTones({ channelCount: 2 })
+
+  assert.deepEqual(measureChannelLevels(channels, 0), [0.4, 0])
+  assert.deepEqual(measureChannelLevels(channels, 1), [0, 0.4])
+})
+
+for (const channelCount of [6, 9, 32]) {
+  test(`mixes all ${channelCount} channels of a multitrack WAV`, async () => {
+    const channels = await convertTones({ channelCount })
+
+    const missingChannelIndexes = [...Array(channelCount).keys()]
+      .filter(channelIndex => Math.max(...measureChannelLevels(channels, channelIndex)) === 0)
+    assert.deepEqual(missingChannelIndexes, [])
+  })
+}
+
+test('keeps a loud pure tone, which the fast coder clips, at its level', async () => {
+  const channels = await convertTones({ amplitude: 0.8 })
+
+  assert.deepEqual(measureChannelLevels(channels, 0), [0.8, 0])
+})
+
+test('lowers float audio over full scale to -1 dBFS', async () => {
+  const channels = await convertTones({ isFloat: true, amplitude: 4 })
+
+  assert.deepEqual(measureChannelLevels(channels, 0), [0.89, 0])
+})
+
+test('keeps the level of float audio within full scale', async () => {
+  const channels = await convertTones({ isFloat: true, amplitude: 0.25 })
+
+  assert.deepEqual(measureChannelLevels(channels, 0), [0.25, 0])
+})
