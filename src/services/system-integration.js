@@ -38,7 +38,7 @@ import { buildAppLink } from '@takesheet/common/links.js'
  *
  * @typedef {object} Cover
  * @property {string} assetName A generated cover: the name of a file in assets/covers.
- * @property {?string} photoPath A photo that replaces it, relative to the Documents directory.
+ * @property {?string} photoUri The file:// URI of a photo that replaces it.
  *
  * @typedef {object} Shortcut
  * @property {string} id

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
+import { dirname } from 'node:path'
 import { test } from 'node:test'
 
+import { getAccountPaths } from '#core/storage/paths.js'
 import {
   findCaptures, findMissing, hasPath, listPaths, readAllText, readText, readXml
 } from '#test/helpers/native/project-files.js'
@@ -96,12 +98,14 @@ test('the voice activity handles every voice shortcut', () => {
   )
 })
 
-test('every kind of backup holds unsent recordings and no other files', () => {
+test('every kind of backup holds the directories of unsent work and no others', () => {
+  const { recordingDirectory, unsentImageDirectory } = getAccountPaths('user-id')
+  const expectedPaths = [dirname(recordingDirectory), dirname(unsentImageDirectory)]
   const legacyRules = readXml(`${XML_DIRECTORY}/backup_rules.xml`)['full-backup-content']
   const [rules] = readXml(`${XML_DIRECTORY}/data_extraction_rules.xml`)['data-extraction-rules']
 
   for (const [{ include }] of [legacyRules, rules['cloud-backup'], rules['device-transfer']]) {
     const fileRules = include.filter(rule => rule.domain === 'file')
-    assert.deepEqual(fileRules.map(rule => rule.path), ['recordings'])
+    assert.deepEqual(fileRules.map(rule => rule.path), expectedPaths)
   }
 })

@@ -1,1 +1,26 @@
-export default {}
+export default {
+  bandHeading: 'The band is playing',
+  noListening: 'What your band listens to shows up here.',
+  signInMessage: 'Sign in to hear your band and record takes.',
+  signIn: 'Sign in',
+  noTakes: 'No takes yet',
+  recordTake: 'Record a take',
+  playAlbum: 'Play {{title}}',
+  newTakeCount_one: '{{count}} new take',
+  newTakeCount_other: '{{count}} new takes',
+
+  justNow: 'just now',
+  minutesAgo: '{{value}} min ago',
+  hoursAgo: '{{value}} h ago',
+  daysAgo: '{{value}} d ago',
+  longAgo: 'a while ago',
+
+  commentsChannel: 'Comments',
+  takesChannel: 'New takes',
+  uploadsChannel: 'Uploads',
+
+  uploadingTitle: 'Uploading your takes',
+  uploadingText: 'You can put your phone away.',
+  waitingTitle: 'Takes are waiting to upload',
+  waitingText: 'They are safe on this phone. Open Takesheet to finish.'
+}
