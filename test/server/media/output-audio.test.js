@@ -6,6 +6,9 @@ import {
   buildAudioFile, buildWav, convertBytes, decodeChannels, getSineSample
 } from '#test/helpers/audio-files/index.js'
 
+// Leaves out the abrupt start and end of a one-second tone.
+const STEADY_SAMPLE_RANGE = [24_000, 43_200]
+
 const wavConversion = await convertBytes(buildWav({ durationMs: 2000, sampleRate: 44_100 }))
 
 function getChannelFrequencyHz (channelIndex) {
@@ -17,7 +20,7 @@ async function convertTones ({ amplitude = 0.4, ...wavOptions }) {
   const getSample = (seconds, channelIndex) =>
     amplitude * getSineSample(seconds, getChannelFrequencyHz(channelIndex))
   const { m4aBytes } = await convertBytes(buildWav({ ...wavOptions, getSample }))
-  return decodeChannels(m4aBytes)
+  return (await decodeChannels(m4aBytes)).map(samples => samples.subarray(...STEADY_SAMPLE_RANGE))
 }
 
 /** Returns the amplitude of one source channel's tone on each side, to two decimals. */
