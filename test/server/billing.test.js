@@ -5,6 +5,7 @@ import { Status } from '@apple/app-store-server-library'
 import { DAY_MS } from '@takesheet/common/time.js'
 import { createReceiptVerifier } from '#server/billing/receipt-verifier.js'
 import { SUBSCRIPTION_REFRESH_QUEUE } from '#server/billing/service.js'
+import { getPlan } from '#test/helpers/billing/fixtures.js'
 import { runDelayedJobs, runScheduledJob, waitForDueJobs } from '#test/helpers/jobs/index.js'
 import { startFakeAppStore } from '#test/helpers/platforms/fake-app-store.js'
 import { startFakePlayStore } from '#test/helpers/platforms/fake-play-store.js'
@@ -32,10 +33,6 @@ function postAppStorePurchase ({ client }, { receipt }) {
 
 function postPlayPurchase ({ client }, { token }) {
   return client.post('/billing/verify', { store: 'play_store', receipt: token })
-}
-
-async function getPlan ({ client }) {
-  return (await getResponseData(client.get('/me'))).plan
 }
 
 async function createAppStoreSubscriber (fields) {

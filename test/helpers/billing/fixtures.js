@@ -1,0 +1,35 @@
+// The purchases here need a test server that has the fake receipt verifier.
+import { createTestUser, getResponseData } from '#test/helpers/server/index.js'
+import { buildFakePurchase } from './fake-billing-service.js'
+
+export async function getPlan ({ client }) {
+  return (await getResponseData(client.get('/me'))).plan
+}
+
+export async function getPool ({ client }) {
+  return (await getResponseData(client.get('/seats'))).pool
+}
+
+export async function buySeats ({ client, user }, seatCount) {
+  const purchase = buildFakePurchase(`app.takesheet.seats${seatCount}`, user.id)
+  await getResponseData(client.post('/billing/verify', purchase))
+  return purchase
+}
+
+export function postSeatCode ({ client }, code) {
+  return client.post('/seats/redeem', { code })
+}
+
+/** Like `createTestUser`, with the seat `purchase` and the pool's `code`. */
+export async function createTeacher (testServer, { seatCount = 3, ...columns } = {}) {
+  const account = await createTestUser(testServer, columns)
+  const purchase = await buySeats(account, seatCount)
+  const { code } = await getPool(account)
+  return { ...account, purchase, code }
+}
+
+/** Like `createTestUser`, with a seat and the `albumId` shared with `teacher`. */
+export async function createStudent (testServer, teacher, columns) {
+  const account = await createTestUser(testServer, columns)
+  return { ...account, ...await getResponseData(postSeatCode(account, teacher.code)) }
+}
