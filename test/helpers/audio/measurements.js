@@ -56,11 +56,12 @@ export function findExcerptIndexes (samples, excerpt) {
  */
 export async function renderClicks (phone, durationMs) {
   const maxSpanMs = 5000
+  const clockStepMs = 100
   const clicks = []
   let clickEndFrame = 0
   for (let renderedMs = 0; renderedMs < durationMs; renderedMs += maxSpanMs) {
     const spanMs = Math.min(maxSpanMs, durationMs - renderedMs)
-    const { left, right, startFrame } = await phone.renderOutput(spanMs)
+    const { left, right, startFrame } = await phone.renderOutput(spanMs, clockStepMs)
     for (let index = 0; index < left.length; index++) {
       const amplitude = Math.abs(left[index] + right[index]) / 2
       if (amplitude < CLICK_ONSET_AMPLITUDE) continue

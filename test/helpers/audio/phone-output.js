@@ -10,7 +10,7 @@ import { renderPlaybacks } from './render-playbacks.js'
 setFlagsFromString('--expose-gc')
 const runGarbageCollector = runInNewContext('gc')
 
-const CLOCK_STEP_MS = 10
+const DEFAULT_CLOCK_STEP_MS = 10
 
 export async function collectGarbage () {
   // A WeakRef keeps its target alive until the current task ends.
@@ -60,10 +60,10 @@ export function createPhoneOutput ({ latencyMs = 0, beforeDecode } = {}) {
   }
 
   /** Advances time and delivers ended events. Decoding takes no time on this clock. */
-  async function advanceTime (durationMs) {
+  async function advanceTime (durationMs, stepMs = DEFAULT_CLOCK_STEP_MS) {
     await waitForDecodes()
-    for (let stepMs = 0; stepMs < durationMs; stepMs += CLOCK_STEP_MS) {
-      blockThread(CLOCK_STEP_MS)
+    for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= stepMs) {
+      blockThread(Math.min(stepMs, remainingMs))
       phoneContext.dispatchEndedEvents()
       resolveDueTimers()
       await waitForDecodes()
@@ -81,8 +81,8 @@ export function createPhoneOutput ({ latencyMs = 0, beforeDecode } = {}) {
    *
    * @returns {Promise<{ left: Float32Array, right: Float32Array, startFrame: number }>}
    */
-  async function renderOutput (durationMs) {
-    await advanceTime(durationMs)
+  async function renderOutput (durationMs, stepMs) {
+    await advanceTime(durationMs, stepMs)
     const startFrame = renderedFrame
     const [left, right] = await renderPlaybacks(state.playbacks, startFrame, state.currentFrame)
     discardOutput()
