@@ -5,15 +5,13 @@ import { FONTS } from './typography.js'
 /** The advance width of one glyph, as a fraction of the font size. */
 const ADVANCE_RATIO_BY_FONT = { [FONTS.regular]: 0.6, [FONTS.bold]: 0.6, [FONTS.display]: 7 / 11 }
 
-/** Returns how many glyphs of `textStyle` fit in `width`, at least 1. */
-export function countColumns (width, { fontFamily, fontSize, letterSpacing = 0 }, fontScale) {
-  const glyphWidth = fontSize * fontScale * ADVANCE_RATIO_BY_FONT[fontFamily] + letterSpacing
-  return Math.max(1, Math.floor(width / glyphWidth))
+export function getGlyphWidth ({ fontFamily, fontSize, letterSpacing = 0 }, fontScale = 1) {
+  return fontSize * fontScale * ADVANCE_RATIO_BY_FONT[fontFamily] + letterSpacing
 }
 
-/** Returns the factor by which `textStyle` must be scaled for `text` to fill `width`. */
-export function getFittingScale (text, width, { fontFamily, fontSize, letterSpacing = 0 }) {
-  return width / (text.length * (fontSize * ADVANCE_RATIO_BY_FONT[fontFamily] + letterSpacing))
+/** Returns how many glyphs of `textStyle` fit in `width`, at least 1. */
+export function countColumns (width, textStyle, fontScale) {
+  return Math.max(1, Math.floor(width / getGlyphWidth(textStyle, fontScale)))
 }
 
 function countParagraphLines (paragraph, columnCount) {
@@ -36,4 +34,15 @@ export function countWrappedLines (text, columnCount) {
   return text
     .split('\n')
     .reduce((sum, paragraph) => sum + countParagraphLines(paragraph, columnCount), 0)
+}
+
+/** Returns the fewest columns in which `text` needs no more lines than in `maxColumnCount`. */
+export function getBalancedColumnCount (text, maxColumnCount) {
+  const lineCount = countWrappedLines(text, maxColumnCount)
+  const minColumnCount = Math.max(1, ...text.split(/\s/).map(word => word.length))
+  let columnCount = maxColumnCount
+  while (columnCount > minColumnCount && countWrappedLines(text, columnCount - 1) === lineCount) {
+    columnCount--
+  }
+  return columnCount
 }

@@ -1,17 +1,28 @@
 import { Children } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SPACING } from '#styles/index.js'
+import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
+import { getButtonWidth } from './button.jsx'
 
-/** Stretches buttons across a row, and wraps them before a label would be cut. */
+/** Gives Buttons equal widths if every label fits; otherwise they keep their own and wrap. */
 export function ButtonRow ({ style, children }) {
+  const { fontScale } = useWindowDimensions()
+  const [width, handleLayout] = useLayoutWidth()
+  const buttons = Children.toArray(children)
+  const equalWidth = width / buttons.length - SPACING.sm
+  const isEqual = buttons.every(({ props }) => getButtonWidth(props, fontScale) <= equalWidth)
+
   return (
-    <View style={[styles.row, style]}>
-      {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
+    <View onLayout={handleLayout} style={[styles.row, style]}>
+      {buttons.map(button => (
+        <View key={button.key} style={isEqual ? styles.equalCell : styles.cell}>{button}</View>
+      ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: SPACING.sm },
+  equalCell: { flex: 1 },
   cell: { flexGrow: 1, maxWidth: '100%' }
 })

@@ -1,11 +1,20 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { BORDER_WIDTH, getHitSlop, SIZES, SPACING, useTheme } from '#styles/index.js'
+import {
+  BORDER_WIDTH,
+  getGlyphWidth,
+  getHitSlop,
+  SIZES,
+  SPACING,
+  TEXT_STYLES,
+  useTheme
+} from '#styles/index.js'
 import { useDelayedFlag } from '#views/hooks/use-delayed-flag.js'
 import { Icon } from '../text/icon.jsx'
 import { Text } from '../text/text.jsx'
 import { Touchable } from './touchable.jsx'
 
 const ICON_SIZE = 20
+const HORIZONTAL_PADDING = 10
 
 const TOKENS_BY_VARIANT = {
   accent: { text: 'textOnAccent', fill: 'accent', border: 'accent' },
@@ -15,6 +24,14 @@ const TOKENS_BY_VARIANT = {
   ghost: { text: 'textMuted' }
 }
 const SELECTED_TOKENS = { text: 'accentText', fill: 'accentBackground', border: 'accent' }
+
+/** Returns the width that a Button with these props needs to show its label on one line. */
+export function getButtonWidth ({ label = '', icon, isSmall }, fontScale) {
+  const textStyle = isSmall ? TEXT_STYLES.smallButton : TEXT_STYLES.button
+  const labelWidth = label.length * getGlyphWidth(textStyle, fontScale)
+  const iconWidth = icon ? ICON_SIZE + SPACING.sm : 0
+  return labelWidth + iconWidth + 2 * (HORIZONTAL_PADDING + BORDER_WIDTH)
+}
 
 /**
  * `variant` is a key of TOKENS_BY_VARIANT. A boolean `isSelected` makes it a toggle. While
@@ -81,10 +98,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: SIZES.control,
     paddingVertical: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: HORIZONTAL_PADDING,
     borderWidth: BORDER_WIDTH
   },
-  small: { minHeight: SIZES.smallControl, paddingHorizontal: SPACING.md - BORDER_WIDTH },
+  small: { minHeight: SIZES.smallControl },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

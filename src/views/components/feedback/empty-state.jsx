@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { IconTile } from '../artwork/icon-tile.jsx'
 import { RecordSleeve } from '../artwork/record-sleeve.jsx'
-import { Text } from '../text/text.jsx'
+import { BalancedText } from '../text/balanced-text.jsx'
 
 /**
  * Centres a drawing, `title`, `message` and buttons (`children`) in the free space of a scrolling
@@ -17,11 +17,11 @@ export function EmptyState ({ icon, title, message, isCompact = false, style, ch
         ? <IconTile icon={icon} size={drawingHeight} />
         : <RecordSleeve height={drawingHeight} />}
       <View style={styles.text}>
-        <Text role='heading' variant={isCompact ? 'bodyBold' : 'title'} align='center'>
+        <BalancedText role='heading' variant={isCompact ? 'bodyBold' : 'title'}>
           {title}
-        </Text>
+        </BalancedText>
         {Boolean(message) && (
-          <Text variant='paragraph' colour='textMuted' align='center'>{message}</Text>
+          <BalancedText variant='paragraph' colour='textMuted'>{message}</BalancedText>
         )}
       </View>
       {children && <View style={styles.actions}>{children}</View>}
@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
     paddingHorizontal: PAGE_MARGIN
   },
-  text: { gap: SPACING.md, width: '100%', maxWidth: 310 },
+  text: { gap: SPACING.md, width: '100%' },
   actions: { gap: SPACING.sm, width: '100%', maxWidth: 264 }
 })

@@ -36,7 +36,7 @@ const createStyles = ({ colours }) => StyleSheet.create({
     justifyContent: 'center',
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    backgroundColor: colours.textMuted
+    backgroundColor: colours.waveformUnplayed
   },
   thumbOn: { backgroundColor: colours.paper }
 })

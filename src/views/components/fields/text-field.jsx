@@ -118,6 +118,6 @@ const createStyles = ({ colours }) => StyleSheet.create({
     fontSize,
     color: colours.textPrimary
   },
-  afterLeading: { paddingHorizontal: SPACING.sm },
+  afterLeading: { paddingHorizontal: SPACING.sm, fontSize: TEXT_STYLES.paragraph.fontSize },
   multiline: { paddingVertical: VERTICAL_PADDING, lineHeight, verticalAlign: 'top' }
 })

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native'
-import { getFittingScale, MAX_HEADING_FONT_SCALE, SPACING, TEXT_STYLES } from '#styles/index.js'
+import { getGlyphWidth, MAX_HEADING_FONT_SCALE, SPACING, TEXT_STYLES } from '#styles/index.js'
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import { Text } from './text.jsx'
 
@@ -11,7 +11,7 @@ export function PageHeading ({ style, children }) {
   const [width, handleLayout] = useLayoutWidth()
   // The margin absorbs the rounding of glyph positions to pixels.
   const fittingScale = width > SPACING.xs
-    ? getFittingScale(children, width - SPACING.xs, TEXT_STYLES.pageHeading)
+    ? (width - SPACING.xs) / (children.length * getGlyphWidth(TEXT_STYLES.pageHeading))
     : Infinity
   const scale = Math.min(fontScale, MAX_HEADING_FONT_SCALE, fittingScale)
   const scaledStyle = {
