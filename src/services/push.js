@@ -11,8 +11,8 @@ export function createPushService () {
     getPermissionStatus: () => Push.getPermissionStatus(),
     requestPermission: () => Push.requestPermission(),
     /**
-     * Resolves with `{ token, platform, environment }`. It stays pending while the phone is
-     * offline, and rejects in a build without push credentials.
+     * Resolves with `{ token, platform, environment }`. Offline, it stays pending on iOS and
+     * rejects on Android. It also rejects in a build without push credentials.
      */
     getDeviceToken: () => Push.getDeviceToken(),
     /** Starts delivery for the `token` string that `getDeviceToken` returned. */

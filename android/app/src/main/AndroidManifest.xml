@@ -26,9 +26,10 @@
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}">
 
+    <!-- Recreating this activity on a configuration change would end a recording. -->
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="density|fontScale|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:exported="true"
       android:launchMode="singleTask"
       android:screenOrientation="portrait"
