@@ -14,7 +14,7 @@ import { seedDatabase } from './seed/index.js'
 import { createFakePlatforms, refuseRemoteVerification } from './server/platform-fakes.js'
 import { startPreviewServer } from './server/preview-server.js'
 import { createPushRelay } from './server/push-relay.js'
-import { createSignedInClient, createSignInLink } from './server/sign-in-links.js'
+import { createSignedInClient, createTestSession } from './server/test-sessions.js'
 import { registerViteFiles } from './server/vite-files.js'
 
 const ALL_INTERFACES = '0.0.0.0'
@@ -66,7 +66,7 @@ async function startServers () {
     pushRelay,
     registerFiles: registerViteFiles,
     listEmails: () => inbox.messages,
-    createSignInLink: email => createSignInLink(context, email)
+    createTestSession: email => createTestSession(context, email)
   })
   shutdownSteps.push(preview.close)
 

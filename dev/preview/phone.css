@@ -1,6 +1,7 @@
 @import './fonts.css';
 
 :root {
+  color-scheme: light dark;
   --top-inset: 52px;
   --bottom-inset: 34px;
 }

@@ -1,9 +1,11 @@
 // The dev entry point of the app: what index.js is on a phone, with browser stand-ins.
 import { createRoot } from 'react-dom/client'
 
+import { encodeStoredValue } from '#core/storage/index.js'
 import { App } from '#views/app.jsx'
 
 import { createDevice } from './device.js'
+import { requestDevServer } from './request-dev-server.js'
 import captureProcessorUrl from './services/capture-processor.js?url'
 import { createPreviewServices } from './services/index.js'
 import { createSystemUi } from './system-ui/store.js'
@@ -11,13 +13,17 @@ import { SystemOverlay } from './system-ui/system-overlay.jsx'
 import { reserveHeldTouches } from './touch-behaviour.js'
 import './phone.css'
 
-const device = createDevice(new URLSearchParams(location.search).get('device'))
+const parameters = new URLSearchParams(location.search)
+const device = createDevice(parameters.get('device'))
 const systemUi = createSystemUi()
 const { services, controls } = createPreviewServices({ device, systemUi, captureProcessorUrl })
 
-// `link` launches the app once, so a reload must not repeat it.
-const launchUrl = new URLSearchParams(location.search).get('link')
-if (launchUrl) controls.openLink(launchUrl)
+if (parameters.has('signIn')) {
+  const session = await requestDevServer('POST', '/sessions', { email: parameters.get('signIn') })
+  await services.keychain.writeSecret(encodeStoredValue(session))
+}
+if (parameters.has('link')) controls.openLink(parameters.get('link'))
+// A reload keeps the device, and repeats neither the sign-in nor the link.
 history.replaceState(null, '', `?device=${device.id}`)
 
 // The preview server may have restarted since it last heard this device's settings.

@@ -1,10 +1,10 @@
 /** The routes behind the preview's panel and stand-ins. The API serves none of them. */
 export async function registerDevRoutes (server, options) {
-  const { deviceProxy, pushRelay, listEmails, createSignInLink } = options
+  const { deviceProxy, pushRelay, listEmails, createTestSession } = options
 
   server.get('/emails', async () => ({ emails: listEmails() }))
 
-  server.post('/sign-in-links', async ({ body }) => ({ url: await createSignInLink(body.email) }))
+  server.post('/sessions', ({ body }) => createTestSession(body.email))
 
   server.put('/devices/:deviceId/connection', async ({ params, body }) => {
     deviceProxy.setConnection(params.deviceId, body)

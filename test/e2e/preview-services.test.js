@@ -6,6 +6,9 @@ import { SAMPLE_RATE } from '@takesheet/common/takes.js'
 
 import { decodeChannels } from '#test/helpers/audio-files/index.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
+import {
+  createComment, createMember, createReadyTake, getResponseData, waitUntil
+} from '#test/helpers/server/index.js'
 import { describeServices } from '#test/helpers/services/describe-services.js'
 import { createFakeServices } from '#test/helpers/services/index.js'
 
@@ -22,9 +25,31 @@ test('the stand-ins have the same members as the fakes', async () => {
   const { device, controls, ...fakeServices } = createFakeServices({ serverUrl: '' })
 
   const servicesHandle = await page.evaluateHandle(() => window.phone.services)
-  const { components, ...description } = await servicesHandle.evaluate(describeServices)
+  const description = await servicesHandle.evaluate(describeServices)
 
   assert.deepEqual(description, describeServices(fakeServices))
+})
+
+test('a device that opens with a user stores that user’s album', async () => {
+  const { user, album } = await createReadyTake(harness.server)
+
+  const { listFilePaths } = await harness.openDevice({ user })
+
+  await waitUntil('the album file', async () => (await listFilePaths()).join().includes(album.id))
+})
+
+test('a push shows on a locked phone, and a tap on it unlocks the phone', async () => {
+  const owner = await createReadyTake(harness.server)
+  const member = await createMember(harness.server, owner)
+  const { page, updateSettings } = await harness.openDevice()
+  const deviceToken = await page.evaluate(() => window.phone.services.push.getDeviceToken())
+  await getResponseData(owner.client.put('/me/push-token', { ...deviceToken, locale: 'en' }))
+  await updateSettings({ isPushRegistered: true, isLocked: true })
+  await createComment(member.client, { takeId: owner.take.id, body: 'late snare' })
+
+  await page.getByRole('button', { name: /late snare/ }).tap()
+
+  await page.getByRole('button', { name: 'Unlock' }).waitFor({ state: 'detached' })
 })
 
 test('a recording in progress is a playable file after a restart', async () => {

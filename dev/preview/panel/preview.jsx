@@ -1,41 +1,31 @@
 import { useEffect, useState } from 'react'
 
-import { requestDevServer } from '../request-dev-server.js'
 import { Inbox } from './inbox.jsx'
 import { PhoneColumn } from './phone-column.jsx'
 import { TestLogins } from './test-logins.jsx'
 
-async function signInIfSignedOut (controls, email) {
-  if (await controls.hasSession()) return
-  const { url } = await requestDevServer('POST', '/sign-in-links', { email })
-  controls.openLink(url)
-}
-
 /** Returns the controls of the app in the frame, which are new after each launch. */
-function usePhoneControls (signInEmail) {
+function usePhoneControls () {
   const [controls, setControls] = useState(null)
 
   useEffect(() => {
-    const listeners = new AbortController()
-    const { signal } = listeners
-    window.addEventListener('phonelaunch', event => setControls(event.detail), { signal })
-    if (signInEmail) {
-      const handleFirstLaunch = event => signInIfSignedOut(event.detail, signInEmail)
-      window.addEventListener('phonelaunch', handleFirstLaunch, { signal, once: true })
-    }
-    return () => listeners.abort()
-  }, [signInEmail])
+    const handleLaunch = event => setControls(event.detail)
+    window.addEventListener('phonelaunch', handleLaunch)
+    return () => window.removeEventListener('phonelaunch', handleLaunch)
+  }, [])
 
   return controls
 }
 
 export function Preview ({ deviceId, signInEmail }) {
-  const controls = usePhoneControls(signInEmail)
+  const controls = usePhoneControls()
   const [isPanelOpen, setPanelOpen] = useState(false)
+  const query = new URLSearchParams({ device: deviceId })
+  if (signInEmail) query.set('signIn', signInEmail)
 
   return (
     <main data-panel-open={isPanelOpen}>
-      <iframe title='Phone' src={`/phone.html?device=${deviceId}`} />
+      <iframe title='Phone' src={`/phone.html?${query}`} />
       <button
         className='panel-toggle'
         aria-expanded={isPanelOpen}

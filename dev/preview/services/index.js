@@ -117,8 +117,7 @@ export function createPreviewServices ({ device, systemUi, captureProcessorUrl }
     restartApp: () => location.reload(),
     updateSettings: device.updateSettings,
     listFilePaths: fileStore.listPaths,
-    getLog: () => device.log,
-    hasSession: async () => await services.keychain.readSecret() !== null
+    getLog: () => device.log
   }
 
   return { services, controls }

@@ -46,7 +46,7 @@ function createPhoneActions (page, launchApp) {
     /** Kills the app and launches it again, by `link` or with `sharedFiles` if they are given. */
     async restartApp ({ link, sharedFiles } = {}) {
       if (sharedFiles) await callFileControl(page, 'queueFiles', sharedFiles)
-      await launchApp(link)
+      await launchApp(link && { link })
     },
 
     /** Taps `locator`, and chooses `files` in the picker that it opens. */
@@ -72,19 +72,18 @@ function createPhoneActions (page, launchApp) {
   }
 }
 
-/** Launches the app on a new phone in `context`, and signs in by `signInUrl` if it is given. */
-export async function createDevice ({ context, previewUrl, signInUrl }) {
+/** Launches the app on a new phone in `context`, signed in as `email` if it is given. */
+export async function createDevice ({ context, previewUrl, email }) {
   const deviceId = randomUUID()
   const page = await context.newPage()
 
-  async function launchApp (link) {
-    const query = new URLSearchParams({ device: deviceId, ...(link && { link }) })
+  async function launchApp (parameters) {
+    const query = new URLSearchParams({ device: deviceId, ...parameters })
     await page.goto(`${previewUrl}/phone.html?${query}`)
     await page.waitForFunction(() => Boolean(window.phone))
   }
 
-  await launchApp(signInUrl)
-  if (signInUrl) await waitUntil('the sign-in', () => callControl(page, 'hasSession'))
+  await launchApp(email && { signIn: email })
 
   return {
     page,

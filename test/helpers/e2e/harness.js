@@ -8,7 +8,7 @@ import { PROJECT_DIRECTORY } from '#dev/environment.js'
 import { createFakePlatforms } from '#dev/server/platform-fakes.js'
 import { startPreviewServer } from '#dev/server/preview-server.js'
 import { createPushRelay } from '#dev/server/push-relay.js'
-import { createSignedInClient, createSignInLink } from '#dev/server/sign-in-links.js'
+import { createSignedInClient, createTestSession } from '#dev/server/test-sessions.js'
 import { startTestServer } from '#test/helpers/server/index.js'
 
 import { launchBrowser } from './browser.js'
@@ -39,7 +39,7 @@ export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
     pushRelay,
     registerFiles: async instance => instance.register(fastifyStatic, { root: BUILD_DIRECTORY }),
     listEmails: () => server.inbox.messages,
-    createSignInLink: email => createSignInLink(server.context, email)
+    createTestSession: email => createTestSession(server.context, email)
   })
   const pageErrors = []
 
@@ -67,7 +67,7 @@ export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
       return createDevice({
         context: await openContext({ ...PHONE_CONTEXT_OPTIONS, ...contextOptions }),
         previewUrl: preview.url,
-        signInUrl: user && await createSignInLink(server.context, user.email)
+        email: user?.email
       })
     },
 

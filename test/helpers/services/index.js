@@ -5,6 +5,13 @@ import { createFakeFileSystem } from './fake-file-system.js'
 import { createFakeSharing } from './fake-sharing.js'
 import { createFakeSystem } from './fake-system.js'
 
+const COMPONENTS = {
+  LinearGradient: ({ children }) => children,
+  RoutePicker: ({ children }) => children,
+  PlatformSignInButton: () => null,
+  StreamPlayerHost: () => null
+}
+
 /** Makes every method of `service` hang, as the calls of a killed process never return. */
 function suspendService (service) {
   for (const methodName of Object.keys(service)) {
@@ -13,7 +20,7 @@ function suspendService (service) {
 }
 
 /**
- * Returns in-memory fakes of every service except `components`, plus two fields for tests:
+ * Returns in-memory fakes of every service, plus two fields for tests:
  * `device`, the phone's state, and `controls`, which emits the phone's events.
  */
 export function createFakeServices (options = {}) {
@@ -37,6 +44,7 @@ export function createFakeServices (options = {}) {
     serverUrl,
     platform,
     billing,
+    components: COMPONENTS,
     ...files.services,
     ...system.services,
     ...sharing.services,

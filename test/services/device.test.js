@@ -1,0 +1,74 @@
+import NetInfo from '@react-native-community/netinfo'
+import { AppState } from 'react-native'
+import { setGenericPassword } from 'react-native-keychain'
+
+import { createAppState } from '#services/app-state.js'
+import { createKeyValueStorage } from '#services/key-value-storage.js'
+import { createKeychain } from '#services/keychain.js'
+import { createNetwork } from '#services/network.js'
+import { collectEvents, emitNativeEvent } from '#test/helpers/jest/native-events.js'
+
+describe('keychain', () => {
+  test('has no secret on a new phone', async () => {
+    expect(await createKeychain().readSecret()).toBeNull()
+  })
+
+  test('keeps the secret on this device, readable while locked', async () => {
+    await createKeychain().writeSecret('token')
+
+    const [, , options] = setGenericPassword.mock.lastCall
+    expect(options.accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly')
+  })
+
+  test('rejects when the secret was not stored', async () => {
+    setGenericPassword.mockResolvedValueOnce(false)
+
+    await expect(createKeychain().writeSecret('token')).rejects.toThrow('refused')
+  })
+})
+
+test('key-value storage lists only the keys that remain', async () => {
+  const storage = createKeyValueStorage()
+  await storage.writeValue('kept', '1')
+  await storage.writeValue('removed', '2')
+
+  await storage.removeValue('removed')
+
+  expect(await storage.listKeys()).toEqual(['kept'])
+})
+
+describe('network', () => {
+  test('turns off the probe of a third-party server', () => {
+    createNetwork()
+
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false)
+  })
+
+  test.each([
+    [{ type: 'cellular', isConnected: true }, { isConnected: true, isCellular: true }],
+    [{ type: 'none', isConnected: false }, { isConnected: false, isCellular: false }],
+    [{ type: 'unknown', isConnected: null }, { isConnected: true, isCellular: false }]
+  ])('reports %j as %j', (state, expectedStatus) => {
+    const statuses = collectEvents(createNetwork().subscribeToStatus)
+
+    NetInfo.addEventListener.mock.lastCall[0](state)
+
+    expect(statuses).toEqual([expectedStatus])
+  })
+})
+
+describe('app state', () => {
+  async function collectActivity (states) {
+    const activity = collectEvents(createAppState().subscribeToActivity)
+    for (const state of states) await emitNativeEvent(AppState.addEventListener, 'change', state)
+    return activity
+  }
+
+  test('reports leaving and returning once each', async () => {
+    expect(await collectActivity(['inactive', 'background', 'active'])).toEqual([false, true])
+  })
+
+  test('stays active under a system prompt', async () => {
+    expect(await collectActivity(['inactive', 'active'])).toEqual([])
+  })
+})
