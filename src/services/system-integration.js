@@ -66,9 +66,10 @@ function keepTimersRunning () {
   return new Promise(() => {})
 }
 
+AppRegistry.registerHeadlessTask(BACKGROUND_UPLOAD_TASK_NAME, () => keepTimersRunning)
+
 export function createSystemIntegrationService () {
   const { SystemIntegration } = NativeModules
-  AppRegistry.registerHeadlessTask(BACKGROUND_UPLOAD_TASK_NAME, () => keepTimersRunning)
 
   return {
     /** @param {SystemSnapshot} snapshot */

@@ -45,6 +45,7 @@
         <category android:name="android.intent.category.BROWSABLE" />
         <data android:scheme="https" />
         <data android:host="${linkHost}" />
+        <data android:host="open.${linkHost}" />
         <data android:pathPrefix="/invite/" />
         <data android:pathPrefix="/seat/" />
         <data android:pathPrefix="/sign-in/" />
