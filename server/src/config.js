@@ -4,9 +4,12 @@ import { envSchema } from 'env-schema'
 import { convertToCamelCase } from './database/identifiers.js'
 
 const MIN_SIGNING_SECRET_LENGTH = 32
+const SHA256_FINGERPRINT = '[0-9A-Fa-f]{2}(:[0-9A-Fa-f]{2}){31}'
 
 const text = { type: 'string' }
 const port = { type: 'integer', minimum: 0, maximum: 65_535 }
+const origin = { type: 'string', pattern: '^https?://[^/?#\\s]+/?$' }
+const httpsUrl = { type: 'string', pattern: '^https://\\S+$' }
 
 const environmentSchema = {
   type: 'object',
@@ -19,7 +22,7 @@ const environmentSchema = {
     DATABASE_POOL_SIZE: { type: 'integer', minimum: 2, default: 10 },
     HOST: { type: 'string', default: '127.0.0.1' },
     PORT: { ...port, default: 3000 },
-    PUBLIC_URL: { type: 'string', pattern: '^https?://[^/?#\\s]+/?$' },
+    PUBLIC_URL: origin,
     MEDIA_DIRECTORY: text,
     SMTP_URL: { type: 'string', pattern: '^smtps?://' },
     MAIL_FROM: text,
@@ -46,7 +49,14 @@ const environmentSchema = {
     APP_STORE_KEY_PATH: text,
     APP_STORE_APP_ID: { type: 'integer' },
     GOOGLE_WEB_CLIENT_ID: text,
-    GOOGLE_SERVICE_ACCOUNT_PATH: text
+    GOOGLE_SERVICE_ACCOUNT_PATH: text,
+
+    ALTERNATE_LINK_URL: origin,
+    APP_STORE_URL: httpsUrl,
+    PLAY_STORE_URL: httpsUrl,
+    ANDROID_CERTIFICATE_FINGERPRINTS: {
+      type: 'string', pattern: `^${SHA256_FINGERPRINT}(, *${SHA256_FINGERPRINT})*$`
+    }
   }
 }
 

@@ -9,6 +9,7 @@ import { convertSource } from '#server/media/convert-source.js'
 import {
   buildAudioFile, buildWav, convertBytes, getPulseSample, runInTemporaryDirectory
 } from '#test/helpers/audio-files/index.js'
+import { assertNear } from '#test/helpers/audio/measurements.js'
 
 const MAX_CODEC_PADDING_MS = 60
 const PICTURE_INPUT_ARGS = ['-filter_complex', 'color=size=16x16:rate=1:duration=1']
@@ -34,11 +35,6 @@ const REFUSED_FILES = [
   { name: 'a video', format: 'm4a', ffmpegArgs: [...PICTURE_INPUT_ARGS, '-c:v', 'mpeg4'] }
 ]
 
-function assertDuration (durationMs, expectedMs) {
-  const message = `durationMs is ${durationMs}, expected ${expectedMs}`
-  assert.ok(Math.abs(durationMs - expectedMs) <= MAX_CODEC_PADDING_MS, message)
-}
-
 for (const { name, format, ...options } of ACCEPTED_FILES) {
   test(`imports ${name}`, async () => {
     const bytes = await buildAudioFile(format, options)
@@ -46,7 +42,7 @@ for (const { name, format, ...options } of ACCEPTED_FILES) {
     const { sourceExtension, durationMs } = await convertBytes(bytes)
 
     assert.equal(sourceExtension, format)
-    assertDuration(durationMs, 1000)
+    assertNear(durationMs, 1000, MAX_CODEC_PADDING_MS)
   })
 }
 
@@ -74,7 +70,7 @@ test('measures a VBR mp3 without a Xing header by its samples', async () => {
 
   const { durationMs } = await convertBytes(bytes)
 
-  assertDuration(durationMs, 6000)
+  assertNear(durationMs, 6000, MAX_CODEC_PADDING_MS)
 })
 
 test('imports an mp3 whose sample rate changes', async () => {
@@ -84,7 +80,7 @@ test('imports an mp3 whose sample rate changes', async () => {
 
   const { durationMs } = await convertBytes(Buffer.concat(parts))
 
-  assertDuration(durationMs / parts.length, 1000)
+  assertNear(durationMs / parts.length, 1000, MAX_CODEC_PADDING_MS)
 })
 
 test('refuses text', async () => {

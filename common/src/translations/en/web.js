@@ -1,1 +1,71 @@
-export default {}
+export default {
+  languageName: 'English',
+  languageLinks: 'Language',
+  legalLinks: 'About Takesheet',
+  openInApp: 'Open in app',
+  copyCode: 'Copy code',
+  codeCopied: 'Copied',
+  inAppBrowser: {
+    title: 'Open this page in your phone’s browser.',
+    body: 'Takesheet may not open from inside another app. Tap its menu, then “Open in browser”.'
+  },
+  install: {
+    title: 'Don’t have the app?',
+    body: `Install Takesheet, then open this link again. If nothing happens, open it in your
+      phone’s browser or paste it into the app.`
+  },
+  invite: {
+    label: '{{name}} invited you to',
+    body: 'Join {{names}} to listen, comment and add takes.',
+    unnamedMember: 'a bandmate',
+    isFree: 'Joining is free.',
+    expiresInHours: 'Link expires in {{hours}} h.',
+    expiresInMinutes: 'Link expires in {{minutes}} min.'
+  },
+  seat: {
+    title: 'Your teacher invited you to take a seat',
+    body: 'A seat gives you {{hours}} hours of storage and an album shared with your teacher.',
+    codeLabel: 'Seat code'
+  },
+  signIn: {
+    title: 'Finish signing in',
+    openOrPaste: 'Open the app on this phone, or paste the code into its sign-in screen.',
+    paste: 'Open Takesheet on your phone and paste this code into its sign-in screen.',
+    codeLabel: 'Sign-in code',
+    warning: 'It works once. Don’t share it.'
+  },
+  errors: {
+    inviteExpired: {
+      title: 'This link has expired, ask for a new one',
+      body: 'Links last one day. Anyone in the album can send you another.'
+    },
+    inviteInvalid: {
+      title: 'This link isn’t valid',
+      body: 'It may be incomplete or revoked. Anyone in the album can send you another.'
+    },
+    seatsEnded: {
+      title: 'These seats have ended',
+      body: 'The subscription behind this link is no longer active. Ask your teacher about it.'
+    },
+    seatCodeInvalid: {
+      title: 'This seat code isn’t valid',
+      body: 'It may have been replaced. Ask your teacher for the current one.'
+    },
+    signInCodeInvalid: {
+      title: 'Link invalid or expired',
+      body: 'A sign-in link works once, within {{minutes}} minutes. Ask for a new one in the app.'
+    },
+    malformedLink: {
+      title: 'This link is incomplete',
+      body: 'Copy the whole link from your message and try again.'
+    },
+    rateLimited: {
+      title: 'Too many requests',
+      body: 'Wait a few minutes, then reload this page.'
+    },
+    unavailable: {
+      title: 'This page couldn’t load',
+      body: 'The problem is on our side. Reload it in a moment.'
+    }
+  }
+}

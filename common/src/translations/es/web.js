@@ -1,1 +1,71 @@
-export default {}
+export default {
+  languageName: 'Español',
+  languageLinks: 'Idioma',
+  legalLinks: 'Acerca de Takesheet',
+  openInApp: 'Abrir en la app',
+  copyCode: 'Copiar código',
+  codeCopied: 'Copiado',
+  inAppBrowser: {
+    title: 'Abre esta página en el navegador del teléfono.',
+    body: 'Puede que Takesheet no se abra desde otra app. Toca su menú y «Abrir en el navegador».'
+  },
+  install: {
+    title: '¿No tienes la app?',
+    body: `Instala Takesheet y vuelve a abrir este enlace. Si no pasa nada, ábrelo en el navegador
+      del teléfono o pégalo en la app.`
+  },
+  invite: {
+    label: '{{name}} te ha invitado a',
+    body: 'Únete a {{names}} para escuchar, comentar y añadir tomas.',
+    unnamedMember: 'alguien del grupo',
+    isFree: 'Unirse es gratis.',
+    expiresInHours: 'El enlace caduca en {{hours}} h.',
+    expiresInMinutes: 'El enlace caduca en {{minutes}} min.'
+  },
+  seat: {
+    title: 'Tu profe te ofrece una plaza',
+    body: 'Una plaza te da {{hours}} horas de almacenamiento y un álbum compartido con tu profe.',
+    codeLabel: 'Código de plaza'
+  },
+  signIn: {
+    title: 'Termina de iniciar sesión',
+    openOrPaste: 'Abre la app en este teléfono o pega el código en su pantalla de acceso.',
+    paste: 'Abre Takesheet en tu teléfono y pega este código en su pantalla de acceso.',
+    codeLabel: 'Código de acceso',
+    warning: 'Sirve una sola vez. No lo compartas.'
+  },
+  errors: {
+    inviteExpired: {
+      title: 'Este enlace ha caducado, pide uno nuevo',
+      body: 'Los enlaces duran un día. Cualquier miembro del álbum puede enviarte otro.'
+    },
+    inviteInvalid: {
+      title: 'Este enlace no es válido',
+      body: 'Puede estar incompleto o revocado. Cualquier miembro del álbum puede enviarte otro.'
+    },
+    seatsEnded: {
+      title: 'Estas plazas han finalizado',
+      body: 'La suscripción de este enlace ya no está activa. Pregunta a tu profe.'
+    },
+    seatCodeInvalid: {
+      title: 'Este código de plaza no es válido',
+      body: 'Puede que lo hayan cambiado. Pide el actual a tu profe.'
+    },
+    signInCodeInvalid: {
+      title: 'Enlace no válido o caducado',
+      body: 'Un enlace de acceso sirve una vez y dura {{minutes}} minutos. Pide otro en la app.'
+    },
+    malformedLink: {
+      title: 'Este enlace está incompleto',
+      body: 'Copia el enlace entero del mensaje e inténtalo de nuevo.'
+    },
+    rateLimited: {
+      title: 'Demasiadas solicitudes',
+      body: 'Espera unos minutos y vuelve a cargar la página.'
+    },
+    unavailable: {
+      title: 'No se ha podido cargar la página',
+      body: 'El problema es nuestro. Vuelve a cargarla en un momento.'
+    }
+  }
+}
