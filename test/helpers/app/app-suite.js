@@ -1,0 +1,31 @@
+import { after, afterEach } from 'node:test'
+import { setImmediate as waitForEventLoop } from 'node:timers/promises'
+
+import { getResponseData, startTestServer } from '#test/helpers/server/index.js'
+
+import { startTestApp } from './test-app.js'
+
+/** Starts one server for the test file. Each app from `startApp` stops after its test. */
+export async function startAppSuite (serverOptions) {
+  const testServer = await startTestServer(serverOptions)
+  const apps = []
+  afterEach(() => apps.splice(0).forEach(app => app.stopApp()))
+  after(() => testServer.stopServer())
+
+  async function startApp (account, serviceOptions) {
+    const app = await startTestApp(testServer, account, serviceOptions)
+    apps.push(app)
+    return app
+  }
+
+  return { testServer, startApp }
+}
+
+/** The fakes' storage settles within one turn of the event loop. */
+export function waitForStorage () {
+  return waitForEventLoop()
+}
+
+export function fetchSnapshot (client, albumId) {
+  return getResponseData(client.get(`/albums/${albumId}`))
+}
