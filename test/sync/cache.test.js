@@ -75,11 +75,15 @@ test('does not count an interrupted download as cached', async () => {
 })
 
 test('cancels the download of a take that is left on cellular', async () => {
-  assert.deepEqual(await leaveTakeWhileDownloading({ isCellular: true }), {})
+  const reasons = await leaveTakeWhileDownloading({ isCellular: true })
+
+  assert.deepEqual(reasons, {})
 })
 
 test('continues the download of a take that is left on Wi-Fi', async () => {
-  assert.deepEqual(await leaveTakeWhileDownloading({ isCellular: false }), { [take.id]: 'playback' })
+  const reasons = await leaveTakeWhileDownloading({ isCellular: false })
+
+  assert.deepEqual(reasons, { [take.id]: 'playback' })
 })
 
 test('stops caching before the phone is full', async () => {

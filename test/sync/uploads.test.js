@@ -76,7 +76,8 @@ test('uploads the source unchanged, in chunks', async () => {
 
 test('resumes from the server offset when the app is killed between chunks', async () => {
   const { app, client, track } = await startOwnerApp()
-  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'noResponse', { firstIndex: 1, faultCount: 1 })
+  const secondChunk = { firstIndex: 1, faultCount: 1 }
+  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'noResponse', secondChunk)
   const { id } = keepTake(app, track, TWO_CHUNK_AUDIO)
   await waitUntil('the second chunk', () => countChunkRequests(app) === 2)
 

@@ -109,7 +109,9 @@ export function * enqueueDeletion (deleteAction, restoreAction) {
 function * cancelOrRestore ({ payload: { mutationId, restoreAction } }) {
   const mutations = yield select(selectMutations)
   const mutation = mutations.find(({ id }) => id === mutationId)
-  yield put(mutation && !mutation.isSent ? discardMutation({ mutation }) : restoreAction)
+  if (mutation && !mutation.isSent) return yield put(discardMutation({ mutation }))
+  // The action was frozen as part of the toast's state, and redux-saga marks what it dispatches.
+  yield put({ ...restoreAction })
 }
 
 export function * watchQueue () {

@@ -4,7 +4,6 @@ import { selectIsLibraryCurrent } from '#core/library/index.js'
 import { selectPendingEdits } from '#core/queue/index.js'
 import { selectSessionStatus, startSession } from '#core/session/index.js'
 import { createAppStore } from '#core/store.js'
-import { createFakeBillingService } from '#test/helpers/billing/fake-billing-service.js'
 import { waitUntil } from '#test/helpers/server/index.js'
 import { createFakeServices } from '#test/helpers/services/index.js'
 
@@ -63,8 +62,7 @@ export async function startTestApp (testServer, account, serviceOptions) {
   Object.assign(app, { selectState, waitForState, restartApp, signInAs, setConnected, stopApp })
   app.waitForSync = () => waitForState(selectIsSynced)
 
-  const billing = createFakeBillingService()
-  await launchApp(createFakeServices({ serverUrl: proxy.url, billing, ...serviceOptions }))
+  await launchApp(createFakeServices({ serverUrl: proxy.url, ...serviceOptions }))
   if (account) {
     await signInAs(account)
     await app.waitForSync()
