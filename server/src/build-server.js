@@ -9,6 +9,8 @@ import { handleError, handleRouterError } from './http/error-handler.js'
 import { normalizeTextFields, registerBodyParsers } from './http/request-input.js'
 import { registerHealthRoutes } from './operations/health.js'
 import { REQUEST_ID_HEADER, buildLoggerOptions, getRequestId } from './operations/logging.js'
+import { registerMetrics } from './operations/metrics.js'
+import { registerOpenApi } from './operations/openapi.js'
 import { registerIpRateLimit } from './rate-limits/ip-rate-limit.js'
 
 // Closes a stalled upload, while a slow one can take as long as it needs.
@@ -36,6 +38,15 @@ async function registerRequestPipeline (server) {
   server.addHook('preValidation', normalizeTextFields)
 }
 
+async function registerApi (server) {
+  const { realtime } = server.context
+  realtime.acceptSockets(server.server)
+  // An open WebSocket would keep the HTTP server from closing.
+  server.addHook('preClose', async () => realtime.closeSockets())
+  await registerOpenApi(server)
+  await registerDomainPlugins(server, 'routes.js')
+}
+
 /**
  * Migrates the database and returns a Fastify instance that still accepts plugins and routes.
  * Its `listen` starts the API and the worker, and its `close` stops everything.
@@ -56,15 +67,12 @@ export async function buildServer ({ config, pushSender, receiptVerifier, identi
   })
   server.decorate('context', context)
   server.addHook('onReady', async () => context.jobs.startJobs())
-  server.addHook('preClose', async () => context.realtime.closeTransports())
   server.addHook('onClose', async () => closeContext(context))
 
   await registerRequestPipeline(server)
-  server.register(registerHealthRoutes)
-  registerDomainPlugins(server, 'jobs.js')
-  if (config.serverRole !== 'worker') {
-    context.realtime.acceptSockets(server.server)
-    registerDomainPlugins(server, 'routes.js')
-  }
+  if (config.metricsPort !== undefined) registerMetrics(server)
+  if (config.serverRole !== 'worker') await registerApi(server)
+  await server.register(registerHealthRoutes)
+  await registerDomainPlugins(server, 'jobs.js')
   return server
 }

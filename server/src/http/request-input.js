@@ -46,6 +46,9 @@ export async function * readBodyChunks (request, { maxByteCount, errorCode }) {
       assertByteCount(byteCount)
       yield chunk
     }
+  } catch (error) {
+    // A phone that loses its connection is routine, and no server error.
+    throw request.raw.readableAborted ? createFieldError('body', 'is incomplete') : error
   } finally {
     // A client reads the error response only after the rest of its body has been consumed.
     request.raw.resume()

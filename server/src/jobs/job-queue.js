@@ -44,6 +44,8 @@ export function createJobQueue ({ config, database, log }) {
 
   /** The job exists only if `transaction` commits. `options` are pg-boss send options. */
   async function enqueueJob (transaction, name, data, options) {
+    // pg-boss drops a job for an unknown queue without an error.
+    if (!queues.some(queue => queue.name === name)) throw new Error(`queue ${name} is not defined`)
     await boss.send(name, data, { ...options, db: adaptTransaction(transaction) })
     runAfterCommit(transaction, () => worker.wakeQueue(name))
   }

@@ -22,18 +22,14 @@ export function createRealtime ({ config, database, log }) {
     transports: ['websocket'], serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTE_COUNT
   })
 
-  /** Clients reconnect after a closed transport, and then refetch whatever changed. */
-  function closeTransports () {
-    io.engine?.close()
-  }
-
   // The adapter neither handles the errors of its LISTEN connection nor releases a dead one.
   async function connectListener () {
     const client = await pool.connect()
     client.on('error', logConnectionError)
     client.once('end', () => client.release(true))
     // Sockets that are already connected missed other processes' events while nothing listened.
-    closeTransports()
+    // After a closed transport, a client reconnects and refetches whatever changed.
+    for (const socket of io.sockets.sockets.values()) socket.conn.close()
     return client
   }
 
@@ -59,8 +55,8 @@ export function createRealtime ({ config, database, log }) {
   })
 
   return {
-    closeTransports,
     acceptSockets: httpServer => io.attach(httpServer),
+    closeSockets: () => io.engine.close(),
     getSocketCount: () => io.sockets.sockets.size,
     disconnectSession: sessionId => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
     disconnectUser: userId => io.in(getUserRoom(userId)).disconnectSockets(true),

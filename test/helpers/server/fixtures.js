@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import sharp from 'sharp'
 import { createSession } from '#server/auth/service.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import { BINARY_HEADERS, createApiClient, getResponseData } from './api-client.js'
@@ -102,4 +103,23 @@ export async function createMember (testServer, { client, album }, columns) {
   const invite = await createInvite(client, album.id)
   await getResponseData(member.client.post(`/invites/${invite.token}/join`))
   return member
+}
+
+/** Returns `{ album, members, tracks, takes }`. */
+export function getSnapshot (client, albumId) {
+  return getResponseData(client.get(`/albums/${albumId}`))
+}
+
+export function getBytes (client, url, headers) {
+  return client.get(url, { responseType: 'arraybuffer', headers })
+}
+
+/** Uploads a 1600 × 1200 JPEG with Exif metadata. */
+export async function putPicture (client, url) {
+  const create = { width: 1600, height: 1200, channels: 3, background: 'red' }
+  const bytes = await sharp({ create })
+    .withExif({ IFD0: { Artist: 'Test User' } })
+    .jpeg()
+    .toBuffer()
+  return getResponseData(client.put(url, bytes, { headers: BINARY_HEADERS }))
 }

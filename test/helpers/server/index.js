@@ -1,6 +1,7 @@
 export * from './api-client.js'
 export * from './assertions.js'
 export * from './fixtures.js'
+export * from './rows.js'
 export * from './smtp-inbox.js'
 export * from './test-database.js'
 export * from './test-server.js'
