@@ -1,0 +1,64 @@
+// The server's pages and the sign-in email.
+import { MARA } from '#dev/seed/test-logins.js'
+import { renderSignInEmail } from '#server/emails/sign-in-email.js'
+import { createAlbum, createInvite, createTestUser } from '#test/helpers/server/index.js'
+
+import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+
+const UNKNOWN_TOKEN = 'A'.repeat(22)
+const IN_APP_USER_AGENT = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Instagram 350.0'
+
+async function openBrowser ({ harness, contextOptions, captureScreen }, overrides) {
+  const context = await harness.openContext({ ...contextOptions, ...overrides })
+  const page = await context.newPage()
+
+  async function capturePage (path, name) {
+    await page.goto(harness.server.baseUrl + path)
+    await captureScreen({ page }, name)
+  }
+
+  return { page, capturePage }
+}
+
+async function createSeededInvite (harness) {
+  const client = await harness.createClient(MARA.email)
+  const { data: { albums } } = await client.get('/albums')
+  return createInvite(client, albums[0].id)
+}
+
+export async function captureInvitePages (scene) {
+  const { capturePage } = await openBrowser(scene)
+  const { token } = await createSeededInvite(scene.harness)
+  await capturePage(`/invite/${token}`, 'invite')
+  await capturePage(`/invite/${UNKNOWN_TOKEN}`, 'invite-invalid')
+
+  const { client } = await createTestUser(scene.harness.server, { displayName: LONG_NAME })
+  const album = await createAlbum(client, { title: LONG_TITLE })
+  const invite = await createInvite(client, album.id)
+  await capturePage(`/invite/${invite.token}`, 'invite-long-title')
+  await scene.harness.server.database('invites')
+    .where({ albumId: album.id })
+    .update({ expiresAt: new Date() })
+  await capturePage(`/invite/${invite.token}`, 'invite-expired')
+}
+
+export async function captureInAppBrowser (scene) {
+  const { capturePage } = await openBrowser(scene, { userAgent: IN_APP_USER_AGENT })
+  const { token } = await createSeededInvite(scene.harness)
+  await capturePage(`/invite/${token}`, 'in-app-browser')
+}
+
+export async function captureOtherPages (scene) {
+  const { capturePage } = await openBrowser(scene)
+  await capturePage(`/sign-in/${UNKNOWN_TOKEN}`, 'sign-in')
+  await capturePage('/seat/K7QM4XPD', 'seat')
+  for (const name of ['privacy', 'terms', 'delete-account']) await capturePage(`/${name}`, name)
+}
+
+export async function captureEmail (scene) {
+  const { page } = await openBrowser(scene)
+  const url = `https://takesheet.example/sign-in/${UNKNOWN_TOKEN}`
+  const { html } = await renderSignInEmail({ language: scene.t.lng, url, code: UNKNOWN_TOKEN })
+  await page.setContent(html)
+  await scene.captureScreen({ page }, 'email')
+}
