@@ -1,0 +1,107 @@
+import {
+  MAX_ALBUM_TITLE_LENGTH, MAX_TAKE_NAME_LENGTH, MAX_TRACK_TITLE_LENGTH
+} from '@takesheet/common/limits.js'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { addAlbum } from '#core/albums/index.js'
+import { buildNextName, findExceededLimit, findSuggestedAlbum } from '#core/destination/index.js'
+import { selectAlbums, selectAlbumSummary } from '#core/library/index.js'
+import { createTrack } from '#core/tracks/index.js'
+import { createId } from '#core/utils/create-id.js'
+
+import { useDefaultTakeName } from './use-default-take-name.js'
+
+const NO_ALBUMS = []
+
+/** Keeps the values across a dismissal. They start over after a submit or for another `formKey`. */
+function useFormValues ({ isVisible, formKey }, buildInitialValues) {
+  const [values, setValues] = useState(() => ({ ...buildInitialValues(), formKey }))
+  const [wasVisible, setWasVisible] = useState(false)
+  const isOpening = isVisible && !wasVisible
+
+  if (isVisible !== wasVisible) setWasVisible(isVisible)
+  if ((isOpening && !values.isEdited) || (isVisible && values.formKey !== formKey)) {
+    setValues({ ...buildInitialValues(), formKey })
+  }
+
+  function changeValues (changes) {
+    setValues(currentValues => ({ ...currentValues, isEdited: true, ...changes }))
+  }
+
+  return [values, changeValues]
+}
+
+/** Holds the state of a ChooseTrackSheet. `album` and `track` are undefined for a new one. */
+export function useDestinationForm (options) {
+  const { isVisible, trackId, initialName, takeCount } = options
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const albums = useSelector(state => isVisible ? selectAlbums(state) : NO_ALBUMS)
+  // The album is fixed on opening, so activity elsewhere cannot change who will hear the take.
+  const [values, changeValues] = useFormValues(options, () => ({
+    albumId: findSuggestedAlbum(albums, options)?.id, trackId, albumTitle: '', trackTitle: ''
+  }))
+  const album = albums.find(({ id }) => id === values.albumId)
+  const albumSummary = useSelector(state => selectAlbumSummary(state, album?.id))
+  const trackSummary = albumSummary?.trackSummariesById[values.trackId]
+  const track = trackSummary?.track
+  const nextTakeName = useDefaultTakeName(track?.id)
+
+  /** Returns the props of a TextField. Left empty, the field submits its placeholder. */
+  function buildField (name, placeholder, maxLength) {
+    const value = values[name] ?? placeholder
+    const isTooLong = [...value.trim()].length > maxLength
+    return {
+      label: t(`chooseTrack.${name}`),
+      value,
+      placeholder,
+      error: isTooLong ? t('common.textTooLong', { maxLength }) : null,
+      enterKeyHint: 'done',
+      onChangeText: text => changeValues({ [name]: text })
+    }
+  }
+
+  function buildNextTitle (label, entities = []) {
+    return buildNextName(label, entities.map(entity => entity.title))
+  }
+
+  const newAlbumTitle = buildNextTitle(t('chooseTrack.album'), albums)
+  const newTrackTitle = initialName ?? buildNextTitle(t('chooseTrack.track'), albumSummary?.tracks)
+  const fields = {
+    takeName: buildField('takeName', initialName ?? nextTakeName, MAX_TAKE_NAME_LENGTH),
+    albumTitle: album ? null : buildField('albumTitle', newAlbumTitle, MAX_ALBUM_TITLE_LENGTH),
+    trackTitle: track ? null : buildField('trackTitle', newTrackTitle, MAX_TRACK_TITLE_LENGTH)
+  }
+  const trackTitle = track?.title ?? getFieldText(fields.trackTitle)
+  const limitErrorCode =
+    findExceededLimit({ albumCount: albums.length, albumSummary, trackSummary, takeCount })
+
+  function submitForm (onSubmit) {
+    if (values.isSubmitted) return
+    changeValues({ isSubmitted: true, isEdited: false })
+    const ids = { albumId: album?.id ?? createId(), trackId: track?.id ?? createId() }
+    if (!album) dispatch(addAlbum({ albumId: ids.albumId, title: getFieldText(fields.albumTitle) }))
+    if (!track) dispatch(createTrack({ ...ids, title: trackTitle }))
+    onSubmit({ ...ids, name: getFieldText(fields.takeName) })
+  }
+
+  return {
+    albums,
+    album,
+    albumSummary,
+    track,
+    trackTitle,
+    fields,
+    values,
+    limitErrorCode,
+    isValid: !limitErrorCode && Object.values(fields).every(field => !field?.error),
+    changeValues,
+    submitForm
+  }
+}
+
+function getFieldText ({ value, placeholder }) {
+  return value.trim() || placeholder
+}
