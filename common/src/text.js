@@ -2,6 +2,7 @@ import { MAX_EMAIL_LENGTH } from './limits.js'
 
 // Excludes the characters with which an SMTP header could name a second recipient.
 const EMAIL_PATTERN = /^[^\s@,;:<>()[\]\\"]+@[^\s@,;:<>()[\]\\".]+(\.[^\s@,;:<>()[\]\\".]+)+$/
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g
 
 export function normalizeEmail (email) {
   return email.trim().toLowerCase()
@@ -20,4 +21,9 @@ export function truncateText (text, maxLength) {
 export function compareStrings (first, second) {
   if (first === second) return 0
   return first < second ? -1 : 1
+}
+
+/** Removes case and accents, for matching what a user types. */
+export function foldText (text) {
+  return text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').toLowerCase()
 }

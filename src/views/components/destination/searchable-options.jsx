@@ -1,8 +1,8 @@
+import { foldText } from '@takesheet/common/text.js'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { foldText } from '#core/search/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Divider, SearchField, Text } from '#views/components/index.js'
 
