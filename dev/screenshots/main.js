@@ -4,7 +4,7 @@
 //
 // Each file in scenes/ exports its scenes as async functions. A scene receives
 // `{ harness, contextOptions, t, openPhone(user), captureScreen(phone, name) }`, where `t`
-// translates into the variant's language. All variants share one seeded database, so a scene that
+// translates into the variant's language. All runs share one seeded database, so a scene that
 // changes data creates its own user. `--audit` also runs axe on each screen.
 import { readdir } from 'node:fs/promises'
 import path from 'node:path'
@@ -16,6 +16,7 @@ import { startHarness } from '#test/helpers/e2e/harness.js'
 
 import { buildSongWav } from './sample-data.js'
 import { createSceneContext } from './scene-context.js'
+import { prepareEnvironment } from './seeded-environment.js'
 import { VARIANTS } from './variants.js'
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots')
@@ -45,7 +46,8 @@ const fileNames = (await readdir(SCENE_DIRECTORY)).map(name => path.basename(nam
 const selections = positionals.length > 0 ? positionals : fileNames
 const scenes = (await Promise.all(selections.map(loadScenes))).flat()
 
-const harness = await startHarness({ microphoneWav: buildSongWav() })
+const environment = await prepareEnvironment()
+const harness = await startHarness({ environment, microphoneWav: buildSongWav() })
 try {
   await seedDatabase(harness)
   for (const variantName of options.variant) {
