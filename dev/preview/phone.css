@@ -37,3 +37,6 @@ body {
 input, textarea { outline: none; }
 
 * { scrollbar-width: none; }
+
+/* On a phone, a covered page also leaves the focus order. */
+[data-testid='hidden-page'] { visibility: hidden; }

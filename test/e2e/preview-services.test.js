@@ -101,3 +101,16 @@ test('the offline switch leaves other devices online', async () => {
 
   assert.equal(await requestHealth(page), 200)
 })
+
+test('two windows of the preview show different phones', async () => {
+  const context = await harness.openContext()
+  const pages = [await context.newPage(), await context.newPage()]
+
+  for (const page of pages) {
+    await page.goto(harness.previewUrl)
+    await page.getByText('Test logins').waitFor()
+  }
+
+  const deviceIds = pages.map(page => new URL(page.url()).searchParams.get('device'))
+  assert.deepEqual(deviceIds, ['phone-1', 'phone-2'])
+})

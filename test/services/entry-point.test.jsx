@@ -1,0 +1,51 @@
+import { once } from 'node:events'
+import { createServer } from 'node:net'
+
+// Its mock registers hooks, so it must load before the tests start.
+import '@dr.pogodin/react-native-fs'
+import { render, screen, waitFor } from '@testing-library/react-native'
+import { AppRegistry } from 'react-native'
+import { getGenericPassword } from 'react-native-keychain'
+
+import { encodeStoredValue } from '#core/storage/index.js'
+import { LibraryPage } from '#views/pages/library/library-page.jsx'
+import { SignInPage } from '#views/pages/sign-in/sign-in-page.jsx'
+
+import { getServerUrl } from '../../src/config.js'
+
+jest.mock('../../src/config.js')
+
+const USER = { id: 'user-id', displayName: 'Mara', plan: 'free', usedMs: 0, limitSeconds: 1800 }
+const WAIT_OPTIONS = { timeout: 60_000 }
+
+// Keeps the app away from an `npm run dev` on this machine.
+const refusingServer = createServer(socket => socket.destroy())
+let RootComponent
+
+beforeAll(async () => {
+  await once(refusingServer.listen(0, '127.0.0.1'), 'listening')
+  getServerUrl.mockReturnValue(`http://127.0.0.1:${refusingServer.address().port}`)
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
+
+  jest.requireActual('../../index.js')
+
+  const [, getRootComponent] = registerComponent.mock.lastCall
+  RootComponent = getRootComponent()
+})
+
+afterAll(() => once(refusingServer.close(), 'close'))
+
+test('index.js opens Sign-in on a new phone', async () => {
+  render(<RootComponent />)
+
+  await waitFor(() => expect(screen.UNSAFE_queryByType(SignInPage)).not.toBeNull(), WAIT_OPTIONS)
+})
+
+test('index.js opens the Library when the keychain holds a session', async () => {
+  const password = encodeStoredValue({ token: 'token', user: USER })
+  getGenericPassword.mockResolvedValueOnce({ password })
+
+  render(<RootComponent />)
+
+  await waitFor(() => expect(screen.UNSAFE_queryByType(LibraryPage)).not.toBeNull(), WAIT_OPTIONS)
+})
