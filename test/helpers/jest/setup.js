@@ -46,6 +46,11 @@ Object.assign(NativeModules, {
   SharedContent: mockAsyncMethods({ describeContent: { fileName: 'shared.wav' } })
 })
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./mock-modal.js').MockModal
+}))
+
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual('react-native-safe-area-context/jest/mock').default
 })

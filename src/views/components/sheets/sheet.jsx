@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, Pressable, StyleSheet } from 'react-native'
+import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native'
 import { ReactNativeModal } from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
@@ -48,8 +48,16 @@ export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps 
   const frame = useSafeAreaFrame()
   const isMotionReduced = useReducedMotion()
   const isFocused = useIsFocused()
-  const { isShown, releaseTurn } = useSheetTurn(Boolean(isVisible) && isFocused)
+  const isRequested = Boolean(isVisible) && isFocused
+  const { isShown, releaseTurn } = useSheetTurn(isRequested)
   const panelProps = useLastVisibleValue(contentProps, isVisible)
+
+  // The page's keyboard would cover an opening sheet, and a closing sheet must take no more input.
+  useLayoutEffect(() => {
+    if (!isRequested) return
+    Keyboard.dismiss()
+    return () => Keyboard.dismiss()
+  }, [isRequested])
 
   function handleClose () {
     if (isShown) onClose()

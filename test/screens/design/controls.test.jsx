@@ -1,0 +1,121 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
+import { advanceTime, renderView } from '#test/helpers/jest/render-view.jsx'
+import {
+  AvatarRow,
+  Button,
+  ColourPicker,
+  ListRow,
+  PlayButton,
+  ReorderableList,
+  Toast
+} from '#views/components/index.js'
+
+jest.useFakeTimers()
+
+function pressButton (name) {
+  fireEvent.press(screen.getByRole('button', { name }))
+}
+
+test('a double press acts once', () => {
+  const onPress = jest.fn()
+  renderView(<Button label='Keep' onPress={onPress} />)
+
+  pressButton('Keep')
+  pressButton('Keep')
+
+  expect(onPress).toHaveBeenCalledTimes(1)
+})
+
+test('a later press acts again', async () => {
+  const onPress = jest.fn()
+  renderView(<Button label='Retry' onPress={onPress} />)
+
+  pressButton('Retry')
+  await advanceTime(500)
+  pressButton('Retry')
+
+  expect(onPress).toHaveBeenCalledTimes(2)
+})
+
+test('the play button acts on every press', () => {
+  const onPress = jest.fn()
+  renderView(<PlayButton onPress={onPress} />)
+
+  pressButton('Play')
+  pressButton('Play')
+
+  expect(onPress).toHaveBeenCalledTimes(2)
+})
+
+test.each(['isBusy', 'isDisabled'])('a button with %s ignores presses', propName => {
+  const onPress = jest.fn()
+  renderView(<Button label='Join' onPress={onPress} {...{ [propName]: true }} />)
+
+  pressButton('Join')
+
+  expect(onPress).not.toHaveBeenCalled()
+})
+
+test('a busy button shows its spinner only after 400 ms', async () => {
+  const querySpinner = () => screen.queryByTestId('button-spinner', { includeHiddenElements: true })
+  renderView(<Button label='Join' isBusy />)
+
+  await advanceTime(350)
+  expect(querySpinner()).toBeNull()
+
+  await advanceTime(50)
+  expect(querySpinner()).not.toBeNull()
+})
+
+test('a colour is picked by its spoken name', () => {
+  const onChange = jest.fn()
+  renderView(<ColourPicker value='none' onChange={onChange} />)
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Green' }))
+
+  expect(onChange).toHaveBeenCalledWith('green')
+})
+
+test('an avatar row counts the members that do not fit', () => {
+  const members = ['Mara', 'Javi', 'Liis', 'Kim', 'Noor'].map(id => ({ id, displayName: id }))
+
+  renderView(<AvatarRow members={members} />)
+
+  expect(screen.getByText('+2')).toBeOnTheScreen()
+})
+
+test('a toast is announced with its action', () => {
+  renderView(<Toast message='Take deleted' actionLabel='Undo' />)
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Take deleted, Undo')
+})
+
+test('a toast dismisses itself after its duration', async () => {
+  const onDismiss = jest.fn()
+  renderView(<Toast message='Copied' durationMs={1000} onDismiss={onDismiss} />)
+
+  await advanceTime(1000)
+
+  expect(onDismiss).toHaveBeenCalledTimes(1)
+})
+
+test('a screen reader action reorders a list', async () => {
+  const onReorder = jest.fn()
+  renderView(
+    <ReorderableList
+      data={[{ id: 'Intro' }, { id: 'Verse' }, { id: 'Outro' }]}
+      renderItem={({ item, moveActions }) => (
+        <ListRow title={item.id} screenReaderActions={moveActions} onPress={jest.fn()} />
+      )}
+      onReorder={onReorder}
+    />
+  )
+  await advanceTime(100)
+
+  fireEvent(screen.getByRole('button', { name: 'Intro' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Move down' }
+  })
+
+  expect(onReorder).toHaveBeenCalledWith(['Verse', 'Intro', 'Outro'])
+})
