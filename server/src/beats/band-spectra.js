@@ -1,7 +1,9 @@
 import FFT from 'fft.js'
+import { SECOND_MS } from '@takesheet/common/time.js'
 
 export const ANALYSIS_SAMPLE_RATE = 24_000
 export const FRAMES_PER_SECOND = 100
+export const FRAME_DURATION_MS = SECOND_MS / FRAMES_PER_SECOND
 
 const HOP_SIZE = ANALYSIS_SAMPLE_RATE / FRAMES_PER_SECOND
 const FFT_SIZE = 1024
