@@ -1,13 +1,22 @@
 import assert from 'node:assert/strict'
-import { after, test } from 'node:test'
+import { execFile } from 'node:child_process'
+import { randomUUID } from 'node:crypto'
+import { after, describe, test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+import { promisify } from 'node:util'
+import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
-  assertApiError, createTestUser, createUserWithTrack, getResponseData, startTestServer
+  assertApiError, createTestUser, createUploadingTake, createUserWithTrack,
+  getResponseData
 } from '#test/helpers/server/index.js'
+import { createTestCluster } from '#test/helpers/server/test-cluster.js'
 
 const OPERATOR_EMAIL = 'operator@example.com'
+const REMOVE_COMMAND_PATH = fileURLToPath(import.meta.resolve('#server/remove.js'))
 
-const testServer = await startTestServer({ environment: { OPERATOR_EMAIL } })
-after(() => testServer.stopServer())
+const cluster = await createTestCluster()
+after(() => cluster.removeCluster())
+const testServer = await cluster.startProcess({ OPERATOR_EMAIL })
 
 function postReport ({ client, album }) {
   return client.post(`/albums/${album.id}/reports`, { reason: 'Not their song' })
@@ -19,7 +28,7 @@ test('mails the album, the reporter and the reason to the operator', async () =>
   await getResponseData(postReport({ client, album }))
 
   assert.equal(
-    testServer.inbox.findLastMessage(OPERATOR_EMAIL).text,
+    cluster.inbox.findLastMessage(OPERATOR_EMAIL).text,
     `Album: ${album.id} "Demos"\nReporter: ${user.id} "Test User"\n\nNot their song\n`
   )
 })
@@ -36,4 +45,33 @@ test("refuses a user's eleventh report within an hour", async () => {
   await Promise.all(Array.from({ length: 10 }, () => getResponseData(postReport(reporter))))
 
   assertApiError(await postReport(reporter), 429, 'rate_limited')
+})
+
+describe("the operator's remove command", () => {
+  async function runRemoveCommand (type, id) {
+    const args = [REMOVE_COMMAND_PATH, type, id]
+    await promisify(execFile)(process.execPath, args, { env: cluster.variables })
+    await waitForDueJobs(cluster)
+  }
+
+  test('erases an album without leaving it in Recently deleted', async () => {
+    const { client, album } = await createUploadingTake(testServer)
+
+    await runRemoveCommand('album', album.id)
+
+    assert.deepEqual((await client.get('/albums')).data.albums, [])
+    assert.deepEqual((await client.get('/me/deleted')).data.items, [])
+  })
+
+  test('deletes an account by its email address, ignoring case', async () => {
+    const { client, user } = await createUploadingTake(testServer)
+
+    await runRemoveCommand('account', user.email.toUpperCase())
+
+    assertApiError(await client.get('/me'), 401, 'unauthorized')
+  })
+
+  test('fails for an id that does not exist', async () => {
+    await assert.rejects(runRemoveCommand('album', randomUUID()), { stderr: /does not exist/ })
+  })
 })

@@ -1,3 +1,7 @@
+export function findUserByEmail (database, email) {
+  return database('users').where({ email }).first()
+}
+
 /** Unused sign-in codes hold the address without referring to the user's row. */
 export function deleteSignInCodes (database, userId) {
   return database('signInCodes')
