@@ -8,6 +8,7 @@ const DEFAULT_SETTINGS = {
   isInCall: false,
   isLocked: false,
   isDiskFull: false,
+  hasLargeText: false,
   deniesMicrophone: false,
   deniesNotifications: false,
   purchaseOutcome: 'purchased',

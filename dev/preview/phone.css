@@ -7,7 +7,7 @@
 }
 
 /* A small phone has a plain status bar and a home button. */
-@media (max-height: 700px) {
+@media (max-width: 380px) and (max-height: 700px) {
   :root {
     --top-inset: 20px;
     --bottom-inset: 0px;

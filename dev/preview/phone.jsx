@@ -5,6 +5,7 @@ import { encodeStoredValue } from '#core/storage/index.js'
 import { App } from '#views/app.jsx'
 
 import { createDevice } from './device.js'
+import { applyLargeText } from './large-text.js'
 import { requestDevServer } from './request-dev-server.js'
 import captureProcessorUrl from './services/capture-processor.js?url'
 import { createPreviewServices } from './services/index.js'
@@ -29,6 +30,7 @@ history.replaceState(null, '', `?device=${device.id}`)
 // The preview server may have restarted since it last heard this device's settings.
 await device.updateSettings({ isLocked: false })
 
+if (device.getSettings().hasLargeText) applyLargeText()
 reserveHeldTouches()
 createRoot(document.getElementById('system'))
   .render(<SystemOverlay device={device} systemUi={systemUi} />)

@@ -6,6 +6,7 @@ const LABEL_BY_SETTING = {
   isInCall: 'Phone call',
   isLocked: 'Screen locked',
   isDiskFull: 'Storage full',
+  hasLargeText: 'Large text, after restart',
   deniesMicrophone: 'Microphone denied',
   deniesNotifications: 'Notifications denied'
 }

@@ -40,7 +40,7 @@ export function PlatformSignInButton ({ onPress, label, isDark }) {
       style={({ pressed }) => [styles.signInButton, { backgroundColor }, pressed && styles.pressed]}
     >
       <MaterialDesignIcons name='apple' size={21} color={color} aria-hidden />
-      <Text style={[styles.signInLabel, { color }]}>{label}</Text>
+      <Text allowFontScaling={false} style={[styles.signInLabel, { color }]}>{label}</Text>
     </Pressable>
   )
 }
