@@ -1,3 +1,3 @@
 export { useBackInterceptor, useIsFocused, useNavigation } from './navigation-context.js'
-export { StackNavigator } from './stack-navigator.jsx'
+export { StackNavigator } from './page-stack.jsx'
 export { SwipeDownRegion } from './swipe-down-region.jsx'
