@@ -1,6 +1,52 @@
-import { createAction, createSlice } from '@reduxjs/toolkit'
+import { createAction, createSelector, createSlice } from '@reduxjs/toolkit'
 
-export const importsSlice = createSlice({ name: 'imports', initialState: {}, reducers: {} })
+import { selectDraftRecords } from '#core/uploads/index.js'
+
+export const importsSlice = createSlice({
+  name: 'imports',
+  initialState: { runningBatchCount: 0, stagedFileCount: 0, rejectedFiles: [] },
+  reducers: {
+    startImportBatch (state) {
+      state.runningBatchCount++
+    },
+    finishImportBatch (state) {
+      state.runningBatchCount--
+    },
+    setStagedFileCount (state, { payload: fileCount }) {
+      state.stagedFileCount = fileCount
+    },
+    /** `reason` is `unsupported`, `tooLarge` or `unreadable`. */
+    rejectImportFile (state, { payload: { fileName, reason } }) {
+      state.rejectedFiles.push({ fileName, reason })
+    },
+    clearRejectedFiles (state) {
+      state.rejectedFiles = []
+    }
+  },
+  selectors: {
+    /** True while files are being picked, copied or checked. */
+    selectIsPreparingImport: state => state.runningBatchCount > 0,
+    /** The number of shared files that wait for sign-in. */
+    selectStagedFileCount: state => state.stagedFileCount,
+    selectRejectedFiles: state => state.rejectedFiles
+  }
+})
 
 /** Payload: `{ albumId?, trackId? }`, the destination to suggest. */
 export const pickImportFiles = createAction('imports/pickImportFiles')
+/** Payload: `{ albumId, trackId, name }`. `name` applies only to a single file. */
+export const keepImports = createAction('imports/keepImports')
+/** Deletes the app's copies of the files that await a destination. */
+export const discardImports = createAction('imports/discardImports')
+
+export const {
+  clearRejectedFiles, finishImportBatch, rejectImportFile, setStagedFileCount, startImportBatch
+} = importsSlice.actions
+export const {
+  selectIsPreparingImport, selectRejectedFiles, selectStagedFileCount
+} = importsSlice.selectors
+
+export const selectImportDrafts = createSelector(
+  [selectDraftRecords],
+  records => records.filter(record => record.sourceType === 'import')
+)

@@ -1,1 +1,24 @@
-export default {}
+export default {
+  preparing: 'Toome sinu faile…',
+  unnamedFile: 'Nimeta fail',
+  newTakeCount_one: '{{count}} uus võte',
+  newTakeCount_other: '{{count}} uut võtet',
+
+  unsupportedTitle_one: 'Toetamata fail',
+  unsupportedTitle_other: 'Toetamata failid',
+  rejectedTitle_one: 'Seda faili ei saa importida',
+  rejectedTitle_other: '{{count}} faili ei saa importida',
+  acceptedFormats: 'Takesheet impordib kuni 2 GiB suurusi m4a-, mp3-, wav- ja aiff-faile.',
+  reasons: {
+    unsupported: 'Pole üheski neist vormingutest',
+    tooLarge: 'Suurem kui 2 GiB',
+    unreadable: 'Kopeerimine ebaõnnestus. Kontrolli, et fail on alla laaditud ja telefonis ruumi.'
+  },
+  continue_one: 'Impordi ülejäänud fail',
+  continue_other: 'Impordi ülejäänud {{count}} faili',
+
+  discardTitle_one: 'Kas viskad selle faili ära?',
+  discardTitle_other: 'Kas viskad {{count}} faili ära?',
+  discardMessage_one: 'Takesheeti koopia kustutatakse. Hiljem importimiseks jaga faili uuesti.',
+  discardMessage_other: 'Takesheeti koopiad kustutatakse. Hiljem importimiseks jaga faile uuesti.'
+}

@@ -1,1 +1,25 @@
-export default {}
+export default {
+  title: 'Hiljuti kustutatud',
+  explanation: 'Säilib 30 päeva ja kustub siis jäädavalt. Miski siin ei võta sinu paketis ruumi.',
+  trackIn: 'Lugu albumis {{albumTitle}}',
+  daysLeft_one: 'viimane päev',
+  daysLeft_other: 'veel {{count}} päeva',
+
+  emptyTitle: 'Midagi pole kustutatud',
+  emptyMessage: 'Kustutatud albumid, lood ja võtted püsivad siin 30 päeva.',
+  offlineTitle: 'Saadaval võrguühendusega',
+  offlineMessage: 'Kustutatu vaatamiseks ja taastamiseks loo ühendus.',
+  offlineBanner: 'Ühendus puudub. Loend võib olla puudulik.',
+
+  restore: 'Taasta',
+  restoreItem: 'Taasta {{title}}',
+  restored: '„{{title}}“ on taastatud',
+  restoreQueued: '„{{title}}“ taastatakse, kui ühendus taastub',
+  notRestorable:
+    'Seda võtet ei saa taastada, sest selle album on kustutatud või sa pole enam selle liige. ' +
+    'Heli säilitamiseks ekspordi see.',
+  erase: 'Kustuta kohe',
+  eraseTitle: 'Kas kustutada „{{title}}“ jäädavalt?',
+  eraseMessage: 'Heli ja kommentaarid kaovad kõigi jaoks. Seda ei saa tagasi võtta.',
+  confirmErase: 'Kustuta jäädavalt'
+}

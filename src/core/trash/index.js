@@ -1,0 +1,3 @@
+export { countDaysLeft } from './deleted-items.js'
+export * from './selectors.js'
+export * from './slice.js'

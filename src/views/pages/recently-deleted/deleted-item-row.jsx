@@ -1,0 +1,76 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { countDaysLeft, restoreDeletedItem } from '#core/trash/index.js'
+import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
+import { IconTile } from '#views/components/artwork/icon-tile.jsx'
+import { Cover, Divider, IconButton, Text, Touchable } from '#views/components/index.js'
+
+import { describeItemLocation, describeItemSize } from './describe-item.js'
+
+const ICON_BY_TYPE = { track: 'music-note-outline', take: 'waveform' }
+const MAX_URGENT_DAY_COUNT = 3
+
+export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const dayCount = countDaysLeft(item.deletedAt, Date.now())
+  const daysLeft = t('trash.daysLeft', { count: dayCount })
+  const daysLeftColour = dayCount <= MAX_URGENT_DAY_COUNT ? 'danger' : 'textMuted'
+  const location = describeItemLocation(t, item)
+  const size = describeItemSize(t, item)
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={[item.title, location, size, daysLeft].filter(Boolean).join(', ')}
+          feedback='highlight'
+          onPress={() => onOpenMenu(item)}
+          style={styles.body}
+        >
+          {item.type === 'album'
+            ? <Cover albumId={item.id} size={SIZES.control} />
+            : <IconTile icon={ICON_BY_TYPE[item.type]} size={SIZES.control} />}
+          <View style={styles.text}>
+            <Text variant='bodyBold' numberOfLines={1}>{item.title}</Text>
+            <Text variant='detail' colour='textMuted' numberOfLines={1}>{location}</Text>
+            <Text variant='detail' colour='textMuted'>
+              {size && `${size} · `}
+              <Text variant='detail' colour={daysLeftColour}>{daysLeft}</Text>
+            </Text>
+          </View>
+        </Touchable>
+        {item.canRestore && (
+          <IconButton
+            icon='restore'
+            label={t('trash.restoreItem', { title: item.title })}
+            onPress={() => dispatch(restoreDeletedItem(item))}
+          />
+        )}
+        <IconButton
+          icon='dots-horizontal'
+          colour='textMuted'
+          label={t('track.takeActions', { name: item.title })}
+          onPress={() => onOpenMenu(item)}
+        />
+      </View>
+      <Divider />
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingLeft: PAGE_MARGIN
+  },
+  text: { flex: 1 }
+})
