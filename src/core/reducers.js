@@ -15,12 +15,13 @@ import { clearSession, sessionSlice } from './session/index.js'
 import { signInSlice } from './sign-in/index.js'
 import { takeDataSlice } from './take-data/index.js'
 import { toastsSlice } from './toasts/index.js'
+import { trashSlice } from './trash/index.js'
 import { uploadsSlice } from './uploads/index.js'
 
 const reduceSlices = combineSlices(
   commentsSlice, deviceSlice, downloadsSlice, imagesSlice, importsSlice, librarySlice,
   navigationSlice, playerSlice, preferencesSlice, queueSlice, recorderSlice, sessionSlice,
-  signInSlice, takeDataSlice, toastsSlice, uploadsSlice
+  signInSlice, takeDataSlice, toastsSlice, trashSlice, uploadsSlice
 )
 
 /** Only the device's own state outlasts a session, so the next account sees nothing of it. */

@@ -11,6 +11,7 @@ export function getAccountPaths (userId) {
     albumDirectory: `${CACHE_DIRECTORY}/${userId}/albums`,
     takeDirectory: `${CACHE_DIRECTORY}/${userId}/takes`,
     imageDirectory: `${CACHE_DIRECTORY}/${userId}/images`,
+    pickedFileDirectory: `${CACHE_DIRECTORY}/${userId}/picked-files`,
     exportPath: `${CACHE_DIRECTORY}/${userId}/export`
   }
 }

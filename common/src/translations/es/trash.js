@@ -1,5 +1,5 @@
 export default {
-  title: 'Eliminado hace poco',
+  title: 'Eliminado recientemente',
   explanation: 'Se guarda 30 días y luego se borra. Nada de esto cuenta para tu plan.',
   trackIn: 'Canción de {{albumTitle}}',
   daysLeft_one: 'último día',

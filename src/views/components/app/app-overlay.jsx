@@ -16,7 +16,7 @@ export function AppOverlay ({ route, params }) {
       {route.hasMiniPlayer && <MiniPlayer />}
       {route.hasRecordButton && <FloatingRecordButton route={route} params={params} />}
       <ToastHost hasRecordButton={route.hasRecordButton} />
-      <ImportSheets />
+      <ImportSheets hasRecordButton={route.hasRecordButton} />
       <DestinationPrompt />
       <QuotaPrompt />
       <ReturnedCommentSheet />
