@@ -5,6 +5,7 @@ export const DAY_MS = 24 * HOUR_MS
 
 /** Formats `durationMs` as m:ss, or h:mm:ss from one hour, rounding down. */
 export function formatDuration (durationMs) {
+  'worklet'
   const hours = Math.floor(durationMs / HOUR_MS)
   const minutes = Math.floor(durationMs % HOUR_MS / MINUTE_MS)
   const paddedSeconds = String(Math.floor(durationMs % MINUTE_MS / SECOND_MS)).padStart(2, '0')

@@ -1,1 +1,5 @@
+export * from './actions.js'
+export * from './click-selectors.js'
+export * from './playhead.js'
+export * from './selectors.js'
 export * from './slice.js'

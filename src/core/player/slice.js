@@ -1,20 +1,188 @@
-import { createAction, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
-export const playerSlice = createSlice({ name: 'player', initialState: {}, reducers: {} })
+import { getPlayheadPosition } from './playhead.js'
 
-/** Payload: `{ takeId, positionMs? }`. Plays the take, or toggles it if it is the current one. */
-export const playTake = createAction('player/playTake')
-/** Payload: `{ takeId, positionMs? }`. Opens the Player on the take. */
-export const showTake = createAction('player/showTake')
-/** Payload: `{ albumId, trackId? }`. Plays each track's main take in order. */
-export const playAlbum = createAction('player/playAlbum')
-export const togglePlayback = createAction('player/togglePlayback')
-export const pausePlayback = createAction('player/pausePlayback')
-
-export function selectCurrentTakeId (state) {
-  return state.player.takeId
+const initialState = {
+  takeId: null,
+  // The upload record that the Recorder listens back to. It is loaded in place of the take.
+  draftId: null,
+  positionBeforeDraftMs: 0,
+  isAlbumPlayback: false,
+  isPlaying: false,
+  isStalled: false,
+  isScrubbing: false,
+  // 'stream' or 'buffer'.
+  engine: 'stream',
+  anchor: { positionMs: 0, timestampMs: null },
+  // Increments whenever the engine must move to the anchor.
+  seekCount: 0,
+  loadedDurationMs: 0,
+  loopsByTakeId: {},
+  isClickOn: false,
+  beatErrorCode: null,
+  canPlayAiff: true
 }
 
-export function selectIsPlaying (state) {
-  return Boolean(state.player.isPlaying)
+function getLoop (state) {
+  return state.loopsByTakeId[state.takeId] ?? null
 }
+
+function getAudibleLoop (state) {
+  return state.engine === 'buffer' ? getLoop(state) : null
+}
+
+function isRunning (state) {
+  return state.isPlaying && !state.isScrubbing
+}
+
+/** Stops the position where it is at `nowMs`, until the engine reports that it plays. */
+function holdAnchor (state, nowMs) {
+  const positionMs = getPlayheadPosition({ ...state.anchor, loop: getAudibleLoop(state) }, nowMs)
+  state.anchor = { positionMs, timestampMs: null }
+}
+
+function releaseAnchor (state, nowMs) {
+  if (isRunning(state) && !state.isStalled) state.anchor.timestampMs = nowMs
+}
+
+function requestSeek (state, positionMs) {
+  state.anchor = { positionMs, timestampMs: null }
+  state.seekCount++
+}
+
+function resetSource (state, positionMs) {
+  state.isStalled = false
+  state.isScrubbing = false
+  state.loadedDurationMs = 0
+  requestSeek(state, positionMs)
+}
+
+/** Returns a case reducer that calls `reduceState(state, payload, nowMs)`. */
+function createTimedReducer (reduceState) {
+  return {
+    prepare: payload => ({ payload, meta: { nowMs: Date.now() } }),
+    reducer: (state, { payload, meta }) => reduceState(state, payload, meta.nowMs)
+  }
+}
+
+/** What should be heard. The engine sagas follow this state, and report back into it. */
+export const playerSlice = createSlice({
+  name: 'player',
+  initialState,
+  reducers: {
+    setCurrentTake (state, { payload: { takeId, positionMs = 0, isPlaying, isAlbumPlayback } }) {
+      Object.assign(state, { takeId, isPlaying, isAlbumPlayback, beatErrorCode: null })
+      resetSource(state, positionMs)
+    },
+    /** Payload: the id of an upload record, which loads paused. */
+    openDraft: createTimedReducer((state, draftId, nowMs) => {
+      holdAnchor(state, nowMs)
+      if (!state.draftId) state.positionBeforeDraftMs = state.anchor.positionMs
+      Object.assign(state, { draftId, isPlaying: false })
+      resetSource(state, 0)
+    }),
+    closeDraft (state) {
+      if (!state.draftId) return
+      Object.assign(state, { draftId: null, isPlaying: false })
+      resetSource(state, state.positionBeforeDraftMs)
+    },
+    /** Views dispatch `resumePlayback`, which checks that the take can be played. */
+    startPlayback (state) {
+      state.isPlaying = true
+    },
+    pausePlayback: createTimedReducer((state, payload, nowMs) => {
+      if (!state.isPlaying) return
+      holdAnchor(state, nowMs)
+      state.isPlaying = false
+    }),
+    /** Payload: a position in ms. One outside the loop plays from the loop's start. */
+    seekTo (state, { payload: positionMs }) {
+      requestSeek(state, positionMs)
+    },
+    /** Like `seekTo`, but clears a loop that excludes the position. */
+    seekToComment (state, { payload: positionMs }) {
+      const loop = getLoop(state)
+      const isExcluded = loop && (positionMs < loop.startMs || positionMs > loop.endMs)
+      if (isExcluded) state.loopsByTakeId[state.takeId] = null
+      requestSeek(state, positionMs)
+    },
+    startScrub: createTimedReducer((state, payload, nowMs) => {
+      holdAnchor(state, nowMs)
+      state.isScrubbing = true
+    }),
+    finishScrub (state, { payload: positionMs }) {
+      state.isScrubbing = false
+      requestSeek(state, positionMs)
+    },
+    /** Payload: `{ startMs, endMs }` for the current take, or null. */
+    setLoop: createTimedReducer((state, loop, nowMs) => {
+      const wasAdvancing = state.anchor.timestampMs !== null
+      holdAnchor(state, nowMs)
+      state.loopsByTakeId[state.takeId] = loop
+      if (wasAdvancing) releaseAnchor(state, nowMs)
+    }),
+    toggleClick (state) {
+      state.isClickOn = !state.isClickOn
+      state.beatErrorCode = null
+    },
+    /** Null retries the detection. */
+    setBeatError (state, { payload: errorCode }) {
+      state.beatErrorCode = errorCode
+    },
+    setEngine: createTimedReducer((state, engine, nowMs) => {
+      if (engine === state.engine) return
+      holdAnchor(state, nowMs)
+      Object.assign(state, { engine, isStalled: false })
+      state.seekCount++
+    }),
+    reportStall: createTimedReducer((state, isStalled, nowMs) => {
+      holdAnchor(state, nowMs)
+      state.isStalled = isStalled
+      releaseAnchor(state, nowMs)
+    }),
+    reportPosition: createTimedReducer((state, positionMs, nowMs) => {
+      state.anchor = { positionMs, timestampMs: null }
+      releaseAnchor(state, nowMs)
+    }),
+    reportDuration (state, { payload: durationMs }) {
+      state.loadedDurationMs = durationMs
+    },
+    setAiffSupport (state, { payload: canPlayAiff }) {
+      state.canPlayAiff = canPlayAiff
+    }
+  },
+  selectors: {
+    selectCurrentTakeId: state => state.takeId,
+    selectDraftId: state => state.draftId,
+    selectIsAlbumPlayback: state => state.isAlbumPlayback,
+    selectIsPlaying: state => state.isPlaying,
+    /** True while an engine should be sounding. */
+    selectIsRunning: isRunning,
+    /** True while the engine waits for data. */
+    selectIsStalled: state => state.isStalled,
+    /** True while sound is expected and not heard yet, for whatever reason. */
+    selectIsBuffering: state => isRunning(state) && state.anchor.timestampMs === null,
+    selectIsScrubbing: state => state.isScrubbing,
+    selectEngine: state => state.engine,
+    selectAnchor: state => state.anchor,
+    selectSeekCount: state => state.seekCount,
+    selectLoadedDurationMs: state => state.loadedDurationMs,
+    selectLoop: getLoop,
+    selectAudibleLoop: getAudibleLoop,
+    selectIsClickOn: state => state.isClickOn,
+    selectBeatErrorCode: state => state.beatErrorCode,
+    selectCanPlayAiff: state => state.canPlayAiff
+  }
+})
+
+export const {
+  closeDraft, finishScrub, openDraft, pausePlayback, reportDuration, reportPosition, reportStall,
+  seekTo, seekToComment, setAiffSupport, setBeatError, setCurrentTake, setEngine, setLoop,
+  startPlayback, startScrub, toggleClick
+} = playerSlice.actions
+export const {
+  selectAnchor, selectAudibleLoop, selectBeatErrorCode, selectCanPlayAiff, selectCurrentTakeId,
+  selectDraftId, selectEngine, selectIsAlbumPlayback, selectIsBuffering, selectIsClickOn,
+  selectIsPlaying, selectIsRunning, selectIsScrubbing, selectIsStalled, selectLoadedDurationMs,
+  selectLoop, selectSeekCount
+} = playerSlice.selectors

@@ -1,5 +1,6 @@
+import isDeepEqual from 'fast-deep-equal'
 import { buffers, eventChannel } from 'redux-saga'
-import { call, delay, getContext, select, take as takeAction } from 'redux-saga/effects'
+import { call, delay, getContext, race, select, take as takeAction } from 'redux-saga/effects'
 
 const RESTART_DELAY_MS = 1000
 
@@ -27,6 +28,17 @@ export function * watchState (selector, handleValue) {
     const value = yield select(selector)
     yield call(handleValue, value)
     yield call(waitForChange, selector, value)
+  }
+}
+
+/** Like `watchState`, but compares values deeply, and a change cancels the call in progress. */
+export function * watchLatestState (selector, handleValue) {
+  while (true) {
+    const value = yield select(selector)
+    const changeEffect = call(waitForState, state => !isDeepEqual(selector(state), value))
+    // Listed first, so that it sees a change before any watcher inside `handleValue` does.
+    yield race([changeEffect, call(handleValue, value)])
+    yield changeEffect
   }
 }
 

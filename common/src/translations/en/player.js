@@ -1,1 +1,66 @@
-export default {}
+export default {
+  openPlayer: 'Open the player: {{track}}, {{take}}',
+  nextTrack: 'Next track',
+  previousTrack: 'Previous track',
+  skipBack: 'Back 5 seconds',
+  skipForward: 'Forward 5 seconds',
+  takes: 'Takes',
+  mainTake: '{{name}}, main take',
+  showControls: 'Show all controls',
+  chooseOutput: 'Play on another device',
+  castSettings: 'Cast settings',
+
+  waveform: 'Playback position',
+  position: '{{position}} of {{duration}}',
+  hint: 'Double-tap to comment · hold to loop',
+  commentHint: 'Double-tap to comment',
+  overview: 'Visible part of the take',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+
+  loop: 'Loop',
+  full: 'Full',
+  loopRange: 'Loop {{start}} – {{end}}',
+  fullLoop: 'Whole take loops',
+  loopStart: 'Loop start',
+  loopEnd: 'Loop end',
+  barCount_one: '{{count}} bar',
+  barCount_other: '{{count}} bars',
+  tempo: '{{tempoBpm}} BPM',
+
+  click: 'Click',
+  clickSettings: 'Click settings',
+  clickSettingsDetail: 'Everyone in the album gets your changes to the beat.',
+  clickVolume: 'Click volume',
+  quieter: 'Quieter',
+  louder: 'Louder',
+  beatRate: 'Click speed',
+  halfTime: 'Half time',
+  normalTime: 'Normal',
+  doubleTime: 'Double time',
+  shiftHalfBeat: 'Shift by half a beat',
+  setDownbeat: 'Start the bar at the playhead',
+  resetBeats: 'Reset the beat',
+  downbeatMoved: 'Bars now start on that beat.',
+  clickStatuses: {
+    detecting: 'Finding the beat…',
+    offline: 'The click needs a connection the first time.',
+    noBeat: 'No beat found in this take, so there is no click.'
+  },
+
+  blockers: {
+    offline: 'Available when online',
+    overQuota: 'Storage is full. Playback is paused.',
+    needsUpload: 'Plays after upload',
+    notReady: 'This take is still on its way.',
+    failed: "This take couldn't be prepared for playback."
+  },
+  fixStorage: 'Fix',
+  practiceAfterUpload: 'Loops and the click work once this take has uploaded.',
+  nothingToPlay: 'There are no takes to play yet.',
+  playbackFailed: "This take couldn't be played. Try again.",
+  practiceFailed: 'Loop and click stopped working. The take plays without them.',
+  audioUnavailable: "Can't play while a call or another app is using the sound.",
+  goneTitle: 'This take is no longer here',
+  openOtherTake: 'Open “{{name}}”'
+}

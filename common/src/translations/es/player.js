@@ -1,1 +1,66 @@
-export default {}
+export default {
+  openPlayer: 'Abrir el reproductor: {{track}}, {{take}}',
+  nextTrack: 'Canción siguiente',
+  previousTrack: 'Canción anterior',
+  skipBack: 'Retroceder 5 segundos',
+  skipForward: 'Avanzar 5 segundos',
+  takes: 'Tomas',
+  mainTake: '{{name}}, toma principal',
+  showControls: 'Mostrar todos los controles',
+  chooseOutput: 'Reproducir en otro dispositivo',
+  castSettings: 'Ajustes de transmisión',
+
+  waveform: 'Posición de reproducción',
+  position: '{{position}} de {{duration}}',
+  hint: 'Doble toque: comentar · mantén: bucle',
+  commentHint: 'Toca dos veces para comentar',
+  overview: 'Parte visible de la toma',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+
+  loop: 'Bucle',
+  full: 'Todo',
+  loopRange: 'Bucle {{start}} – {{end}}',
+  fullLoop: 'Toda la toma en bucle',
+  loopStart: 'Inicio del bucle',
+  loopEnd: 'Final del bucle',
+  barCount_one: '{{count}} compás',
+  barCount_other: '{{count}} compases',
+  tempo: '{{tempoBpm}} BPM',
+
+  click: 'Clic',
+  clickSettings: 'Ajustes del clic',
+  clickSettingsDetail: 'Todos en el álbum reciben tus cambios del pulso.',
+  clickVolume: 'Volumen del clic',
+  quieter: 'Más bajo',
+  louder: 'Más alto',
+  beatRate: 'Velocidad del clic',
+  halfTime: 'Mitad',
+  normalTime: 'Normal',
+  doubleTime: 'Doble',
+  shiftHalfBeat: 'Desplazar medio pulso',
+  setDownbeat: 'Empezar el compás en la posición actual',
+  resetBeats: 'Restablecer el pulso',
+  downbeatMoved: 'Los compases empiezan ahora en ese pulso.',
+  clickStatuses: {
+    detecting: 'Buscando el pulso…',
+    offline: 'El clic necesita conexión la primera vez.',
+    noBeat: 'No se encontró el pulso de esta toma, así que no hay clic.'
+  },
+
+  blockers: {
+    offline: 'Disponible con conexión',
+    overQuota: 'Almacenamiento lleno. La reproducción está en pausa.',
+    needsUpload: 'Se reproduce tras subirla',
+    notReady: 'Esta toma aún está en camino.',
+    failed: 'No se pudo preparar esta toma para reproducirla.'
+  },
+  fixStorage: 'Resolver',
+  practiceAfterUpload: 'Los bucles y el clic funcionarán cuando se suba esta toma.',
+  nothingToPlay: 'Aún no hay tomas que reproducir.',
+  playbackFailed: 'No se pudo reproducir esta toma. Inténtalo de nuevo.',
+  practiceFailed: 'El bucle y el clic han fallado. La toma sigue sin ellos.',
+  audioUnavailable: 'No se puede reproducir mientras una llamada u otra app usa el sonido.',
+  goneTitle: 'Esta toma ya no está aquí',
+  openOtherTake: 'Abrir «{{name}}»'
+}

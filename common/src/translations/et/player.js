@@ -1,1 +1,66 @@
-export default {}
+export default {
+  openPlayer: 'Ava pleier: {{track}}, {{take}}',
+  nextTrack: 'Järgmine lugu',
+  previousTrack: 'Eelmine lugu',
+  skipBack: '5 sekundit tagasi',
+  skipForward: '5 sekundit edasi',
+  takes: 'Võtted',
+  mainTake: '{{name}}, põhivõte',
+  showControls: 'Näita kõiki nuppe',
+  chooseOutput: 'Esita teises seadmes',
+  castSettings: 'Ülekande seaded',
+
+  waveform: 'Esituse asukoht',
+  position: '{{position}} / {{duration}}',
+  hint: 'Topeltpuude: kommentaar · hoia: kordus',
+  commentHint: 'Kommenteerimiseks topeltpuuduta',
+  overview: 'Võtte nähtav osa',
+  zoomIn: 'Suurenda',
+  zoomOut: 'Vähenda',
+
+  loop: 'Kordus',
+  full: 'Terve',
+  loopRange: 'Kordus {{start}} – {{end}}',
+  fullLoop: 'Terve võte kordub',
+  loopStart: 'Korduse algus',
+  loopEnd: 'Korduse lõpp',
+  barCount_one: '{{count}} takt',
+  barCount_other: '{{count}} takti',
+  tempo: '{{tempoBpm}} BPM',
+
+  click: 'Klõps',
+  clickSettings: 'Klõpsu seaded',
+  clickSettingsDetail: 'Sinu löögiparandused jõuavad kõigi albumi liikmeteni.',
+  clickVolume: 'Klõpsu helitugevus',
+  quieter: 'Vaiksemaks',
+  louder: 'Valjemaks',
+  beatRate: 'Klõpsu kiirus',
+  halfTime: 'Pool',
+  normalTime: 'Tavaline',
+  doubleTime: 'Topelt',
+  shiftHalfBeat: 'Nihuta poole löögi võrra',
+  setDownbeat: 'Alusta takti praegusest kohast',
+  resetBeats: 'Lähtesta löögid',
+  downbeatMoved: 'Taktid algavad nüüd sellelt löögilt.',
+  clickStatuses: {
+    detecting: 'Otsin lööke…',
+    offline: 'Klõps vajab esimesel korral ühendust.',
+    noBeat: 'Sellest võttest ei leitud lööke, seega klõpsu ei ole.'
+  },
+
+  blockers: {
+    offline: 'Saadaval võrguühendusega',
+    overQuota: 'Salvestusruum on täis. Esitus on peatatud.',
+    needsUpload: 'Saab kuulata pärast üleslaadimist',
+    notReady: 'See võte on alles teel.',
+    failed: 'Seda võtet ei õnnestunud esitamiseks ette valmistada.'
+  },
+  fixStorage: 'Lahenda',
+  practiceAfterUpload: 'Kordus ja klõps töötavad, kui võte on üles laaditud.',
+  nothingToPlay: 'Esitamiseks pole veel võtteid.',
+  playbackFailed: 'Seda võtet ei õnnestunud esitada. Proovi uuesti.',
+  practiceFailed: 'Kordus ja klõps lakkasid töötamast. Võte mängib ilma nendeta.',
+  audioUnavailable: 'Esitada ei saa, kuni heli kasutab kõne või teine rakendus.',
+  goneTitle: 'Seda võtet pole enam siin',
+  openOtherTake: 'Ava „{{name}}“'
+}
