@@ -42,7 +42,7 @@ async function registerApi (server) {
   const { realtime } = server.context
   realtime.acceptSockets(server.server)
   // An open WebSocket would keep the HTTP server from closing.
-  server.addHook('preClose', async () => realtime.closeSockets())
+  server.addHook('preClose', async () => { realtime.closeSockets() })
   await registerOpenApi(server)
   await registerDomainPlugins(server, 'routes.js')
 }
