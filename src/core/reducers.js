@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit'
 
 import { commentsSlice } from './comments/index.js'
+import { composerSlice } from './composer/index.js'
 import { deviceSlice } from './device/index.js'
 import { downloadsSlice } from './downloads/index.js'
 import { imagesSlice } from './images/index.js'
@@ -19,9 +20,9 @@ import { trashSlice } from './trash/index.js'
 import { uploadsSlice } from './uploads/index.js'
 
 const reduceSlices = combineSlices(
-  commentsSlice, deviceSlice, downloadsSlice, imagesSlice, importsSlice, librarySlice,
-  navigationSlice, playerSlice, preferencesSlice, queueSlice, recorderSlice, sessionSlice,
-  signInSlice, takeDataSlice, toastsSlice, trashSlice, uploadsSlice
+  commentsSlice, composerSlice, deviceSlice, downloadsSlice, imagesSlice, importsSlice,
+  librarySlice, navigationSlice, playerSlice, preferencesSlice, queueSlice, recorderSlice,
+  sessionSlice, signInSlice, takeDataSlice, toastsSlice, trashSlice, uploadsSlice
 )
 
 /** Only the device's own state outlasts a session, so the next account sees nothing of it. */

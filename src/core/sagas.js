@@ -4,6 +4,7 @@ import { watchAccount } from './account/sagas.js'
 import { watchAlbums } from './albums/sagas.js'
 import { watchBilling } from './billing/sagas.js'
 import { loadEditedComments, watchComments } from './comments/sagas.js'
+import { watchComposer } from './composer/sagas.js'
 import { watchDevice } from './device/sagas.js'
 import { loadDownloads, watchDownloads } from './downloads/sagas.js'
 import { loadImages, watchImages } from './images/sagas.js'
@@ -33,9 +34,9 @@ import { superviseSaga } from './utils/saga-effects.js'
 
 /** These run while a user is signed in, with that user's `storage` in the saga context. */
 const accountSagas = [
-  watchAccount, watchAlbums, watchBilling, watchComments, watchDownloads, watchImages,
-  watchImports, watchInvites, watchLibrary, watchNotifications, watchOpenTake, watchPlayer,
-  watchProfile, watchQueue, watchRealtime, watchRecorder, watchSeats, watchStoredState,
+  watchAccount, watchAlbums, watchBilling, watchComments, watchComposer, watchDownloads,
+  watchImages, watchImports, watchInvites, watchLibrary, watchNotifications, watchOpenTake,
+  watchPlayer, watchProfile, watchQueue, watchRealtime, watchRecorder, watchSeats, watchStoredState,
   watchTakes, watchTracks, watchTrash, watchUploads
 ]
 

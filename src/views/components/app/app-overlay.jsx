@@ -1,3 +1,6 @@
+import { useSelector } from 'react-redux'
+
+import { selectIsComposerOpen } from '#core/composer/index.js'
 import { ReturnedCommentSheet } from '#views/components/comments/returned-comment-sheet.jsx'
 import { DestinationPrompt } from '#views/components/destination/destination-prompt.jsx'
 import { ImportSheets } from '#views/components/imports/import-sheets.jsx'
@@ -10,13 +13,17 @@ import { ToastHost } from './toast-host.jsx'
 
 /** What shows above every page of a signed-in user. `route` and `params` are the top page's. */
 export function AppOverlay ({ route, params }) {
+  // The record button would cover the composer's Post button.
+  const isComposerOpen = useSelector(selectIsComposerOpen)
+  const hasRecordButton = route.hasRecordButton && !isComposerOpen
+
   return (
     <>
       <NavigationBridge />
       {route.hasMiniPlayer && <MiniPlayer />}
-      {route.hasRecordButton && <FloatingRecordButton route={route} params={params} />}
-      <ToastHost hasRecordButton={route.hasRecordButton} />
-      <ImportSheets hasRecordButton={route.hasRecordButton} />
+      {hasRecordButton && <FloatingRecordButton route={route} params={params} />}
+      <ToastHost hasRecordButton={hasRecordButton} />
+      <ImportSheets hasRecordButton={hasRecordButton} />
       <DestinationPrompt />
       <QuotaPrompt />
       <ReturnedCommentSheet />

@@ -1,0 +1,46 @@
+import { all, call, put, select, takeEvery } from 'redux-saga/effects'
+
+import { editComment, postComment } from '#core/comments/index.js'
+import { getPositionMs } from '#core/player/engine-sagas.js'
+import { pausePlayback, resumePlayback, selectIsPlaying } from '#core/player/index.js'
+import { waitForChange, waitForState } from '#core/utils/saga-effects.js'
+
+import {
+  changeCommentDraft, closeComposer, openComposer, selectCommentDraft, selectIsComposerOpen,
+  selectOpenCommentDraft, showCommentDraft, submitComposer
+} from './slice.js'
+
+function * showDraft ({ payload: target }) {
+  const keptDraft = yield select(selectCommentDraft, target)
+  const atMs = target.atMs ?? keptDraft?.atMs ?? (yield call(getPositionMs))
+  const body = keptDraft?.body ?? target.body ?? ''
+  yield put(showCommentDraft({ ...target, atMs: Math.round(atMs), body }))
+}
+
+function * submitDraft () {
+  const draft = yield select(selectOpenCommentDraft)
+  const body = draft?.body.trim()
+  if (!body) return
+  const { takeId, commentId } = draft
+  yield put(commentId ? editComment({ takeId, commentId, body }) : postComment({ ...draft, body }))
+  yield put(changeCommentDraft({ body: '' }))
+  yield put(closeComposer())
+}
+
+function * pauseWhileComposing () {
+  while (true) {
+    yield call(waitForState, selectIsComposerOpen)
+    const wasPlaying = yield select(selectIsPlaying)
+    yield put(pausePlayback())
+    yield call(waitForChange, selectIsComposerOpen, true)
+    if (wasPlaying) yield put(resumePlayback())
+  }
+}
+
+export function * watchComposer () {
+  yield all([
+    takeEvery(openComposer.match, showDraft),
+    takeEvery(submitComposer.match, submitDraft),
+    call(pauseWhileComposing)
+  ])
+}
