@@ -38,6 +38,9 @@ export const commentsSlice = createSlice({
     },
     dismissReturnedComment (state) {
       state.returnedComments.shift()
+    },
+    restoreReturnedComment (state, { payload: returnedComment }) {
+      state.returnedComments.unshift(returnedComment)
     }
   },
   extraReducers: builder => builder
@@ -60,6 +63,7 @@ export const setCommentDone = createAction('comments/setCommentDone')
 export const removeComment = createAction('comments/removeComment')
 
 export const {
-  dismissReturnedComment, receiveComment, receiveComments, receiveStoredComments
+  dismissReturnedComment, receiveComment, receiveComments, receiveStoredComments,
+  restoreReturnedComment
 } = commentsSlice.actions
 export const { selectConfirmedComments, selectReturnedComment } = commentsSlice.selectors

@@ -25,6 +25,8 @@ export const changeAudioRoute = createAction('player/changeAudioRoute')
 
 /** Makes a loop at the playhead, or clears the loop. */
 export const toggleLoop = createAction('player/toggleLoop')
+/** Payload: a position in ms, at which to make a loop of the default length. */
+export const setLoopAt = createAction('player/setLoopAt')
 export const toggleFullLoop = createAction('player/toggleFullLoop')
 /** Payload: a position in ms. Makes the nearest beat a downbeat, and offers Undo. */
 export const setDownbeat = createAction('player/setDownbeat')

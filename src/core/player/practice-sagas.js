@@ -2,9 +2,7 @@
 import base64 from 'base64-js'
 import { all, call, delay, put, select, takeEvery } from 'redux-saga/effects'
 
-import {
-  createDefaultLoop, createFullLoop, getTappedBeatOffsetFix, isFullLoop
-} from '#audio/index.js'
+import { createDefaultLoop, createFullLoop, getTappedBeatOffsetFix } from '#audio/index.js'
 import { getErrorCode } from '#core/api/index.js'
 import { sendRequest } from '#core/api/sagas.js'
 import { fetchTakeDetails, loadFinePeaks } from '#core/take-data/sagas.js'
@@ -13,28 +11,28 @@ import { showUndoToast } from '#core/toasts/index.js'
 import { takeOperation } from '#core/utils/operations.js'
 import { watchLatestState } from '#core/utils/saga-effects.js'
 
-import { fetchFinePeaks, setDownbeat, toggleFullLoop, toggleLoop } from './actions.js'
+import { fetchFinePeaks, setDownbeat, setLoopAt, toggleFullLoop, toggleLoop } from './actions.js'
 import { selectBeatGrid, selectClickStatus } from './click-selectors.js'
 import { getPositionMs } from './engine-sagas.js'
 import { selectCurrentTake, selectDurationMs } from './selectors.js'
-import { selectCurrentTakeId, selectLoop, setBeatError, setLoop } from './slice.js'
+import { selectCurrentTakeId, selectLoopMode, setBeatError, setLoop } from './slice.js'
 
 const BEAT_POLL_INTERVAL_MS = 1000
 
-function * handleToggleLoop () {
-  const loop = yield select(selectLoop)
+function * handleSetLoopAt ({ payload: positionMs }) {
   const durationMs = yield select(selectDurationMs)
-  if (loop && !isFullLoop(loop, durationMs)) return yield put(setLoop(null))
-  const positionMs = yield call(getPositionMs)
-  const nextLoop = createDefaultLoop({ positionMs, durationMs, grid: yield select(selectBeatGrid) })
-  // In a short take the default loop is the whole take, which the next press must clear.
-  yield put(setLoop(loop && isFullLoop(nextLoop, durationMs) ? null : nextLoop))
+  const grid = yield select(selectBeatGrid)
+  yield put(setLoop(createDefaultLoop({ positionMs, durationMs, grid })))
+}
+
+function * handleToggleLoop () {
+  const hasLoop = (yield select(selectLoopMode)) === 'region'
+  yield put(hasLoop ? setLoop(null) : setLoopAt(yield call(getPositionMs)))
 }
 
 function * handleToggleFullLoop () {
-  const durationMs = yield select(selectDurationMs)
-  const isFull = isFullLoop(yield select(selectLoop), durationMs)
-  yield put(setLoop(isFull ? null : createFullLoop(durationMs)))
+  const fullLoop = { ...createFullLoop(yield select(selectDurationMs)), isFull: true }
+  yield put(setLoop((yield select(selectLoopMode)) === 'full' ? null : fullLoop))
 }
 
 function * handleSetDownbeat ({ payload: positionMs }) {
@@ -74,6 +72,7 @@ function * decodeFinePeaks (takeId) {
 
 export function * watchPractice () {
   yield all([
+    takeEvery(setLoopAt.match, handleSetLoopAt),
     takeEvery(toggleLoop.match, handleToggleLoop),
     takeEvery(toggleFullLoop.match, handleToggleFullLoop),
     takeEvery(setDownbeat.match, handleSetDownbeat),

@@ -27,6 +27,13 @@ function getLoop (state) {
   return state.loopsByTakeId[state.takeId] ?? null
 }
 
+/** Returns 'off', 'region' or 'full'. In a short take, a region can also span the whole take. */
+function getLoopMode (state) {
+  const loop = getLoop(state)
+  if (!loop) return 'off'
+  return loop.isFull ? 'full' : 'region'
+}
+
 function getAudibleLoop (state) {
   return state.engine === 'buffer' ? getLoop(state) : null
 }
@@ -114,7 +121,7 @@ export const playerSlice = createSlice({
       state.isScrubbing = false
       requestSeek(state, positionMs)
     },
-    /** Payload: `{ startMs, endMs }` for the current take, or null. */
+    /** Payload: `{ startMs, endMs, isFull? }` for the current take, or null. */
     setLoop: createTimedReducer((state, loop, nowMs) => {
       const wasAdvancing = state.anchor.timestampMs !== null
       holdAnchor(state, nowMs)
@@ -168,6 +175,7 @@ export const playerSlice = createSlice({
     selectSeekCount: state => state.seekCount,
     selectLoadedDurationMs: state => state.loadedDurationMs,
     selectLoop: getLoop,
+    selectLoopMode: getLoopMode,
     selectAudibleLoop: getAudibleLoop,
     selectIsClickOn: state => state.isClickOn,
     selectBeatErrorCode: state => state.beatErrorCode,
@@ -184,5 +192,5 @@ export const {
   selectAnchor, selectAudibleLoop, selectBeatErrorCode, selectCanPlayAiff, selectCurrentTakeId,
   selectDraftId, selectEngine, selectIsAlbumPlayback, selectIsBuffering, selectIsClickOn,
   selectIsPlaying, selectIsRunning, selectIsScrubbing, selectIsStalled, selectLoadedDurationMs,
-  selectLoop, selectSeekCount
+  selectLoop, selectLoopMode, selectSeekCount
 } = playerSlice.selectors

@@ -56,14 +56,20 @@ export function usePlaybackProgress (takeId) {
   })
 }
 
+/** Calls `onStep` with the shared value `positionMs`, now and whenever it enters another step. */
+export function usePositionSteps (positionMs, stepMs, onStep) {
+  useEffect(() => {
+    onStep(positionMs.get())
+  }, [onStep, positionMs])
+
+  useAnimatedReaction(() => Math.floor(positionMs.get() / stepMs), (step, previousStep) => {
+    if (step !== previousStep) scheduleOnRN(onStep, positionMs.get())
+  })
+}
+
 /** Returns the shared value `positionMs` rounded down to a second. It renders once a second. */
 export function useWholeSecondsMs (positionMs) {
-  const [wholeSecondsMs, setWholeSecondsMs] = useState(0)
-  useAnimatedReaction(
-    () => Math.floor(positionMs.get() / SECOND_MS) * SECOND_MS,
-    (currentMs, previousMs) => {
-      if (currentMs !== previousMs) scheduleOnRN(setWholeSecondsMs, currentMs)
-    }
-  )
-  return wholeSecondsMs
+  const [lastPositionMs, setLastPositionMs] = useState(0)
+  usePositionSteps(positionMs, SECOND_MS, setLastPositionMs)
+  return Math.floor(lastPositionMs / SECOND_MS) * SECOND_MS
 }

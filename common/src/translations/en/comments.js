@@ -25,6 +25,7 @@ export default {
   ownActions: 'Edit or delete your comment',
   ownTitle: 'Your comment',
   deleteTitle: 'Delete this comment?',
+  deleteComment: 'Delete comment',
   deleteMessage: 'It goes for everyone in the album. Replies to it stay.',
 
   commentAt: 'Comment at',
@@ -40,5 +41,6 @@ export default {
 
   returnedTitle: "Your comment wasn't posted",
   copyText: 'Copy text',
+  discarded: 'Comment discarded',
   copied: 'Comment copied'
 }

@@ -25,6 +25,7 @@ export default {
   ownActions: 'Editar o eliminar tu comentario',
   ownTitle: 'Tu comentario',
   deleteTitle: '¿Eliminar este comentario?',
+  deleteComment: 'Eliminar comentario',
   deleteMessage: 'Desaparece para todos en el álbum. Las respuestas se conservan.',
 
   commentAt: 'Comentar en',
@@ -40,5 +41,6 @@ export default {
 
   returnedTitle: 'Tu comentario no se publicó',
   copyText: 'Copiar el texto',
+  discarded: 'Comentario descartado',
   copied: 'Comentario copiado'
 }

@@ -25,9 +25,10 @@ export default {
   ownActions: 'Muuda oma kommentaari või kustuta see',
   ownTitle: 'Sinu kommentaar',
   deleteTitle: 'Kas kustutada see kommentaar?',
+  deleteComment: 'Kustuta kommentaar',
   deleteMessage: 'See kaob kõigi albumi liikmete jaoks. Vastused jäävad alles.',
 
-  commentAt: 'Kommentaar',
+  commentAt: 'Kohal',
   replyTo: 'Vastus: {{name}}',
   editComment: 'Muuda kommentaari',
   earlier: 'Sekund varem',
@@ -40,5 +41,6 @@ export default {
 
   returnedTitle: 'Sinu kommentaari ei postitatud',
   copyText: 'Kopeeri tekst',
+  discarded: 'Kommentaar jäeti kõrvale',
   copied: 'Kommentaar kopeeritud'
 }

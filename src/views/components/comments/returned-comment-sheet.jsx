@@ -1,3 +1,50 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import {
+  dismissReturnedComment, restoreReturnedComment, selectReturnedComment
+} from '#core/comments/index.js'
+import { getErrorMessageKeys, showToast, showUndoToast } from '#core/toasts/index.js'
+import { SPACING, useStyles } from '#styles/index.js'
+import { ConfirmSheet, Text } from '#views/components/index.js'
+import { useServices } from '#views/hooks/use-services.js'
+
+/** Hands the text of a refused or discarded comment back to its author. */
 export function ReturnedCommentSheet () {
-  return null
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const dispatch = useDispatch()
+  const { clipboard } = useServices()
+  const comment = useSelector(selectReturnedComment)
+
+  async function handleCopy () {
+    await clipboard.writeText(comment.body)
+    dispatch(dismissReturnedComment())
+    dispatch(showToast({ messageKey: 'comments.copied' }))
+  }
+
+  function handleDiscard () {
+    const undoAction = restoreReturnedComment(comment)
+    dispatch(dismissReturnedComment())
+    dispatch(showUndoToast({ messageKey: 'comments.discarded', undoAction }))
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible={Boolean(comment)}
+      title={t('comments.returnedTitle')}
+      message={comment?.errorCode && t(getErrorMessageKeys(comment.errorCode))}
+      confirmLabel={t('comments.copyText')}
+      cancelLabel={t('common.discard')}
+      onConfirm={handleCopy}
+      onClose={handleDiscard}
+    >
+      <Text selectable style={styles.body}>{comment?.body}</Text>
+    </ConfirmSheet>
+  )
 }
+
+const createStyles = ({ colours }) => StyleSheet.create({
+  body: { padding: SPACING.md, backgroundColor: colours.surfaceSunken }
+})

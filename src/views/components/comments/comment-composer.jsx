@@ -1,0 +1,161 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
+import { clampCommentTime } from '@takesheet/common/takes.js'
+import { SECOND_MS, formatDuration } from '@takesheet/common/time.js'
+
+import { selectCommentsById } from '#core/comments/index.js'
+import {
+  changeCommentDraft, closeComposer, getDraftKey, selectOpenCommentDraft, submitComposer
+} from '#core/composer/index.js'
+import {
+  pausePlayback, resumePlayback, seekToComment, selectDurationMs, selectIsPlaying
+} from '#core/player/index.js'
+import { BORDER_WIDTH, PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
+import {
+  Button, ErrorText, IconButton, Text, TextField, TimeBadge
+} from '#views/components/index.js'
+import { useBackInterceptor } from '#views/navigation/index.js'
+
+const MAX_LINE_COUNT = 5
+const NUDGE_DISTANCE_MS = SECOND_MS
+
+function NudgeButton ({ atMs, distanceMs, ...buttonProps }) {
+  const dispatch = useDispatch()
+  const nudgedAtMs = clampCommentTime(atMs + distanceMs, useSelector(selectDurationMs))
+  return (
+    <IconButton
+      isRepeatable
+      isDisabled={nudgedAtMs === atMs}
+      onPress={() => dispatch(changeCommentDraft({ atMs: nudgedAtMs }))}
+      {...buttonProps}
+    />
+  )
+}
+
+function TimeStepper ({ atMs }) {
+  const { t } = useTranslation()
+  return (
+    <>
+      <NudgeButton
+        icon='chevron-left'
+        label={t('comments.earlier')}
+        atMs={atMs}
+        distanceMs={-NUDGE_DISTANCE_MS}
+      />
+      <View aria-live='polite'><TimeBadge atMs={atMs} variant='bodyBold' /></View>
+      <NudgeButton
+        icon='chevron-right'
+        label={t('comments.later')}
+        atMs={atMs}
+        distanceMs={NUDGE_DISTANCE_MS}
+      />
+    </>
+  )
+}
+
+/** Plays from the comment's time, so that the user can check it. */
+function PreviewButton ({ atMs }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const isPlaying = useSelector(selectIsPlaying)
+
+  function handlePress () {
+    if (isPlaying) return dispatch(pausePlayback())
+    dispatch(seekToComment(atMs))
+    dispatch(resumePlayback())
+  }
+
+  return (
+    <IconButton
+      isRepeatable
+      icon={isPlaying ? 'pause' : 'play'}
+      label={isPlaying ? t('common.pause') : t('comments.playFrom', { time: formatDuration(atMs) })}
+      onPress={handlePress}
+    />
+  )
+}
+
+function useComposerTitle ({ takeId, parentId, commentId }) {
+  const { t } = useTranslation()
+  const parent = useSelector(state => selectCommentsById(state, takeId)[parentId])
+  if (commentId) return t('comments.editComment')
+  if (!parentId) return t('comments.commentAt')
+  const name = !parent?.isDeleted && parent?.authorName
+  return name ? t('comments.replyTo', { name }) : t('comments.reply')
+}
+
+/** Writes a comment, a reply or an edit. Render it only while the composer is open. */
+export function CommentComposer () {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const dispatch = useDispatch()
+  const draft = useSelector(selectOpenCommentDraft)
+  const title = useComposerTitle(draft)
+  const { atMs, body, parentId, commentId } = draft
+  const length = [...body.trim()].length
+  const isTooLong = length > MAX_COMMENT_LENGTH
+  const handleClose = () => dispatch(closeComposer())
+  useBackInterceptor(handleClose)
+
+  return (
+    <View testID='composer' style={styles.composer}>
+      <View style={styles.header}>
+        <Text variant='label' colour='textMuted' numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {parentId || commentId
+          ? <TimeBadge atMs={atMs} style={styles.fixedTime} />
+          : <TimeStepper atMs={atMs} />}
+        <View style={styles.buttons}>
+          <PreviewButton atMs={atMs} />
+          <IconButton icon='close' label={t('comments.closeComposer')} onPress={handleClose} />
+        </View>
+      </View>
+      <View style={styles.form}>
+        <TextField
+          key={getDraftKey(draft)}
+          autoFocus
+          isLabelHidden
+          label={t('comments.ownTitle')}
+          placeholder={parentId ? t('comments.replyPlaceholder') : t('comments.placeholder')}
+          value={body}
+          minLineCount={2}
+          maxLineCount={MAX_LINE_COUNT}
+          onChangeText={text => dispatch(changeCommentDraft({ body: text }))}
+          style={styles.field}
+        />
+        <Button
+          variant='accent'
+          label={commentId ? t('common.save') : t('comments.post')}
+          isDisabled={length === 0 || isTooLong}
+          onPress={() => dispatch(submitComposer())}
+          style={styles.submit}
+        />
+      </View>
+      {isTooLong && (
+        <ErrorText message={t('common.textTooLong', { maxLength: MAX_COMMENT_LENGTH })} />
+      )}
+    </View>
+  )
+}
+
+const createStyles = ({ colours }) => StyleSheet.create({
+  // The margins undo the padding of PageLayout's footer, so that the border spans the page.
+  composer: {
+    marginTop: -SPACING.sm,
+    marginHorizontal: -PAGE_MARGIN,
+    paddingHorizontal: PAGE_MARGIN,
+    borderTopWidth: BORDER_WIDTH,
+    borderColor: colours.border
+  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 2 },
+  title: { flexShrink: 1 },
+  fixedTime: { marginHorizontal: SPACING.sm },
+  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACING.md },
+  form: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  field: { flex: 1 },
+  submit: { minWidth: 66 }
+})

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list'
+import { memo, useCallback, useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectTrackSummary } from '#core/library/index.js'
+import { selectCurrentTakeId, selectPlaybackBlocker, switchTake } from '#core/player/index.js'
+import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
+import { Chip } from '#views/components/index.js'
+
+const CONTENT_POSITION_CONFIG = { disabled: true }
+
+function getTakeKey (take) {
+  return take.id
+}
+
+const TakeChip = memo(function TakeChip ({ take, isMain }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const isSelected = useSelector(state => selectCurrentTakeId(state) === take.id)
+  const isOffline = useSelector(state => selectPlaybackBlocker(state, take) === 'offline')
+  const mainIcon = isMain ? 'star' : undefined
+
+  return (
+    <View style={styles.cell}>
+      <Chip
+        label={take.name}
+        aria-label={isMain ? t('player.mainTake', { name: take.name }) : take.name}
+        icon={isOffline ? 'cloud-off-outline' : mainIcon}
+        isSelected={isSelected}
+        onPress={() => dispatch(switchTake(take.id))}
+      />
+    </View>
+  )
+})
+
+/** The takes of the current track, newest first. The selected one is scrolled into view. */
+export const TakeSwitcher = memo(function TakeSwitcher ({ trackId, takeId }) {
+  const { t } = useTranslation()
+  const listRef = useRef(null)
+  const [isLoaded, setIsLoaded] = useState(false)
+  const { takes, mainTake } = useSelector(state => selectTrackSummary(state, trackId))
+  const selectedIndex = takes.findIndex(take => take.id === takeId)
+  const mainTakeId = mainTake?.id
+
+  useEffect(() => {
+    if (!isLoaded) return
+    listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: true })
+  }, [isLoaded, selectedIndex])
+
+  const renderChip = useCallback(
+    ({ item }) => <TakeChip take={item} isMain={item.id === mainTakeId} />,
+    [mainTakeId]
+  )
+
+  return (
+    <View role='radiogroup' aria-label={t('player.takes')} style={styles.row}>
+      <FlashList
+        ref={listRef}
+        horizontal
+        data={takes}
+        keyExtractor={getTakeKey}
+        renderItem={renderChip}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps='handled'
+        maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
+        contentContainerStyle={styles.content}
+        onLoad={() => setIsLoaded(true)}
+      />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { height: SIZES.control },
+  content: { paddingHorizontal: PAGE_MARGIN - SPACING.xs },
+  cell: { justifyContent: 'center', height: SIZES.control, paddingHorizontal: SPACING.xs }
+})
