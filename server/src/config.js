@@ -27,6 +27,7 @@ const environmentSchema = {
     SMTP_URL: { type: 'string', pattern: '^smtps?://' },
     MAIL_FROM: text,
     SIGNING_SECRET: { type: 'string', minLength: MIN_SIGNING_SECRET_LENGTH },
+    // Patterns, because Ajv's message for an enum does not list the allowed values.
     SERVER_ROLE: { type: 'string', pattern: '^(api|worker|all)$', default: 'all' },
     // Half of the cores, so that conversions leave the rest to the API and the database.
     CONVERSION_CONCURRENCY: {

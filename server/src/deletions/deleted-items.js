@@ -42,9 +42,10 @@ const DELETED_ITEMS_QUERY = `
     where takes.id in (table candidate_take_ids)
       and (track_id, takes.deletion_id) not in (select id, deletion_id from restorable_tracks)
   )
-  select items.*, albums.title as album_title, deleted_at
+  select items.*, albums.title as album_title, deleted_at, source_extension
   from items
-  join albums on albums.id = album_id
+  join albums on albums.id = items.album_id
+  left join takes on type = 'take' and takes.id = items.id
   join deletions on deletions.id = items.deletion_id
   order by deleted_at desc, items.title, items.id
 `

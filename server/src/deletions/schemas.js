@@ -29,6 +29,7 @@ export const listDeletedItemsSchema = {
         albumId: uuidSchema,
         albumTitle: stringSchema,
         trackTitle: buildNullableSchema(stringSchema),
+        sourceExtension: takeProperties.sourceExtension,
         takeCount: integerSchema,
         durationMs: integerSchema,
         deletedAt: timestampSchema,

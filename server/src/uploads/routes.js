@@ -6,8 +6,7 @@ import { retryTakeSchema, writeSourceSchema } from './schemas.js'
 import { retryTake, writeSource } from './service.js'
 
 function parseUpload (request) {
-  const header = request.headers['content-range']
-  const range = header === undefined ? undefined : parseByteRange(header)
+  const range = parseByteRange(request.headers)
   const limit = range
     ? { maxByteCount: range.byteCount, errorCode: 'invalid_request' }
     : { maxByteCount: MAX_TAKE_BYTE_COUNT, errorCode: 'take_too_large' }

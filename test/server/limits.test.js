@@ -1,0 +1,201 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { after, describe, mock, test } from 'node:test'
+import * as limits from '@takesheet/common/limits.js'
+import { getAacFile } from '#server/storage/files.js'
+import {
+  BINARY_HEADERS, assertFields, buildComment, buildTake, createInvite, createTestUser,
+  createUploadingTake, getResponseData, insertRows, insertTakes, putSource, startTestServer
+} from '#test/helpers/server/index.js'
+
+// Without a worker, the only queries are those of the requests.
+const testServer = await startTestServer({ environment: { SERVER_ROLE: 'api' } })
+const { database } = testServer
+after(testServer.stopServer)
+
+async function insertAlbums ({ user }, rowCount) {
+  const albumIds = await insertRows(database, 'albums', rowCount, { title: 'Album' })
+  await database('memberships').insert(albumIds.map(albumId => ({ albumId, userId: user.id })))
+}
+
+async function insertMembers ({ album }, rowCount) {
+  const userIds = await insertRows(database, 'users', rowCount)
+  await database('memberships').insert(userIds.map(userId => ({ albumId: album.id, userId })))
+}
+
+function insertTracks ({ album }, rowCount) {
+  return insertRows(database, 'tracks', rowCount, { albumId: album.id, title: 'Track' })
+}
+
+function insertComments ({ take }, rowCount) {
+  return insertRows(database, 'comments', rowCount, buildComment({ takeId: take.id }))
+}
+
+const ROW_LIMITS = [
+  {
+    type: 'album',
+    limit: limits.MAX_ALBUMS_PER_USER,
+    insertSiblings: insertAlbums,
+    buildBody: () => ({ id: randomUUID(), title: 'Live' })
+  },
+  {
+    type: 'track',
+    limit: limits.MAX_TRACKS_PER_ALBUM,
+    insertSiblings: insertTracks,
+    buildBody: ({ album }) => ({ id: randomUUID(), albumId: album.id, title: 'Verse' })
+  },
+  {
+    type: 'take',
+    limit: limits.MAX_TAKES_PER_TRACK,
+    insertSiblings: (owner, rowCount) => insertTakes(database, owner, rowCount),
+    buildBody: ({ track }) => buildTake({ trackId: track.id })
+  }
+]
+
+for (const { type, limit, insertSiblings, buildBody } of ROW_LIMITS) {
+  describe(`the ${type} limit`, () => {
+    const expectedError = { code: `too_many_${type}s`, limit }
+
+    test(`admits one of two concurrent creates of ${type} ${limit}`, async () => {
+      const owner = await createUploadingTake(testServer)
+      await insertSiblings(owner, limit - 2)
+      const postRow = () => owner.client.post(`/${type}s`, buildBody(owner))
+
+      const responses = await Promise.all([postRow(), postRow()])
+
+      assert.deepEqual(responses.map(response => response.status).sort(), [200, 409])
+      assertFields(responses.find(response => response.status === 409).data, expectedError)
+    })
+
+    test('holds for a restore', async () => {
+      const owner = await createUploadingTake(testServer)
+      const url = `/${type}s/${owner[type].id}`
+      await owner.client.delete(url)
+      await insertSiblings(owner, limit)
+
+      assertFields((await owner.client.post(`${url}/restore`)).data, expectedError)
+    })
+  })
+}
+
+test('the take limit holds for a move', async () => {
+  const owner = await createUploadingTake(testServer)
+  const [trackId] = await insertTracks(owner, 1)
+  const track = { id: trackId, albumId: owner.album.id }
+  await insertTakes(database, { ...owner, track }, limits.MAX_TAKES_PER_TRACK)
+
+  const { data } = await owner.client.post(`/takes/${owner.take.id}/move`, { trackId })
+
+  assert.equal(data.code, 'too_many_takes')
+})
+
+test('the album limit holds for a join', async () => {
+  const { client, album } = await createUploadingTake(testServer)
+  const { token } = await createInvite(client, album.id)
+  const invitee = await createTestUser(testServer)
+  await insertAlbums(invitee, limits.MAX_ALBUMS_PER_USER)
+
+  const { data } = await invitee.client.post(`/invites/${token}/join`)
+
+  assert.equal(data.code, 'too_many_albums')
+})
+
+test('an album refuses member 201', async () => {
+  const owner = await createUploadingTake(testServer)
+  const { token } = await createInvite(owner.client, owner.album.id)
+  await insertMembers(owner, limits.MAX_MEMBERS_PER_ALBUM - 1)
+  const { client } = await createTestUser(testServer)
+
+  const { data } = await client.post(`/invites/${token}/join`)
+
+  assertFields(data, { code: 'too_many_members', limit: 200 })
+})
+
+test('a take refuses comment 5,001', async () => {
+  const owner = await createUploadingTake(testServer)
+  await insertComments(owner, limits.MAX_COMMENTS_PER_TAKE)
+
+  const { data } = await owner.client.post('/comments', buildComment({ takeId: owner.take.id }))
+
+  assertFields(data, { code: 'too_many_comments', limit: 5000 })
+})
+
+test('a take that declares more than 4 hours is refused', async () => {
+  const { client, track } = await createUploadingTake(testServer)
+  const limit = limits.MAX_TAKE_DURATION_MS
+  const body = buildTake({ trackId: track.id, durationMs: limit + 1 })
+
+  assertFields((await client.post('/takes', body)).data, { code: 'take_too_long', limit })
+})
+
+const OVERSIZED_HEADERS = {
+  'content-range': `bytes 0-0/${limits.MAX_TAKE_BYTE_COUNT + 1}`,
+  'content-length': String(limits.MAX_TAKE_BYTE_COUNT + 1)
+}
+for (const [name, value] of Object.entries(OVERSIZED_HEADERS)) {
+  test(`a source over 2 GiB is refused by its ${name}, before it arrives`, async () => {
+    const { client, take } = await createUploadingTake(testServer)
+    const headers = { ...BINARY_HEADERS, [name]: value, connection: 'close' }
+
+    const { data } = await client.put(`/takes/${take.id}/source`, Buffer.alloc(1), { headers })
+
+    assertFields(data, { code: 'take_too_large', limit: limits.MAX_TAKE_BYTE_COUNT })
+  })
+}
+
+test('uploads wait while deleted sources hold 20 GiB, until those are erased', async () => {
+  const owner = await createUploadingTake(testServer)
+  const { client, take } = owner
+  const limit = limits.MAX_UNCOUNTED_SOURCE_BYTE_COUNT
+  const [largeTakeId] = await insertTakes(database, owner, 1, { sourceByteCount: limit })
+  await client.delete(`/takes/${largeTakeId}`)
+
+  const refusal = await putSource(client, take.id, Buffer.alloc(1))
+  await client.post(`/takes/${largeTakeId}/erase`)
+
+  assertFields(refusal.data, { code: 'source_storage_full', limit })
+  assert.equal((await putSource(client, take.id, Buffer.alloc(1))).status, 200)
+})
+
+test('a picture over 20 MB is refused', async () => {
+  const { client } = await createTestUser(testServer)
+  const bytes = Buffer.alloc(limits.MAX_IMAGE_BYTE_COUNT + 1)
+
+  const { data } = await client.put('/me/avatar', bytes, { headers: BINARY_HEADERS })
+
+  assertFields(data, { code: 'image_too_large', limit: limits.MAX_IMAGE_BYTE_COUNT })
+})
+
+describe('the query count', () => {
+  async function countQueries ({ client }, url) {
+    const onQuery = mock.fn()
+    database.on('query', onQuery)
+    await getResponseData(client.get(url))
+    database.off('query', onQuery)
+    return onQuery.mock.callCount()
+  }
+
+  for (const route of ['/albums', '/albums/:albumId', '/takes/:takeId/comments', '/me/takes']) {
+    test(`of GET ${route} does not grow with the library`, async () => {
+      const owner = await createUploadingTake(testServer)
+      const url = route.replace(':albumId', owner.album.id).replace(':takeId', owner.take.id)
+      const expectedCount = await countQueries(owner, url)
+
+      for (const insertMore of [insertAlbums, insertMembers, insertTracks, insertComments]) {
+        await insertMore(owner, 10)
+      }
+      await insertTakes(database, owner, 10)
+
+      assert.equal(await countQueries(owner, url), expectedCount)
+    })
+  }
+
+  test('of a stream request is one', async () => {
+    const owner = await createUploadingTake(testServer)
+    const aacKey = randomUUID()
+    const [takeId] = await insertTakes(database, owner, 1, { status: 'ready', aacKey })
+    await testServer.context.storage.writeFile(getAacFile({ aacKey }), Buffer.alloc(1))
+
+    assert.equal(await countQueries(owner, `/takes/${takeId}/stream`), 1)
+  })
+})
