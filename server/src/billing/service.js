@@ -4,7 +4,7 @@ import { ApiError } from '../http/api-error.js'
 import { uuidSchema } from '../http/schemas.js'
 import { changeSubscriptions } from '../plans/service.js'
 import { findUser } from '../users/queries.js'
-import { getOwnUser } from '../users/service.js'
+import { getOwnUser, lockOwnUser } from '../users/service.js'
 import { getNextCheckAt } from './check-schedule.js'
 import {
   findSubscription, isOrderVoided, lockSubscription, markOrdersVoided, postponeDueSubscriptions,
@@ -41,6 +41,7 @@ async function saveSubscription (context, transaction, { current, stored, userId
   const ownerIds = [...new Set([userId, stored?.userId, replaced?.userId].filter(Boolean))]
 
   await changeSubscriptions(context, transaction, ownerIds, async () => {
+    await lockOwnUser(transaction, userId)
     await upsertSubscription(transaction, { ...columns, userId, isActive, checkedAt, nextCheckAt })
     if (replaced) await retireSubscription(transaction, replaced.id)
   })

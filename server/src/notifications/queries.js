@@ -1,6 +1,9 @@
+export function lockSession (transaction, id) {
+  return transaction('sessions').where({ id }).forNoKeyUpdate().first('id')
+}
+
 /** A session has one token, and a token belongs to the session that registered it last. */
 export async function replacePushToken (transaction, pushToken) {
-  await transaction('sessions').where({ id: pushToken.sessionId }).forNoKeyUpdate()
   await transaction('pushTokens').where({ sessionId: pushToken.sessionId }).delete()
   await transaction('pushTokens').insert(pushToken).onConflict('token').merge()
 }

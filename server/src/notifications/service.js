@@ -1,6 +1,7 @@
+import { createUnauthorizedError } from '../auth/authentication.js'
 import { ApiError } from '../http/api-error.js'
 import { addToImportBatch } from './import-batches.js'
-import { replacePushToken } from './queries.js'
+import { lockSession, replacePushToken } from './queries.js'
 import { NOTIFICATION_QUEUE } from './queues.js'
 
 export async function registerPushToken ({ database, pushSender }, pushToken) {
@@ -8,7 +9,10 @@ export async function registerPushToken ({ database, pushSender }, pushToken) {
     const message = `platform ${pushToken.platform} has no push credentials configured`
     throw new ApiError('service_unavailable', message)
   }
-  await database.transaction(transaction => replacePushToken(transaction, pushToken))
+  await database.transaction(async transaction => {
+    if (!await lockSession(transaction, pushToken.sessionId)) throw createUnauthorizedError()
+    await replacePushToken(transaction, pushToken)
+  })
 }
 
 /** Call in the transaction that creates the comment. */
