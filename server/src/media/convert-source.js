@@ -1,23 +1,10 @@
 import { copyAudio } from './copy-audio.js'
 import { encodeAudio } from './encode-audio.js'
-import { MediaError } from './media-error.js'
 import { assertDurationWithinLimit } from './output-format.js'
 import { buildPacketIndex } from './packet-index.js'
 import { buildWaveforms } from './peaks.js'
 import { probeSource } from './probe-source.js'
 import { readRecordingDate } from './recording-date.js'
-
-// ffmpeg has one exit code for damaged audio and for a full disk, so only its log tells them apart.
-const INVALID_DATA_MESSAGE = 'Invalid data found when processing input'
-
-async function writeOutput (conversion) {
-  try {
-    return await copyAudio(conversion) ?? await encodeAudio(conversion)
-  } catch (error) {
-    if (!error.stderr?.includes(INVALID_DATA_MESSAGE)) throw error
-    throw new MediaError('unsupported_file', 'source audio is not decodable', { cause: error })
-  }
-}
 
 /**
  * Writes the m4a that is streamed to `outputPath` and returns what was measured on the way.
@@ -33,7 +20,7 @@ export async function convertSource (options) {
   assertDurationWithinLimit(source.declaredDurationMs - trimStartMs)
 
   const conversion = { source, outputPath, trimStartMs, signal }
-  const { measurement, packetLayout } = await writeOutput(conversion)
+  const { measurement, packetLayout } = await copyAudio(conversion) ?? await encodeAudio(conversion)
 
   return {
     durationMs: measurement.durationMs,

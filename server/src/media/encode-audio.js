@@ -40,23 +40,37 @@ function buildMixFilter (source, trimStartMs) {
   ].join(',')
 }
 
+/** ffmpeg has one exit code for damaged audio and for a full disk; its log tells them apart. */
+function isDecodingFailure ({ exitCode, stderr }) {
+  return exitCode > 0 && stderr.includes('Invalid data found') && !stderr.includes('No space left')
+}
+
+/** Runs ffmpeg on `source`. The last output in `args` is measured. */
+async function measureSource (source, args, signal) {
+  try {
+    const allArgs = [...source.inputArgs, ...args, ...PCM_OUTPUT_ARGS]
+    return await measureAudio(streamFfmpegOutput(allArgs, { signal }))
+  } catch (error) {
+    if (!isDecodingFailure(error)) throw error
+    throw new MediaError('unsupported_file', 'source audio is not decodable', { cause: error })
+  }
+}
+
 /** Returns the gain that keeps the mix from clipping. Only float PCM can exceed full scale. */
 async function measureSafeGain (source, mixFilter, signal) {
   if (!source.codec.startsWith('pcm_f')) return 1
-  const args = [...source.inputArgs, '-filter_complex', mixFilter, ...PCM_OUTPUT_ARGS]
-  const { windowPeaks } = await measureAudio(streamFfmpegOutput(args, { signal }))
+  const { windowPeaks } = await measureSource(source, ['-filter_complex', mixFilter], signal)
   const maxPeak = findMaxPeak(windowPeaks)
   return maxPeak > 1 ? ATTENUATED_PEAK / maxPeak : 1
 }
 
 /** Encodes the output of `filter` and measures it in the same ffmpeg run. */
 function runEncoder ({ source, filter, outputPath, signal }, coder) {
-  return measureAudio(streamFfmpegOutput([
-    ...source.inputArgs,
+  return measureSource(source, [
     '-filter_complex', `${filter},asplit[aac][pcm]`,
     '-map', '[aac]', ...ENCODER_ARGS, '-aac_coder', coder, ...buildM4aOutputArgs(outputPath),
-    '-map', '[pcm]', ...PCM_OUTPUT_ARGS
-  ], { signal }))
+    '-map', '[pcm]'
+  ], signal)
 }
 
 /** Returns `{ measurement, packetLayout }`. */

@@ -1,5 +1,6 @@
 // The packet index lets the app fetch and decode any part of a take without parsing the m4a.
 // Packet n starts at sample `firstPacketPts + n * 1024`, directly after packet n - 1 in the file.
+import { stat } from 'node:fs/promises'
 import { createInterface } from 'node:readline'
 import { Readable } from 'node:stream'
 
@@ -8,7 +9,7 @@ import { streamFfprobeOutput } from './run-ffmpeg.js'
 
 const PACKET_LINE_PATTERN = /pts=(-?\d+)\|size=(\d+)\|pos=(\d+)/
 
-/** `isContiguous` is false when the packets leave a gap in the file or in time. */
+/** `isContiguous` is false unless the packets run to the end of the file without any gap. */
 export async function readPacketLayout (m4aPath, { signal } = {}) {
   const output = streamFfprobeOutput([
     '-f', 'mov', '-i', m4aPath, '-show_entries', 'packet=pts,size,pos', '-of', 'compact'
@@ -29,11 +30,13 @@ export async function readPacketLayout (m4aPath, { signal } = {}) {
     packetSizes.push(byteCount)
   }
 
+  // ffmpeg exits with 0 when the disk fills up while it finishes the file.
+  const isComplete = expectedPacket?.byteOffset === (await stat(m4aPath)).size
   return {
     dataOffset: firstPacket?.byteOffset,
     firstPacketPts: firstPacket?.pts,
     packetSizes,
-    isContiguous
+    isContiguous: isContiguous && isComplete
   }
 }
 

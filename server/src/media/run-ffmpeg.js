@@ -10,7 +10,7 @@ const INACTIVITY_TIMEOUT_MS = 5 * MINUTE_MS
 const MAX_STDERR_LENGTH = 2000
 
 /** `exitCode` is null when a signal ended the process. `stderr` holds the end of its log. */
-export class ProcessError extends Error {
+class ProcessError extends Error {
   constructor ({ command, exitCode, signalCode, stderr }) {
     super(`${command} ended with ${signalCode ?? `exitCode ${exitCode}`}: ${stderr.trim()}`)
     this.name = 'ProcessError'

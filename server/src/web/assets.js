@@ -11,6 +11,7 @@ const FONT_DIRECTORY_URL = new URL('../../../assets/fonts/', import.meta.url)
 const FONT_FILE_NAMES = [
   'CommitMono-400Regular.otf', 'CommitMono-700Regular.otf', 'DepartureMono-Regular.otf'
 ]
+const FONT_MAX_AGE_MS = 30 * DAY_MS
 
 function createAsset (fileName, contentType, body, maxAgeMs = HOUR_MS) {
   const cacheControl = `public, max-age=${maxAgeMs / SECOND_MS}`
@@ -24,7 +25,7 @@ async function loadTextAsset (fileName, contentType) {
 
 async function loadFontAsset (fileName) {
   const body = await readFile(new URL(fileName, FONT_DIRECTORY_URL))
-  return createAsset(fileName, 'font/otf', body, 30 * DAY_MS)
+  return createAsset(fileName, 'font/otf', body, FONT_MAX_AGE_MS)
 }
 
 /** Declares each colour role as a CSS variable of the same name, such as `--textMuted`. */

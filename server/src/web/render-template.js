@@ -4,6 +4,7 @@ import { Eta } from 'eta'
 
 import { getAvatarColour, getCoverArt } from '@takesheet/common/cover-art.js'
 import { LOGO_SHAPES } from '@takesheet/common/logo-art.js'
+import { getInitial } from '@takesheet/common/names.js'
 import { VERMILION } from '@takesheet/common/palette.js'
 import { ART_SIZE, getPathAttributes } from '@takesheet/common/shapes.js'
 import { formatDuration } from '@takesheet/common/time.js'
@@ -14,6 +15,7 @@ const TEMPLATE_HELPERS = {
   formatDuration,
   getAvatarColour,
   getCoverArt,
+  getInitial,
   getPathAttributes
 }
 

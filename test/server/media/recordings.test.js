@@ -7,6 +7,7 @@ import {
 } from '#test/helpers/audio-files/index.js'
 
 const SAMPLES_PER_PACKET = 1024
+const ADTS_HEADER_BYTE_COUNT = 7
 // Two seconds, rounded up to whole packets, and the encoder's priming packet.
 const ADTS_PACKET_COUNT = 95
 
@@ -77,6 +78,19 @@ test('encodes a recording that has an undecodable packet', async () => {
 
   assert.equal(countCopiedPackets(conversion, damagedBytes), 0)
   assert.equal(conversion.packetIndex.sampleCount, (ADTS_PACKET_COUNT - 1) * SAMPLES_PER_PACKET)
+})
+
+test('encodes a recording whose damaged packet header stops a copy', async () => {
+  const packet = readIndexedPackets(await convertRecording(adtsBytes))[40]
+  const headerOffset = adtsBytes.indexOf(packet) - ADTS_HEADER_BYTE_COUNT
+  const damagedBytes = Buffer.from(adtsBytes)
+  // These two bits make the header declare a checksum and a second data block.
+  damagedBytes[headerOffset + 1] ^= 1
+  damagedBytes[headerOffset + 6] ^= 1
+
+  const { packetIndex } = await convertRecording(damagedBytes)
+
+  assert.equal(packetIndex.sampleCount, (ADTS_PACKET_COUNT - 1) * SAMPLES_PER_PACKET)
 })
 
 test('encodes a recording of another bit rate', async () => {
