@@ -57,17 +57,15 @@ export function * importFile (file, recordFields) {
   if (file.path) yield call(fileSystem.removePath, file.path)
 }
 
-function * buildDefaultName (trackId) {
-  const i18n = yield getContext('i18n')
-  const { takes } = yield select(selectTrackSummary, trackId)
-  return buildNextName(i18n.t('chooseTrack.take'), takes.map(take => take.name))
-}
-
 export function * keepImportDrafts ({ payload: { albumId, trackId, name: enteredName } }) {
+  const i18n = yield getContext('i18n')
   const drafts = yield select(selectImportDrafts)
+  const { takes } = yield select(selectTrackSummary, trackId)
+  const usedNames = takes.map(take => take.name)
   for (const draft of drafts) {
     const chosenName = drafts.length === 1 ? enteredName : draft.name
-    const name = chosenName ?? (yield call(buildDefaultName, trackId))
+    const name = chosenName ?? buildNextName(i18n.t('chooseTrack.take'), usedNames)
+    usedNames.push(name)
     yield put(keepUpload({ id: draft.id, albumId, trackId, name }))
   }
   yield put(resetStack(getTrackStack({ id: trackId, albumId })))

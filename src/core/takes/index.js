@@ -1,3 +1,4 @@
 export * from './actions.js'
 export * from './mutations.js'
 export * from './selectors.js'
+export * from './sorting.js'

@@ -22,6 +22,7 @@ export default {
   pauseTake: 'Pause {{name}}',
   takeActions: 'Actions for {{name}}',
   pendingEdit: 'Not synced yet',
+  uploadingOnOtherPhone: 'Uploading from another phone',
   progress: {
     waiting: 'Waiting to upload',
     uploading: 'Uploading {{percentage}}%',

@@ -22,6 +22,7 @@ export default {
   pauseTake: 'Pausar {{name}}',
   takeActions: 'Acciones de {{name}}',
   pendingEdit: 'Sin sincronizar',
+  uploadingOnOtherPhone: 'Subiendo desde otro teléfono',
   progress: {
     waiting: 'Pendiente de subir',
     uploading: 'Subiendo {{percentage}}\u00a0%',

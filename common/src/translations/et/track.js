@@ -22,6 +22,7 @@ export default {
   pauseTake: 'Peata {{name}}',
   takeActions: 'Toimingud: {{name}}',
   pendingEdit: 'Sünkroonimata',
+  uploadingOnOtherPhone: 'Laaditakse üles teisest telefonist',
   progress: {
     waiting: 'Ootab üleslaadimist',
     uploading: 'Laadib üles {{percentage}}%',

@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { deleteAlbumWithUndo } from '#core/albums/index.js'
+import { selectRecordsNeedingDestination } from '#core/destination/index.js'
+import { selectAlbum, selectTake, selectTrack } from '#core/library/index.js'
+import { selectMutations } from '#core/queue/index.js'
+import { deleteTakeWithUndo, eraseDeletedTake } from '#core/takes/index.js'
+import { dismissToast, selectToast } from '#core/toasts/index.js'
+import { deleteTrackWithUndo } from '#core/tracks/index.js'
+import { refreshDeletedItems, restoreDeletedItem, selectDeletedItems } from '#core/trash/index.js'
+import { selectUploadPrompt } from '#core/uploads/index.js'
+import { keepTake, startAppSuite, waitForTakeStatus } from '#test/helpers/app/index.js'
+import { createTake, createUploadingTake } from '#test/helpers/server/index.js'
+
+const { testServer, startApp } = await startAppSuite()
+
+const TWENTY_MINUTES_MS = 1_200_000
+
+async function startOwnerApp (takeFields) {
+  const owner = await createUploadingTake(testServer, takeFields)
+  return { ...owner, app: await startApp(owner) }
+}
+
+function deleteTake (app, { albumId, id, name }) {
+  app.dispatch(deleteTakeWithUndo({ albumId, takeId: id, title: name }))
+}
+
+/** Keeps and deletes a take without a connection, and returns its record. */
+function deleteUnsentTake (app, track) {
+  app.setConnected(false)
+  const record = keepTake(app, track, { name: 'Unsent' })
+  deleteTake(app, app.selectState(selectTake, record.id))
+  return record
+}
+
+function refreshItems (app) {
+  return new Promise(resolve => {
+    app.dispatch({ ...refreshDeletedItems(), meta: { onSettled: resolve } })
+  })
+}
+
+function listTitles (app) {
+  return app.selectState(selectDeletedItems).map(item => item.title)
+}
+
+function restoreItem (app, id) {
+  app.dispatch(restoreDeletedItem(app.selectState(selectDeletedItems).find(item => item.id === id)))
+}
+
+test("lists a deleted unsent take before the server's older items", async () => {
+  const { app, client, track, take } = await startOwnerApp()
+  await client.delete(`/takes/${take.id}`)
+  await refreshItems(app)
+
+  deleteUnsentTake(app, track)
+
+  assert.deepEqual(listTitles(app), ['Unsent', take.name])
+})
+
+test('describes a queued delete as the server will', async () => {
+  const { app, take } = await startOwnerApp({ durationMs: 5000 })
+  const readItem = () => ({ ...app.selectState(selectDeletedItems)[0], deletedAt: null })
+
+  deleteTake(app, take)
+  const queuedItem = readItem()
+  await app.waitForSync()
+  await refreshItems(app)
+
+  assert.deepEqual(queuedItem, readItem())
+})
+
+test('restoring cancels a delete that is still queued', async () => {
+  const { app, track } = await startOwnerApp()
+  app.setConnected(false)
+  app.dispatch(deleteTrackWithUndo(track.id))
+
+  restoreItem(app, track.id)
+
+  assert.deepEqual(app.selectState(selectMutations), [])
+  assert.equal(app.selectState(selectTrack, track.id).title, track.title)
+})
+
+test('restoring a take also restores its track, whose delete was queued later', async () => {
+  const { app, track, take } = await startOwnerApp()
+  app.setConnected(false)
+  deleteTake(app, take)
+  app.dispatch(deleteTrackWithUndo(track.id))
+
+  restoreItem(app, take.id)
+  app.setConnected(true)
+  await app.waitForSync()
+
+  assert.equal(app.selectState(selectTake, take.id).trackId, track.id)
+})
+
+test('a restored album leaves the list without another fetch', async () => {
+  const { app, album } = await startOwnerApp()
+  app.dispatch(deleteAlbumWithUndo(album.id))
+  await app.waitForSync()
+  await refreshItems(app)
+
+  restoreItem(app, album.id)
+  await app.waitForState(selectAlbum, album.id)
+
+  assert.deepEqual(listTitles(app), [])
+})
+
+test('a take stays listed when there is no room to restore it', async () => {
+  const { app, client, track, take } = await startOwnerApp({ durationMs: TWENTY_MINUTES_MS })
+  await client.delete(`/takes/${take.id}`)
+  await createTake(client, { trackId: track.id, durationMs: TWENTY_MINUTES_MS })
+  await refreshItems(app)
+
+  restoreItem(app, take.id)
+  await app.waitForSync()
+
+  assert.deepEqual(listTitles(app), [take.name])
+})
+
+test('a restored unsent take uploads', async () => {
+  const { app, track } = await startOwnerApp()
+  const { id } = deleteUnsentTake(app, track)
+
+  restoreItem(app, id)
+  app.setConnected(true)
+  await waitForTakeStatus(app, id, 'ready')
+
+  assert.deepEqual(listTitles(app), [])
+})
+
+test('erasing an unsent take deletes its file', async () => {
+  const { app, track } = await startOwnerApp()
+  const { id, filePath } = deleteUnsentTake(app, track)
+
+  app.dispatch(eraseDeletedTake({ takeId: id, title: 'Unsent' }))
+  await app.waitForState(state => selectDeletedItems(state).length === 0)
+
+  assert.equal(await app.services.fileSystem.statFile(filePath), null)
+})
+
+test("asks for another destination only after the Undo of the user's own delete", async () => {
+  const { app, track } = await startOwnerApp()
+  app.setConnected(false)
+  keepTake(app, track)
+  app.dispatch(deleteTrackWithUndo(track.id))
+  app.setConnected(true)
+  await app.waitForState(selectUploadPrompt, 'not_found')
+
+  const recordsDuringUndo = app.selectState(selectRecordsNeedingDestination)
+  app.dispatch(dismissToast(app.selectState(selectToast).id))
+
+  assert.equal(recordsDuringUndo.length, 0)
+  assert.equal(app.selectState(selectRecordsNeedingDestination).length, 1)
+})
