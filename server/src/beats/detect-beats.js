@@ -1,4 +1,5 @@
 // The stages of beat detection, which docs/beat-detection.md describes.
+import { BEATS_PER_BAR } from '@takesheet/common/takes.js'
 import { FRAME_DURATION_MS, streamBandSpectra } from './band-spectra.js'
 import { collectFrameFeatures } from './frame-features.js'
 import { computeOnsetEnvelopes } from './onset-envelopes.js'
@@ -10,7 +11,7 @@ import { trackBeats } from './track-beats.js'
 /** Log flux peaks as an attack enters the FFT window, up to two frames before linear flux does. */
 const ATTACK_FRAME_OFFSETS = [-1, 0, 1, 2]
 
-function trackSection ({ startFrame, endFrame }, onsetStrength, periods) {
+function trackSection ({ startFrame, endFrame }, { onsetStrength, periods }) {
   const beatFrames = trackBeats(
     onsetStrength.subarray(startFrame, endFrame),
     periods.subarray(startFrame, endFrame)
@@ -41,8 +42,11 @@ export async function detectBeats (sampleChunks, { tempoBpm } = {}) {
 
   const { onsetStrength, drumContrast } = computeOnsetEnvelopes(features)
   const periods = estimateBeatPeriods({ onsetStrength, drumContrast }, tempoBpm)
-  const beatFrames = splitAtPauses(onsetStrength, periods)
-    .flatMap(section => trackSection(section, onsetStrength, periods))
-  return filterRhythmicBeats(beatFrames, { onsetStrength, periods, features })
+  const analysis = { features, onsetStrength, periods }
+  const beatFrames = splitAtPauses(analysis)
+    .map(section => trackSection(section, analysis))
+    .filter(sectionBeatFrames => sectionBeatFrames.length >= BEATS_PER_BAR)
+    .flat()
+  return filterRhythmicBeats(beatFrames, analysis)
     .map(frame => Math.round(locateAttack(frame, features.linearFlux) * FRAME_DURATION_MS))
 }

@@ -6,8 +6,9 @@ const MEAN_RADIUS_FRAMES = 0.4 * FRAMES_PER_SECOND
 const DEVIATION_RADIUS_FRAMES = 3 * FRAMES_PER_SECOND
 /** Keeps the ripple of a steady sound from being scaled up to the size of onsets. */
 const MIN_FLUX_DEVIATION = 0.05
+/** Tonal flux compares longer windows, so it peaks this much later than the other fluxes. */
 const TONAL_DELAY_FRAMES = TONAL_WINDOW_FRAMES - FLUX_LAG_FRAMES / 2
-/** Hi-hats often accent the off-beat, so they count less than the other fluxes. */
+/** Hi-hats often accent the off-beat, so they count less than the six other fluxes. */
 const CYMBAL_WEIGHT = 0.5
 const TOTAL_FLUX_WEIGHT = 6 + CYMBAL_WEIGHT
 

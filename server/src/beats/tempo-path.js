@@ -11,6 +11,7 @@ const MIN_SEARCH_BPM = 50
 const MAX_SEARCH_BPM = 230
 const PERIOD_STEP_RATIO = 1.01
 
+// Each prior is a Gaussian over log tempo, with a standard deviation in octaves.
 const GENERAL_PRIOR_BPM = 125
 const GENERAL_PRIOR_OCTAVES = 1
 const RECORDED_PRIOR_OCTAVES = 0.2
@@ -22,9 +23,11 @@ const RECORDED_SEARCH_RATIO = 1.2
 const PERIOD_MULTIPLES = [1, 2, 4]
 const SUBDIVISION_WEIGHT = 0.25
 
-const DRIFT_PENALTY = 0.015
+/** Multiplies the squared number of period steps between one block and the next. */
+const DRIFT_PENALTY = 0.01
 const MAX_DRIFT_STEPS = 6
-const TEMPO_JUMP_PENALTY = 4
+/** About the score of six seconds of a clear beat, so that a fill does not change the tempo. */
+const TEMPO_JUMP_PENALTY = 12
 
 function convertBpmToPeriod (bpm) {
   return MINUTE_MS / bpm / FRAME_DURATION_MS
