@@ -8,6 +8,7 @@ import { imagesSlice } from './images/index.js'
 import { importsSlice } from './imports/index.js'
 import { librarySlice } from './library/index.js'
 import { navigationSlice } from './navigation/index.js'
+import { notificationsSlice } from './notifications/index.js'
 import { playerSlice } from './player/index.js'
 import { preferencesSlice } from './preferences/index.js'
 import { queueSlice } from './queue/index.js'
@@ -21,8 +22,8 @@ import { uploadsSlice } from './uploads/index.js'
 
 const reduceSlices = combineSlices(
   commentsSlice, composerSlice, deviceSlice, downloadsSlice, imagesSlice, importsSlice,
-  librarySlice, navigationSlice, playerSlice, preferencesSlice, queueSlice, recorderSlice,
-  sessionSlice, signInSlice, takeDataSlice, toastsSlice, trashSlice, uploadsSlice
+  librarySlice, navigationSlice, notificationsSlice, playerSlice, preferencesSlice, queueSlice,
+  recorderSlice, sessionSlice, signInSlice, takeDataSlice, toastsSlice, trashSlice, uploadsSlice
 )
 
 /** Only the device's own state outlasts a session, so the next account sees nothing of it. */

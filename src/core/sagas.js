@@ -12,7 +12,7 @@ import { watchImports, watchIncomingShares } from './imports/sagas.js'
 import { watchInvites } from './invites/sagas.js'
 import { loadLibrary, watchLibrary } from './library/sagas.js'
 import { watchLinks } from './links/sagas.js'
-import { watchNotifications } from './notifications/sagas.js'
+import { watchNotifications, watchPushSessionEnd } from './notifications/sagas.js'
 import { watchPlayer } from './player/sagas.js'
 import { loadPreferences, watchPreferences } from './preferences/sagas.js'
 import { watchProfile } from './profile/sagas.js'
@@ -50,8 +50,8 @@ function * watchSessions () {
 }
 
 const deviceSagas = [
-  watchDevice, watchIncomingShares, watchLinks, watchPreferences, watchSessions, watchSignIn,
-  watchSystemIntegration
+  watchDevice, watchIncomingShares, watchLinks, watchPreferences, watchPushSessionEnd,
+  watchSessions, watchSignIn, watchSystemIntegration
 ]
 
 export function * runRootSaga () {

@@ -6,6 +6,8 @@ export const addAlbum = createAction('albums/addAlbum')
 export const pickCover = createAction('albums/pickCover')
 /** Payload: an album id. */
 export const deleteAlbumWithUndo = createAction('albums/deleteAlbumWithUndo')
+/** Dispatched once the share sheet of `shareAlbum` has closed. */
+export const finishAlbumShare = createAction('albums/finishAlbumShare')
 
 // These are operations, which need a connection.
 

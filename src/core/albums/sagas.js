@@ -10,7 +10,8 @@ import { takeOperation } from '#core/utils/operations.js'
 import { getService } from '#core/utils/saga-effects.js'
 
 import {
-  addAlbum, deleteAlbumWithUndo, pickCover, removeMember, revokeInvites, shareAlbum
+  addAlbum, deleteAlbumWithUndo, finishAlbumShare, pickCover, removeMember, revokeInvites,
+  shareAlbum
 } from './actions.js'
 import { createAlbum, deleteAlbum, restoreAlbum, setCover } from './mutations.js'
 
@@ -41,6 +42,7 @@ function * shareInviteLink (albumId) {
   const request = { method: 'POST', path: `/albums/${albumId}/invites`, body: {} }
   const { url } = yield call(sendRequest, request)
   yield call(shareSheet.shareLink, { url, message: i18n.t('edits.inviteMessage', { title }) })
+  yield put(finishAlbumShare())
 }
 
 function * deleteInvites (albumId) {

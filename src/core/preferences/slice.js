@@ -13,7 +13,8 @@ export const preferencesSlice = createSlice({
     isRecorderClickOn: false,
     clickVolume: 0.7,
     areDoneCommentsHidden: false,
-    hasRequestedPushPermission: false,
+    // Apple supplies the user's name only once, so it is kept until a sign-in has delivered it.
+    platformDisplayName: null,
     // An invite or seat link that opens after sign-in.
     pendingLink: null
   },

@@ -4,5 +4,7 @@ export default {
   take: '{{name}} added a new take: {{takeName}}',
   takeBatch_one: '{{name}} added {{count}} take',
   takeBatch_other: '{{name}} added {{count}} takes',
+  toast: '{{title}}\n{{body}}',
+  open: 'Open',
   unnamedMember: 'Someone'
 }

@@ -4,5 +4,7 @@ export default {
   take: '{{name}} añadió una toma nueva: {{takeName}}',
   takeBatch_one: '{{name}} añadió {{count}} toma',
   takeBatch_other: '{{name}} añadió {{count}} tomas',
+  toast: '{{title}}\n{{body}}',
+  open: 'Abrir',
   unnamedMember: 'Alguien'
 }
