@@ -22,6 +22,7 @@ function returnUnchanged (value) {
  * - `getAlbumIds(payload)`: the albums that it edits; `payload.albumId` by default.
  * - `isSilent`: the user did not make this edit knowingly, so it is neither listed nor reported.
  * - `ignoresNotFound`: a 404 leaves nothing to report.
+ * - `relocatesTake`: it is not held while its take waits for upload.
  * - `createsDestination`: uploads into its albums wait until it is confirmed.
  */
 export function defineMutation (options) {

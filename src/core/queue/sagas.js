@@ -26,12 +26,12 @@ export function * loadQueue () {
 }
 
 /**
- * An edit of a take that the server may not have yet is held, and later edits pass it. One that
- * ignores a 404, such as a delete, is sent regardless.
+ * An edit of a take that is not uploaded yet is held, so that it can follow the take to another
+ * destination, and later edits pass it. Edits that decide where the take is are sent regardless.
  */
 function isMutationHeld (state, mutation) {
   const record = selectUploadRecord(state, mutation.payload.takeId)
-  return record && !record.isCreated && !getDefinition(mutation).ignoresNotFound
+  return record?.stage === 'kept' && !getDefinition(mutation).relocatesTake
 }
 
 function selectNextMutation (state) {

@@ -17,6 +17,7 @@ export const updateTake = defineMutation({
 /** Payload: `{ albumId, trackId, takeId, take }`; `take` as it was. Views use `moveTakeToTrack`. */
 export const moveTake = defineMutation({
   type: 'moveTake',
+  relocatesTake: true,
   getAlbumIds: ({ albumId, take }) => [...new Set([take.albumId, albumId])],
   buildRequest: ({ takeId, trackId }) => ({
     method: 'POST', path: `/takes/${takeId}/move`, body: { trackId }
@@ -54,6 +55,7 @@ export const markTakeOpened = defineMutation({
 /** Payload: `{ albumId, takeId, title }`. Views dispatch `deleteTakeWithUndo`. */
 export const deleteTake = defineMutation({
   type: 'deleteTake',
+  relocatesTake: true,
   ignoresNotFound: true,
   buildRequest: ({ takeId }) => ({ method: 'DELETE', path: `/takes/${takeId}` }),
   applyMutation: (album, { takeId }) => removeTake(album, takeId)
@@ -62,6 +64,7 @@ export const deleteTake = defineMutation({
 /** Payload: `{ albumId, takeId, title, take? }`. Views dispatch `restoreDeletedTake`. */
 export const restoreTake = defineMutation({
   type: 'restoreTake',
+  relocatesTake: true,
   createsDestination: true,
   ignoresNotFound: true,
   buildRequest: ({ takeId }) => ({ method: 'POST', path: `/takes/${takeId}/restore`, body: {} }),
@@ -72,6 +75,7 @@ export const restoreTake = defineMutation({
 /** Payload: `{ takeId, title }`. Views dispatch `eraseDeletedTake`. */
 export const eraseTake = defineMutation({
   type: 'eraseTake',
+  relocatesTake: true,
   ignoresNotFound: true,
   buildRequest: ({ takeId }) => ({ method: 'POST', path: `/takes/${takeId}/erase`, body: {} })
 })

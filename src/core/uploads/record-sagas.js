@@ -6,7 +6,7 @@ import { call, getContext, put, select } from 'redux-saga/effects'
 import { selectUser } from '#core/profile/index.js'
 import { removeTakeMutations, retargetTakeMutations } from '#core/queue/index.js'
 import { saveAccountState } from '#core/storage/sagas.js'
-import { eraseTake } from '#core/takes/index.js'
+import { deleteTake } from '#core/takes/index.js'
 import { createId } from '#core/utils/create-id.js'
 import { getService } from '#core/utils/saga-effects.js'
 
@@ -55,7 +55,7 @@ export function * deleteUploadRecord (id) {
   if (!record) return
   const fileSystem = yield call(getService, 'fileSystem')
   yield call(fileSystem.removePath, record.filePath)
-  if (!record.isCreated) yield put(removeTakeMutations(id))
+  if (record.stage === 'kept') yield put(removeTakeMutations(id))
   yield put(removeUploadRecord(id))
 }
 
@@ -69,7 +69,7 @@ function * replaceUploadRecord (record, destination) {
     changes: { takeId: id, albumId: destination.albumId, trackId: destination.trackId }
   }))
   yield put(removeUploadRecord(record.id))
-  yield put(eraseTake({ takeId: record.id, title: record.name }))
+  yield put(deleteTake({ albumId: record.albumId, takeId: record.id, title: record.name }))
 }
 
 export function * keepUploadRecord ({ payload: { id, ...destination } }) {
