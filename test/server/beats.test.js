@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import { after, describe, test } from 'node:test'
 import { MINUTE_MS } from '@takesheet/common/time.js'
 import { BEAT_DETECTION_QUEUE, detectTakeBeats } from '#server/beats/service.js'
+import { convertTake } from '#server/conversion/service.js'
 import { getAacFile } from '#server/storage/files.js'
 import { assertBeatsMatch } from '#test/helpers/beats/assertions.js'
 import {
@@ -10,7 +11,7 @@ import {
 } from '#test/helpers/beats/signals.js'
 import {
   assertApiError, backdateRows, connectSocket, createMember, createReadyTake, createUploadingTake,
-  getSnapshot, startTestServer, waitUntil
+  getSnapshot, putSource, startTestServer, waitUntil
 } from '#test/helpers/server/index.js'
 import { createTestCluster } from '#test/helpers/server/test-cluster.js'
 
@@ -35,6 +36,13 @@ function waitForDetection (owner) {
 function selectDetectionJobs ({ database }, takeId) {
   return database('pgboss.job')
     .where({ name: BEAT_DETECTION_QUEUE, data: JSON.stringify({ takeId }) })
+}
+
+async function createReadyTakeWithoutWorker (api) {
+  const owner = await createUploadingTake(api)
+  await putSource(owner.client, owner.take.id, bytes)
+  await convertTake(api.context, owner.take.id)
+  return owner
 }
 
 describe('POST /takes/:id/beats', () => {
@@ -145,11 +153,10 @@ describe('a failed detection', () => {
 
   test('is restarted by another worker after its worker is killed', async t => {
     const cluster = await createTestCluster()
+    const api = await startTestServer({ environment: { ...cluster.variables, SERVER_ROLE: 'api' } })
+    t.after(api.stopServer)
     t.after(cluster.removeCluster)
-    const api = await cluster.startProcess({ SERVER_ROLE: 'api' })
-    const conversionWorker = await cluster.startProcess({ SERVER_ROLE: 'worker' })
-    const owner = await createReadyTake(api, { bytes })
-    await conversionWorker.stopProcess('SIGTERM')
+    const owner = await createReadyTakeWithoutWorker(api)
     const killedWorker = await cluster.startWorkerWithHangingFfmpeg()
     await postBeats(owner)
     await waitUntil('the detection to start', () => {

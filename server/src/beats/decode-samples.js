@@ -4,9 +4,13 @@ import { ANALYSIS_SAMPLE_RATE } from './band-spectra.js'
 
 const SAMPLE_BYTE_COUNT = Float32Array.BYTES_PER_ELEMENT
 
+export function buildDecodeArgs (m4aPath) {
+  return ['-i', m4aPath, '-ac', '1', '-ar', `${ANALYSIS_SAMPLE_RATE}`]
+}
+
 /** Yields the audio of a take's AAC copy as mono Float32Arrays at ANALYSIS_SAMPLE_RATE. */
 export async function * decodeSamples (m4aPath, { signal }) {
-  const args = ['-i', m4aPath, '-ac', '1', '-ar', `${ANALYSIS_SAMPLE_RATE}`, ...PCM_OUTPUT_ARGS]
+  const args = [...buildDecodeArgs(m4aPath), ...PCM_OUTPUT_ARGS]
   let pendingBytes = Buffer.alloc(0)
   for await (const chunk of streamFfmpegOutput(args, { signal })) {
     // A chunk can end in the middle of a sample.

@@ -11,7 +11,7 @@ const NEIGHBOUR_DISTANCES = [1, 2, 3, 4, 6, 8]
 
 const DEFAULT_THRESHOLD = 0.13
 /** Applies where the level dips as in speech, whose similarity is about 0.15 by chance. */
-const SPEECH_THRESHOLD = 0.25
+const SPEECH_THRESHOLD = 0.27
 /** Applies where such a sound is also much quieter than its surroundings, as between songs. */
 const QUIET_SPEECH_THRESHOLD = 0.5
 
