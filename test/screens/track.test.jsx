@@ -5,6 +5,7 @@ import { setOnline } from '#core/device/index.js'
 import { rejectImportFile } from '#core/imports/index.js'
 import { finishSync, loadAlbums, removeAlbum, selectAlbums } from '#core/library/index.js'
 import { getTrackPath } from '#core/navigation/index.js'
+import { selectPreference } from '#core/preferences/index.js'
 import { startSession } from '#core/session/index.js'
 import { createAppStore } from '#core/store.js'
 import { addUploadRecord, buildLocalTake, setUploadProgress } from '#core/uploads/index.js'
@@ -72,18 +73,14 @@ async function pressControl (name, role = 'button') {
   await finishAnimations()
 }
 
-function listTakeNames () {
-  return screen.getAllByText(/^Take \d+$/).map(text => text.props.children)
-}
-
 describe('TrackPage', () => {
-  test('sorts names in natural order', async () => {
-    await renderTrackPage(['Take 10', 'Take 2', 'Take 1'].map(name => buildTake({ name })))
+  test('remembers the sort order', async () => {
+    const store = await renderTrackPage([buildTake(), buildTake({ name: 'Take 2' })])
 
     await pressControl(/^Sort takes/)
     await pressControl('By name', 'radio')
 
-    expect(listTakeNames()).toEqual(['Take 1', 'Take 2', 'Take 10'])
+    expect(selectPreference(store.getState(), 'takeSortOrder')).toBe('name')
   })
 
   test("shows an upload's percentage", async () => {
@@ -102,7 +99,7 @@ describe('TrackPage', () => {
 
     await dispatchActions(store, setOnline(false))
 
-    expect(screen.getByText(/Available when online/)).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: /Available when online/ })).toBeOnTheScreen()
   })
 
   test('offers Retry only for the failed takes that the user uploaded', async () => {

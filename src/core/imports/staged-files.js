@@ -1,4 +1,6 @@
 // Files shared into the app are staged outside any account, until a signed-in user takes them.
+import { compareStrings } from '@takesheet/common/text.js'
+
 import { decodeStoredValue, encodeStoredValue } from '#core/storage/index.js'
 import { createId } from '#core/utils/create-id.js'
 
@@ -11,7 +13,9 @@ export async function listStagedFiles ({ keyValueStorage }) {
   const files = await Promise.all(keys.map(async key =>
     decodeStoredValue(await keyValueStorage.readValue(key), key)
   ))
-  return files.filter(Boolean)
+  return files
+    .filter(Boolean)
+    .sort((first, second) => compareStrings(first.fileName, second.fileName))
 }
 
 export async function stageSharedFiles ({ incomingShares, keyValueStorage }) {

@@ -54,7 +54,7 @@ function SubmitButtons ({ form, movedTake, onSubmit, onSubmitAndRecord, children
       <ErrorText message={form.limitErrorCode && t(getErrorMessageKeys(form.limitErrorCode))} />
       <Button
         variant='accent'
-        label={t(labelKey, { title: form.trackTitle })}
+        label={form.isUndecided ? t('chooseTrack.title') : t(labelKey, { title: form.trackTitle })}
         isDisabled={!form.isValid}
         onPress={() => form.submitForm(onSubmit)}
       />
@@ -95,7 +95,7 @@ export function ChooseTrackSheet ({
 }) {
   const { t } = useTranslation()
   const form = useDestinationForm({
-    isVisible: Boolean(isVisible), formKey, albumId, trackId, initialName, takeCount
+    isVisible: Boolean(isVisible), formKey, albumId, trackId, initialName, takeCount, movedTake
   })
   const showTracks = () => form.changeValues({ isChoosingAlbum: false })
 

@@ -12,6 +12,7 @@ export function TrackOptions ({ form, currentTrackId, isCurrentTrackHidden }) {
   const styles = useStyles(createStyles)
   const { tracks = [], trackSummariesById } = form.albumSummary ?? {}
   const currentTrack = form.album?.tracksById[currentTrackId]
+  const isNewTrack = !form.track && !form.isUndecided
 
   function renderTrack (track) {
     const count = trackSummariesById[track.id].takeCount
@@ -32,10 +33,10 @@ export function TrackOptions ({ form, currentTrackId, isCurrentTrackHidden }) {
       <RadioRow
         icon='plus'
         label={t('chooseTrack.newTrack')}
-        isSelected={!form.track}
+        isSelected={isNewTrack}
         onPress={() => form.changeValues({ trackId: null, focusedField: 'trackTitle' })}
       />
-      {!form.track && (
+      {isNewTrack && (
         <TextField
           isLabelHidden
           autoFocus={form.values.focusedField === 'trackTitle'}

@@ -35,7 +35,7 @@ function useFormValues ({ isVisible, formKey }, buildInitialValues) {
 
 /** Holds the state of a ChooseTrackSheet. `album` and `track` are undefined for a new one. */
 export function useDestinationForm (options) {
-  const { isVisible, trackId, initialName, takeCount } = options
+  const { isVisible, trackId, initialName, takeCount, movedTake } = options
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const albums = useSelector(state => isVisible ? selectAlbums(state) : NO_ALBUMS)
@@ -47,6 +47,9 @@ export function useDestinationForm (options) {
   const albumSummary = useSelector(state => selectAlbumSummary(state, album?.id))
   const trackSummary = albumSummary?.trackSummariesById[values.trackId]
   const track = trackSummary?.track
+  // A move suggests no track, unless a new one is the only choice.
+  const isUndecided = Boolean(movedTake) && !track && values.trackId !== null &&
+    Boolean(albumSummary?.tracks.some(({ id }) => id !== movedTake.trackId))
   const nextTakeName = useDefaultTakeName(track?.id)
 
   /** Returns the props of a TextField. Left empty, the field submits its placeholder. */
@@ -96,7 +99,8 @@ export function useDestinationForm (options) {
     fields,
     values,
     limitErrorCode,
-    isValid: !limitErrorCode && Object.values(fields).every(field => !field?.error),
+    isUndecided,
+    isValid: !isUndecided && !limitErrorCode && Object.values(fields).every(field => !field?.error),
     changeValues,
     submitForm
   }

@@ -20,10 +20,10 @@ export const TakeRow = memo(function TakeRow ({ take, isMain, sheetsRef }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
-  const status = useTakeStatus(take)
   const isCurrent = useSelector(state => selectCurrentTakeId(state) === takeId)
   const isPlaying = useSelector(state => isCurrent && selectIsPlaying(state))
   const isBuffering = useSelector(state => isCurrent && selectIsBuffering(state))
+  const status = useTakeStatus(take, isCurrent)
   const swipeActions = [
     {
       label: t('common.rename'),

@@ -39,16 +39,18 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
   const { isNew, isDownloaded, uploader } =
     useSelector(state => selectTakeMarks(state, take), shallowEqual)
   const formerMember = { id: take.uploaderId, displayName: take.uploaderName }
-  const detail = [formatDateTime(take.recordedAt), status.label].filter(Boolean).join(' · ')
+  const date = formatDateTime(take.recordedAt)
+  const detail = status.label && !status.isLabelInTimeline ? `${date} · ${status.label}` : date
   const restingColour = status.blocker || status.state === 'waiting' ? 'textMuted' : 'textPrimary'
   const spokenParts = [
     take.name,
-    isMain && t('track.mainTake'),
-    take.colour !== 'none' && t(`common.colours.${take.colour}`),
     isNew && t('track.new'),
     detail,
-    take.durationMs > 0 && formatDuration(take.durationMs),
     take.openCommentCount > 0 && t('common.openCommentCount', { count: take.openCommentCount }),
+    status.isLabelInTimeline && status.label,
+    take.durationMs > 0 && formatDuration(take.durationMs),
+    isMain && t('track.mainTake'),
+    take.colour !== 'none' && t(`common.colours.${take.colour}`),
     t('track.addedBy', { name: take.uploaderName }),
     isDownloaded && t('track.downloaded')
   ]

@@ -7,6 +7,14 @@ import { selectIsEntityPending } from '#core/queue/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { selectTakeProgress } from '#core/takes/index.js'
 
+const ICON_BY_STATE = {
+  waiting: 'clock-outline',
+  uploadingElsewhere: 'cloud-upload-outline',
+  waitingForSpace: 'pause-circle-outline',
+  needsDestination: 'help-circle-outline',
+  failed: 'alert-circle-outline'
+}
+
 function selectTakeStatus (state, take) {
   return {
     ...selectTakeProgress(state, take),
@@ -18,18 +26,28 @@ function selectTakeStatus (state, take) {
 }
 
 function describeStatus (t, { state, fraction = 0, blocker, isUploader, hasWaitingEdit }, take) {
-  if (state === 'uploadingElsewhere' && isUploader) return t('track.uploadingOnOtherPhone')
+  const icon = ICON_BY_STATE[state]
+  if (state === 'uploadingElsewhere' && isUploader) {
+    return { icon, label: t('track.uploadingOnOtherPhone') }
+  }
   if (state !== 'ready') {
     const percentage = Math.round(100 * fraction)
-    return t(`track.progress.${state}`, { percentage, name: take.uploaderName })
+    return { icon, label: t(`track.progress.${state}`, { percentage, name: take.uploaderName }) }
   }
-  if (blocker === 'offline') return t('player.blockers.offline')
-  return hasWaitingEdit ? t('track.pendingEdit') : null
+  if (blocker === 'offline') {
+    return { icon: 'cloud-off-outline', label: t('player.blockers.offline') }
+  }
+  return hasWaitingEdit ? { icon: ICON_BY_STATE.waiting, label: t('track.pendingEdit') } : {}
 }
 
-/** Returns `selectTakeProgress` with the playback `blocker` and a `label`, null when at rest. */
-export function useTakeStatus (take) {
+/**
+ * Returns `selectTakeProgress` with the playback `blocker` and, unless the take is at rest, a
+ * `label`. That follows the date, or with `isLabelInTimeline` replaces the waveform beside `icon`.
+ */
+export function useTakeStatus (take, isCurrent) {
   const { t } = useTranslation()
   const status = useSelector(state => selectTakeStatus(state, take), shallowEqual)
-  return { ...status, label: describeStatus(t, status, take) }
+  const { icon, label } = describeStatus(t, status, take)
+  const hasPlayhead = isCurrent && !status.blocker
+  return { ...status, icon, label, isLabelInTimeline: Boolean(icon) && !hasPlayhead }
 }
