@@ -1,9 +1,7 @@
+import { formatNameList } from '@takesheet/common/names.js'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@takesheet/common/time.js'
 
 const DAYS_PER_WEEK = 7
-const MAX_LISTED_NAME_COUNT = 4
-// Spanish writes "e" instead of "y" before the sound /i/: "Mara e Inés", but "Mara y Hierro".
-const LEADING_I_SOUND_PATTERN = /^(h?[ií](?![aeou]))/i
 const REGION_PATTERN = /[-_]([A-Z]{2}|\d{3})(?:[-_]|$)/
 
 const BYTE_UNITS = [
@@ -81,21 +79,6 @@ export function createFormatters ({ t, localeTag, uses24HourClock }) {
     return ageMs < DAYS_PER_WEEK * DAY_MS ? formatTimeSpan(ageMs) : formatDate(timestamp)
   }
 
-  /** "Mara, Javi and Kim", or "Mara, Javi, Liis and 5 others" past `maxNameCount` names */
-  function formatNameList (names, maxNameCount = MAX_LISTED_NAME_COUNT) {
-    if (names.length <= 1) return names.join('')
-    const leadingCount = Math.min(names.length, maxNameCount) - 1
-    const leadingNames = names.slice(0, leadingCount).join(', ')
-    if (names.length > maxNameCount) {
-      return `${leadingNames} ${t('common.andOthers', { count: names.length - leadingCount })}`
-    }
-    const lastName = names.at(-1)
-    const conjunction = LEADING_I_SOUND_PATTERN.test(lastName)
-      ? t('common.andBeforeISound')
-      : t('common.and')
-    return `${leadingNames} ${conjunction} ${lastName}`
-  }
-
   /** "212 MB" or "1.4 GB", in decimal units as the phone's own settings show them */
   function formatByteCount (byteCount) {
     const { key, unitByteCount, maximumFractionDigits } =
@@ -110,7 +93,7 @@ export function createFormatters ({ t, localeTag, uses24HourClock }) {
     formatDate,
     formatDateTime,
     formatDay,
-    formatNameList,
+    formatNameList: (names, maxNameCount) => formatNameList(t, names, maxNameCount),
     formatTimeSpan
   }
 }

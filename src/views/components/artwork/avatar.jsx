@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native'
 import { getAvatarColour } from '@takesheet/common/cover-art.js'
+import { getInitial } from '@takesheet/common/names.js'
 import { useTheme } from '#styles/index.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 import { Icon } from '../text/icon.jsx'
@@ -30,7 +31,6 @@ function AvatarText ({ size, colour, children }) {
 /** A person's photo (the Image `source`) or initial. It is decorative unless it has a `label`. */
 export function Avatar ({ userId, name, source, size = 28, label, style }) {
   const { colours } = useTheme()
-  const [initial] = name ?? ''
   const backgroundColor = userId ? getAvatarColour(userId) : colours.divider
   const colour = userId ? 'textOnPaper' : 'textMuted'
 
@@ -39,8 +39,8 @@ export function Avatar ({ userId, name, source, size = 28, label, style }) {
       {...getImageProps(label)}
       style={[styles.tile, { width: size, height: size, backgroundColor }, style]}
     >
-      {initial
-        ? <AvatarText size={size} colour={colour}>{initial.toUpperCase()}</AvatarText>
+      {name
+        ? <AvatarText size={size} colour={colour}>{getInitial(name)}</AvatarText>
         : <Icon name='account' size={size * ICON_SIZE_RATIO} colour={colour} />}
       {source && <Image key={source.uri} source={source} style={StyleSheet.absoluteFill} />}
     </View>
