@@ -41,30 +41,28 @@ function buildTrimArgs (trimStartMs) {
   return ['-ss', `${Math.floor(startSeconds * MICROSECONDS_PER_SECOND)}us`]
 }
 
-/** Returns false when ffmpeg fails. A malformed packet stops a copy, but a decoder skips it. */
 async function remuxPackets ({ source, outputPath, trimStartMs, signal }) {
-  try {
-    await runFfmpeg([
-      // Drops the partial packet at the end of an interrupted recording.
-      '-fflags', '+discardcorrupt', ...source.inputArgs,
-      '-map', `0:${source.streamIndex}`, '-c:a', 'copy', ...buildTrimArgs(trimStartMs),
-      ...buildM4aOutputArgs(outputPath)
-    ], { signal })
-    return true
-  } catch (error) {
-    if (error.exitCode > 0) return false
-    throw error
-  }
-}
-
-/** Returns `{ measurement, packetLayout }`, or null when `source` has to be encoded instead. */
-export async function copyAudio (conversion) {
-  const { source, outputPath, signal } = conversion
-  if (!hasOutputCodec(source) || !await remuxPackets(conversion)) return null
-
+  await runFfmpeg([
+    // Drops the partial packet at the end of an interrupted recording.
+    '-fflags', '+discardcorrupt', ...source.inputArgs,
+    '-map', `0:${source.streamIndex}`, '-c:a', 'copy', ...buildTrimArgs(trimStartMs),
+    ...buildM4aOutputArgs(outputPath)
+  ], { signal })
   const packetLayout = await readPacketLayout(outputPath, { signal })
   if (!packetLayout.isContiguous || !hasOutputBitRate(packetLayout)) return null
 
   const measurement = await measureOutputFile(outputPath, { signal })
   return hasUndecodablePacket(packetLayout, measurement) ? null : { measurement, packetLayout }
+}
+
+/** Returns `{ measurement, packetLayout }`, or null when the source has to be encoded instead. */
+export async function copyAudio (conversion) {
+  if (!hasOutputCodec(conversion.source)) return null
+  try {
+    return await remuxPackets(conversion)
+  } catch (error) {
+    // A malformed packet stops a copy, but a decoder skips it. Other causes fail the encode too.
+    if (error.exitCode > 0) return null
+    throw error
+  }
 }

@@ -7,20 +7,17 @@ export const WINDOWS_PER_SECOND = 100
 /** The ffmpeg output that `measureAudio` reads. Floats keep levels above full scale. */
 export const PCM_OUTPUT_ARGS = ['-flush_packets', '0', '-f', 'f32le', 'pipe:1']
 
-const VALUE_BYTE_COUNT = Float32Array.BYTES_PER_ELEMENT
-const FRAME_BYTE_COUNT = CHANNEL_COUNT * VALUE_BYTE_COUNT
+const FRAME_BYTE_COUNT = CHANNEL_COUNT * Float32Array.BYTES_PER_ELEMENT
 const FRAMES_PER_WINDOW = SAMPLE_RATE / WINDOWS_PER_SECOND
-const WINDOW_BYTE_COUNT = FRAMES_PER_WINDOW * FRAME_BYTE_COUNT
 
-/** Returns the peak amplitude and the RMS level of the louder channel. */
-function measureWindow (bytes) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
+/** Returns the peak amplitude of interleaved `samples` and the RMS level of the louder channel. */
+function measureWindow (samples) {
   let peak = 0
   let leftEnergy = 0
   let rightEnergy = 0
-  for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += FRAME_BYTE_COUNT) {
-    const left = Math.abs(view.getFloat32(byteOffset, true))
-    const right = Math.abs(view.getFloat32(byteOffset + VALUE_BYTE_COUNT, true))
+  for (let index = 0; index < samples.length; index += 2) {
+    const left = Math.abs(samples[index])
+    const right = Math.abs(samples[index + 1])
     if (left > peak) peak = left
     if (right > peak) peak = right
     leftEnergy += left * left
@@ -40,23 +37,30 @@ function getDurationMs (byteCount) {
 export async function measureAudio (pcmChunks) {
   const windowPeaks = []
   const windowLevels = []
+  const windowSamples = new Float32Array(FRAMES_PER_WINDOW * CHANNEL_COUNT)
+  const windowBytes = Buffer.from(windowSamples.buffer)
   let byteCount = 0
-  let pendingBytes = Buffer.alloc(0)
 
-  function consumeWindow () {
-    const { peak, level } = measureWindow(pendingBytes.subarray(0, WINDOW_BYTE_COUNT))
+  const getWindowOffset = () => byteCount % windowBytes.length
+
+  function completeWindow () {
+    const { peak, level } = measureWindow(windowSamples)
     windowPeaks.push(peak)
     windowLevels.push(level)
-    pendingBytes = pendingBytes.subarray(WINDOW_BYTE_COUNT)
   }
 
   for await (const chunk of pcmChunks) {
-    byteCount += chunk.length
+    const chunkOffset = byteCount
+    while (byteCount < chunkOffset + chunk.length) {
+      byteCount += chunk.copy(windowBytes, getWindowOffset(), byteCount - chunkOffset)
+      if (getWindowOffset() === 0) completeWindow()
+    }
     assertDurationWithinLimit(getDurationMs(byteCount))
-    pendingBytes = Buffer.concat([pendingBytes, chunk])
-    while (pendingBytes.length >= WINDOW_BYTE_COUNT) consumeWindow()
   }
-  if (pendingBytes.length > 0) consumeWindow()
+  if (getWindowOffset() > 0) {
+    windowBytes.fill(0, getWindowOffset())
+    completeWindow()
+  }
 
   return {
     windowPeaks,

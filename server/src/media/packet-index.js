@@ -1,43 +1,58 @@
 // The packet index lets the app fetch and decode any part of a take without parsing the m4a.
 // Packet n starts at sample `firstPacketPts + n * 1024`, directly after packet n - 1 in the file.
+import { createReadStream } from 'node:fs'
 import { stat } from 'node:fs/promises'
 import { createInterface } from 'node:readline'
 import { Readable } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
+
+import { sumNumbers } from '@takesheet/common/numbers.js'
 
 import { SAMPLES_PER_PACKET } from './output-format.js'
-import { streamFfprobeOutput } from './run-ffmpeg.js'
+import { streamFfmpegOutput } from './run-ffmpeg.js'
 
-const PACKET_LINE_PATTERN = /pts=(-?\d+)\|size=(\d+)\|pos=(\d+)/
+// A framecrc line starts with the stream index, dts, pts, duration and size of one packet.
+const PACKET_LINE_PATTERN = /^0, +-?\d+, +(?<pts>-?\d+), +\d+, +(?<size>\d+),/
+const BOX_HEADER_BYTE_COUNT = 8
 
-/** `isContiguous` is false unless the packets run to the end of the file without any gap. */
-export async function readPacketLayout (m4aPath, { signal } = {}) {
-  const output = streamFfprobeOutput([
-    '-f', 'mov', '-i', m4aPath, '-show_entries', 'packet=pts,size,pos', '-of', 'compact'
+/** ffprobe lists the same, but flushes after every packet, which takes several times as long. */
+async function listPackets (m4aPath, signal) {
+  const output = streamFfmpegOutput([
+    '-copyts', '-i', m4aPath, '-c', 'copy', '-flush_packets', '0', '-f', 'framecrc', 'pipe:1'
   ], { signal })
   const packetSizes = []
-  let firstPacket
-  let expectedPacket
-  let isContiguous = true
+  let firstPacketPts
+  let hasTimeGap = false
 
   for await (const line of createInterface({ input: Readable.from(output) })) {
-    const match = line.match(PACKET_LINE_PATTERN)
-    if (!match) continue
-    const [pts, byteCount, byteOffset] = match.slice(1).map(Number)
-    firstPacket ??= { pts, byteOffset }
-    expectedPacket ??= firstPacket
-    isContiguous &&= pts === expectedPacket.pts && byteOffset === expectedPacket.byteOffset
-    expectedPacket = { pts: pts + SAMPLES_PER_PACKET, byteOffset: byteOffset + byteCount }
-    packetSizes.push(byteCount)
+    const fields = line.match(PACKET_LINE_PATTERN)?.groups
+    if (!fields) continue
+    const pts = Number(fields.pts)
+    firstPacketPts ??= pts
+    hasTimeGap ||= pts !== firstPacketPts + packetSizes.length * SAMPLES_PER_PACKET
+    packetSizes.push(Number(fields.size))
   }
+  return { firstPacketPts, packetSizes, hasTimeGap }
+}
 
-  // ffmpeg exits with 0 when the disk fills up while it finishes the file.
-  const isComplete = expectedPacket?.byteOffset === (await stat(m4aPath)).size
-  return {
-    dataOffset: firstPacket?.byteOffset,
-    firstPacketPts: firstPacket?.pts,
-    packetSizes,
-    isContiguous: isContiguous && isComplete
-  }
+/** Checks that the body of an mdat box starts at `dataOffset` and has `dataByteCount` bytes. */
+async function hasMdatHeader (m4aPath, dataOffset, dataByteCount) {
+  if (dataOffset < BOX_HEADER_BYTE_COUNT) return false
+  const byteRange = { start: dataOffset - BOX_HEADER_BYTE_COUNT, end: dataOffset - 1 }
+  const header = await buffer(createReadStream(m4aPath, byteRange))
+  return header.includes('mdat') && header.readUInt32BE() === BOX_HEADER_BYTE_COUNT + dataByteCount
+}
+
+/**
+ * `isContiguous` means that the packets have no gap in time and exactly fill the box that ends the
+ * file. That also detects a short file: ffmpeg can exit with 0 after the disk has filled up.
+ */
+export async function readPacketLayout (m4aPath, { signal } = {}) {
+  const { firstPacketPts, packetSizes, hasTimeGap } = await listPackets(m4aPath, signal)
+  const dataByteCount = sumNumbers(packetSizes)
+  const dataOffset = (await stat(m4aPath)).size - dataByteCount
+  const isContiguous = !hasTimeGap && await hasMdatHeader(m4aPath, dataOffset, dataByteCount)
+  return { dataOffset, firstPacketPts, packetSizes, isContiguous }
 }
 
 /** Returns the index as the API publishes it, with the sizes as base64 of little-endian uint16. */
