@@ -168,6 +168,7 @@ const TAKE_TABLES = `
     edited_at timestamptz(3)
   );
   create index on comments (take_id, created_at);
+  create index on comments (take_id) where parent_id is null and not done and not is_deleted;
   create index on comments (author_id);
   create index on comments (parent_id) where parent_id is not null;
 

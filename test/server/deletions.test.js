@@ -16,6 +16,9 @@ async function createSharedTrack () {
   const memberTake = await createTake(member.client, {
     trackId: track.id, name: 'Member take', durationMs: 2000
   })
+  await testServer.database('takes')
+    .where({ trackId: track.id })
+    .update({ status: 'ready', sourceByteCount: 1, receivedBytes: 1 })
   return { creator, member, album, track, take, memberTake }
 }
 
@@ -54,6 +57,16 @@ describe('deleting', () => {
 
     assertApiError(await member.client.get(`/albums/${album.id}`), 404, 'not_found')
     assertApiError(await member.client.get(`/takes/${memberTake.id}`), 404, 'not_found')
+  })
+
+  test('a take whose track is already deleted outlasts a restore of the track', async () => {
+    const { creator, member, track, memberTake } = await createSharedTrack()
+    await creator.client.delete(`/tracks/${track.id}`)
+
+    await member.client.delete(`/takes/${memberTake.id}`)
+    await creator.client.post(`/tracks/${track.id}/restore`)
+
+    assert.deepEqual(await listTakeNames(creator), ['Creator take'])
   })
 
   test('the starred take removes the star', async () => {
@@ -96,6 +109,14 @@ describe('Recently deleted', () => {
     const [item, ...otherItems] = await listDeletedItems(creator)
     assertFields(item, { type: 'album', takeCount: 2, durationMs: 3000, canRestore: true })
     assert.deepEqual(otherItems, [])
+  })
+
+  test('leaves out an unfinished upload', async () => {
+    const owner = await createUploadingTake(testServer)
+
+    await owner.client.delete(`/takes/${owner.take.id}`)
+
+    assert.deepEqual(await listDeletedItems(owner), [])
   })
 
   test('lists separate deletions newest first', async () => {

@@ -70,6 +70,17 @@ describe('after 30 days', () => {
     assert.equal(existsSync(storage.getPath(getImageFile(coverKey))), false)
   })
 
+  test('a track is erased with a take that was deleted a day after it', async () => {
+    const { client, track, take } = await createUploadingTake(testServer)
+    await client.delete(`/tracks/${track.id}`)
+    await backdateRows(database('deletions'), 'deletedAt', DAY_MS)
+    await client.delete(`/takes/${take.id}`)
+
+    await purgeDeletionsAfter(DELETION_RETENTION_MS - DAY_MS)
+
+    assert.deepEqual(await database('tracks').where({ id: track.id }), [])
+  })
+
   test('a take that was restored from a deleted album still plays', async () => {
     const { client, album, take } = await createReadyTake(testServer)
     await client.delete(`/albums/${album.id}`)

@@ -1,5 +1,6 @@
 // "Recently deleted" lists what the user deleted, except rows that went with a listed ancestor, and
-// the user's own takes that someone else deleted. `can_restore` mirrors the rules in restore.js.
+// the user's own takes that someone else deleted. An unfinished upload is left out, because the
+// phone that holds its file lists it. `can_restore` mirrors the rules in restore.js.
 const DELETED_ITEMS_QUERY = `
   with own_deletions as (
     select id from deletions where deleted_by = :userId
@@ -39,7 +40,7 @@ const DELETED_ITEMS_QUERY = `
       takes.album_id in (select id from restorable_albums)
         or (takes.deletion_id in (table own_deletions) and tracks.deletion_id is null)
     from takes join tracks on tracks.id = track_id
-    where takes.id in (table candidate_take_ids)
+    where takes.id in (table candidate_take_ids) and received_bytes = source_byte_count
       and (track_id, takes.deletion_id) not in (select id, deletion_id from restorable_tracks)
   )
   select items.*, albums.title as album_title, deleted_at, source_extension

@@ -26,6 +26,17 @@ export async function stampDeletion (transaction, target, userId) {
   }
 }
 
+/**
+ * Gives a take that was deleted with its track a deletion of its own. That one is dated just before
+ * the track's, because a take must be erased before its track.
+ */
+export async function separateDeletion (transaction, take, userId) {
+  const { deletedAt } = await findDeletion(transaction, take.deletionId)
+  const [{ id: deletionId }] = await transaction('deletions')
+    .insert({ albumId: take.albumId, deletedBy: userId, deletedAt: new Date(deletedAt - 1) }, 'id')
+  await transaction('takes').where({ id: take.id }).update({ deletionId })
+}
+
 /** Clears the target, the descendants that were deleted with it, and its ancestors. */
 export async function clearDeletion (transaction, target) {
   const deletionId = getDeletionId(target)

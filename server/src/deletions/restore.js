@@ -69,7 +69,7 @@ async function restoreTarget (context, transaction, target, userId) {
 export function restoreAlbum (context, access) {
   return context.database.transaction(async transaction => {
     const unlockedAlbum = await findAlbum(transaction, access.albumId)
-    if (unlockedAlbum?.deletionId) await lockUploaders(transaction, { album: unlockedAlbum })
+    if (unlockedAlbum) await lockUploaders(transaction, { album: unlockedAlbum })
     const album = await lockMemberAlbum(transaction, { ...access, allowsDeleted: true })
     await restoreTarget(context, transaction, { album }, access.userId)
     return getAlbumResponse(transaction, access)
@@ -79,7 +79,7 @@ export function restoreAlbum (context, access) {
 export function restoreTrack (context, { trackId, userId }) {
   return context.database.transaction(async transaction => {
     const unlockedTrack = await findTrack(transaction, trackId)
-    if (unlockedTrack?.deletionId) await lockUploaders(transaction, { track: unlockedTrack })
+    if (unlockedTrack) await lockUploaders(transaction, { track: unlockedTrack })
     const target = await lockMemberTrack(transaction, { trackId, userId, allowsDeleted: true })
     const revisions = await restoreTarget(context, transaction, target, userId)
     return { ...target.track, revisions }
@@ -89,7 +89,7 @@ export function restoreTrack (context, { trackId, userId }) {
 export function restoreTake (context, { takeId, userId }) {
   return context.database.transaction(async transaction => {
     const unlockedTake = await findTake(transaction, takeId)
-    if (unlockedTake?.deletionId) await lockUploaders(transaction, { take: unlockedTake })
+    if (unlockedTake) await lockUploaders(transaction, { take: unlockedTake })
     const target = await lockMemberTake(transaction, {
       takeId, userId, allowsDeleted: true, allowsUploader: true
     })

@@ -5,8 +5,8 @@ import { listMemberIds } from '../members/queries.js'
 import { getCurrentRevisions, publishAlbumChange, publishUserChanges } from '../realtime/events.js'
 import { lockMemberTake } from '../takes/access.js'
 import { lockMemberTrack } from '../tracks/access.js'
-import { clearMainTake } from '../tracks/queries.js'
-import { getDeletionId, listUsageByUploader, stampDeletion } from './queries.js'
+import { clearMainTake, findTrack } from '../tracks/queries.js'
+import { getDeletionId, listUsageByUploader, separateDeletion, stampDeletion } from './queries.js'
 
 /** Soft-deletes a target whose album is locked, and returns the write response. */
 export async function markDeleted (context, transaction, { userId, ...target }) {
@@ -36,12 +36,21 @@ export function deleteTrack (context, { trackId, userId }) {
   })
 }
 
+async function isDeletedWithTrack (database, { trackId, deletionId }) {
+  return deletionId !== null && (await findTrack(database, trackId)).deletionId === deletionId
+}
+
 export function deleteTake (context, { takeId, userId }) {
   return context.database.transaction(async transaction => {
     const target = await lockMemberTake(transaction, {
       takeId, userId, allowsDeleted: true, allowsUploader: true
     })
-    if (!target.take.deletionId) await clearMainTake(transaction, takeId)
+    const { take } = target
+    await clearMainTake(transaction, takeId)
+    if (await isDeletedWithTrack(transaction, take)) {
+      // Otherwise restoring the track would undo this request.
+      await separateDeletion(transaction, take, userId)
+    }
     return markDeleted(context, transaction, { userId, ...target })
   })
 }

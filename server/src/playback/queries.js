@@ -22,7 +22,7 @@ export async function findStreamAccess (database, { takeId, sessionColumn, sessi
 }
 
 /** `column` is 'finePeaks' or 'packetIndex'. */
-export async function getAnalysis (database, takeId, column) {
+export async function findAnalysis (database, takeId, column) {
   const analysis = await database('takeAnalyses').where({ takeId }).first(column)
-  return analysis[column]
+  return analysis?.[column]
 }

@@ -7,7 +7,7 @@ import { assertQuota } from '../quota/service.js'
 import { getAacFile, getSourceFile } from '../storage/files.js'
 import { assertTakeReady, assertUploader, authorizeTake, getMemberTake } from '../takes/access.js'
 import { findTake } from '../takes/queries.js'
-import { findStreamAccess, getAnalysis } from './queries.js'
+import { findAnalysis, findStreamAccess } from './queries.js'
 import { buildStreamUrl, verifyStreamQuery } from './stream-url.js'
 
 const AAC_HEADERS = { 'content-type': 'audio/mp4' }
@@ -41,7 +41,9 @@ export async function createStreamUrl ({ config, database }, access, sessionId) 
 export async function getMemberAnalysis ({ database }, access, column) {
   const { take } = await getMemberTake(database, access)
   assertTakeReady(take)
-  return getAnalysis(database, take.id, column)
+  const analysis = await findAnalysis(database, take.id, column)
+  if (!analysis) throw createNotFoundError()
+  return analysis
 }
 
 function buildAttachmentHeader (take, extension) {

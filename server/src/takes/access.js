@@ -19,12 +19,14 @@ export async function authorizeTake (database, take, { userId, allowsDeleted, al
 export async function lockTake (transaction, takeId, otherAlbumIds = []) {
   const albumId = (await findTake(transaction, takeId))?.albumId
   if (!albumId) return undefined
+  await transaction.raw('savepoint before_take_lock')
   await lockAlbums(transaction, [albumId, ...otherAlbumIds])
+  const take = await lockTakeRow(transaction, takeId).where({ albumId })
+  if (take) return take
 
-  const take = await lockTakeRow(transaction, takeId)
-  const wasMovedMeanwhile = take && take.albumId !== albumId
-  if (wasMovedMeanwhile) await lockAlbums(transaction, [take.albumId])
-  return take
+  // The take left the album during the wait. Releasing the locks first keeps their order.
+  await transaction.raw('rollback to savepoint before_take_lock')
+  return lockTake(transaction, takeId, otherAlbumIds)
 }
 
 export async function getMemberTake (database, access) {
