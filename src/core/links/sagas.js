@@ -19,6 +19,9 @@ import { getService, waitForState, watchEvents } from '#core/utils/saga-effects.
 
 import { openLink } from './actions.js'
 
+// These links outlast sign-in and a restart, in the `pendingLink` preference.
+const STORED_LINK_TYPES = ['invite', 'seat']
+
 /** Returns the entity, after a sync if it is new to this device. Reports a missing one. */
 function * findLinkedEntity (selectEntity, id) {
   try {
@@ -69,30 +72,36 @@ const OPEN_EFFECT_BY_LINK_TYPE = {
   'sign-in': () => put(showToast({ messageKey: 'errors.already_signed_in' }))
 }
 
-function * openLinkSignedOut (link) {
-  if (link.type === 'sign-in') yield put(signInWithCode(link.id))
-  if (['invite', 'seat'].includes(link.type)) yield put(setPreferences({ pendingLink: link }))
+/** The account's pages show once the user is signed in and has a display name. */
+function selectIsOnboarded (state) {
+  return selectSessionStatus(state) === 'signedIn' && Boolean(selectUser(state).displayName)
 }
 
 function * routeLink ({ payload: link }) {
-  yield call(waitForState, state => selectSessionStatus(state) !== 'loading')
-  const sessionStatus = yield select(selectSessionStatus)
-  if (sessionStatus === 'signedOut') return yield call(openLinkSignedOut, link)
+  if (STORED_LINK_TYPES.includes(link.type) && !(yield select(selectIsOnboarded))) {
+    return yield put(setPreferences({ pendingLink: link }))
+  }
+  if ((yield select(selectSessionStatus)) === 'signedOut') {
+    if (link.type === 'sign-in') yield put(signInWithCode(link.id))
+    return
+  }
 
   if (link.type === 'record' && (yield select(selectIsRecorderBusy))) return
-  yield call(waitForState, state => selectUser(state)?.displayName && !selectIsRecorderBusy(state))
+  yield call(waitForState, state => selectIsOnboarded(state) && !selectIsRecorderBusy(state))
   yield OPEN_EFFECT_BY_LINK_TYPE[link.type](link)
 }
 
 function * openPendingLink () {
+  yield call(waitForState, selectIsOnboarded)
   const pendingLink = yield select(selectPreference, 'pendingLink')
   if (!pendingLink) return
-  yield call(waitForState, state => selectUser(state)?.displayName)
   yield put(setPreferences({ pendingLink: null }))
   yield put(openLink(pendingLink))
 }
 
+/** Launch URLs wait here in order, so that an invite is stored before a sign-in link follows it. */
 function * handleUrl (url) {
+  yield call(waitForState, state => selectSessionStatus(state) !== 'loading')
   const link = parseLink(url)
   if (link) yield put(openLink(link))
 }

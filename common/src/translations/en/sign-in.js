@@ -1,1 +1,37 @@
-export default {}
+export default {
+  tagline: 'Every take.\nThe whole band.',
+  artworkComment: "that's the one",
+
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  emailInvalid: 'Enter an address like you@example.com.',
+  sendEmail: 'Email me a sign-in link',
+  or: 'or',
+  providers: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
+  hasLink: 'I have a link or code',
+  pasteMessage: "Paste a sign-in link or code, an invite link or a teacher's code.",
+  legalNote: 'No ads. No tracking.\nBy signing in you accept the terms.',
+
+  checkEmail: 'Check your email',
+  checkEmailMessage:
+    'Open our link on this phone, or paste it here. It works once, for {{minutes}} minutes.',
+  submitCode: 'Sign in',
+  resend: 'Send again',
+  resent: 'Sent again. Check your spam folder too.',
+  changeAddress: 'Change address',
+  signingIn: 'Signing in…',
+  signedInAs: 'Signed in as {{email}}',
+
+  sessionExpired: 'Your session has ended. Sign in again; anything unsent is safe on this phone.',
+  waiting: {
+    invite: 'An album invite is waiting. Sign in to see it.',
+    seat: 'A seat from your teacher is waiting. Sign in to take it.',
+    files_one: '{{count}} file is waiting. Sign in to import it.',
+    files_other: '{{count}} files are waiting. Sign in to import them.'
+  },
+
+  nameTitle: 'What does the band call you?',
+  nameMessage: 'Members of your albums see this name, never your email.',
+  submitName: 'Continue',
+  useAnotherAccount: 'Use another account'
+}

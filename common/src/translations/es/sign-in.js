@@ -1,1 +1,37 @@
-export default {}
+export default {
+  tagline: 'Cada toma.\nTodo el grupo.',
+  artworkComment: 'esta es buena',
+
+  email: 'Correo',
+  emailPlaceholder: 'tu@example.com',
+  emailInvalid: 'Escribe una dirección como tu@example.com.',
+  sendEmail: 'Enviarme un enlace',
+  or: 'o',
+  providers: { apple: 'Iniciar sesión con Apple', google: 'Iniciar sesión con Google' },
+  hasLink: 'Tengo un enlace o código',
+  pasteMessage: 'Pega un enlace o código de acceso, una invitación o el código de tu profe.',
+  legalNote: 'Sin anuncios. Sin rastreo.\nAl entrar aceptas las condiciones.',
+
+  checkEmail: 'Revisa tu correo',
+  checkEmailMessage:
+    'Abre el enlace en este teléfono o pégalo aquí. Sirve una vez y dura {{minutes}} minutos.',
+  submitCode: 'Iniciar sesión',
+  resend: 'Reenviar',
+  resent: 'Reenviado. Mira también en la carpeta de spam.',
+  changeAddress: 'Cambiar correo',
+  signingIn: 'Iniciando sesión…',
+  signedInAs: 'Sesión iniciada como {{email}}',
+
+  sessionExpired: 'Tu sesión ha terminado. Vuelve a entrar; lo no enviado sigue en este teléfono.',
+  waiting: {
+    invite: 'Tienes una invitación a un álbum. Inicia sesión para verla.',
+    seat: 'Tu profe te ofrece una plaza. Inicia sesión para ocuparla.',
+    files_one: 'Hay {{count}} archivo en espera. Inicia sesión para importarlo.',
+    files_other: 'Hay {{count}} archivos en espera. Inicia sesión para importarlos.'
+  },
+
+  nameTitle: '¿Cómo te llama el grupo?',
+  nameMessage: 'Los miembros de tus álbumes ven este nombre, nunca tu correo.',
+  submitName: 'Continuar',
+  useAnotherAccount: 'Usar otra cuenta'
+}

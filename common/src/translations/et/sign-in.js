@@ -1,1 +1,37 @@
-export default {}
+export default {
+  tagline: 'Iga võte.\nKogu bänd.',
+  artworkComment: 'see ongi õige',
+
+  email: 'E-post',
+  emailPlaceholder: 'sina@example.com',
+  emailInvalid: 'Sisesta aadress kujul sina@example.com.',
+  sendEmail: 'Saada sisselogimislink',
+  or: 'või',
+  providers: { apple: 'Logi sisse Apple’iga', google: 'Logi sisse Google’iga' },
+  hasLink: 'Mul on link või kood',
+  pasteMessage: 'Kleebi sisselogimislink või -kood, kutse link või õpetaja kood.',
+  legalNote: 'Reklaamideta. Jälgimiseta.\nSisse logides nõustud tingimustega.',
+
+  checkEmail: 'Vaata oma postkasti',
+  checkEmailMessage:
+    'Ava link selles telefonis või kleebi see siia. Link on ühekordne ja kehtib {{minutes}} min.',
+  submitCode: 'Logi sisse',
+  resend: 'Saada uuesti',
+  resent: 'Saatsime uuesti. Vaata ka rämpsposti.',
+  changeAddress: 'Muuda aadressi',
+  signingIn: 'Sisselogimine…',
+  signedInAs: 'Sisse logitud kontoga {{email}}',
+
+  sessionExpired: 'Seanss lõppes. Logi uuesti sisse; saatmata asjad on selles telefonis alles.',
+  waiting: {
+    invite: 'Sind ootab kutse albumisse. Selle nägemiseks logi sisse.',
+    seat: 'Õpetaja pakub sulle kohta. Selle saamiseks logi sisse.',
+    files_one: '{{count}} fail on ootel. Importimiseks logi sisse.',
+    files_other: '{{count}} faili on ootel. Importimiseks logi sisse.'
+  },
+
+  nameTitle: 'Kuidas bänd sind kutsub?',
+  nameMessage: 'Sinu albumite liikmed näevad seda nime, mitte sinu e-posti aadressi.',
+  submitName: 'Jätka',
+  useAnotherAccount: 'Kasuta teist kontot'
+}

@@ -3,15 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../buttons/button.jsx'
 import { ButtonRow } from '../buttons/button-row.jsx'
 import { TextField } from '../fields/text-field.jsx'
+import { getValidationError } from '../fields/text-validation.js'
 import { ErrorText } from '../text/error-text.jsx'
 import { Text } from '../text/text.jsx'
 import { Sheet } from './sheet.jsx'
-
-function getValidationError (t, text, maxLength) {
-  if (text === '') return t('common.textRequired')
-  if ([...text].length > maxLength) return t('common.textTooLong', { maxLength })
-  return null
-}
 
 function DiscardQuestion ({ onKeep, onDiscard }) {
   const { t } = useTranslation()
