@@ -40,9 +40,10 @@ export const setMainTake = defineMutation({
   buildRequest: ({ trackId, takeId }) => ({
     method: 'PATCH', path: `/tracks/${trackId}`, body: { mainTakeId: takeId }
   }),
-  applyMutation: (album, { trackId, takeId }) => ({
-    ...album, tracksById: updateEntity(album.tracksById, trackId, { mainTakeId: takeId })
-  })
+  applyMutation (album, { trackId, takeId }) {
+    if (album.takesById[takeId]?.trackId !== trackId) return album
+    return { ...album, tracksById: updateEntity(album.tracksById, trackId, { mainTakeId: takeId }) }
+  }
 })
 
 /** Payload: `{ albumId, trackIds }`. */
