@@ -1,4 +1,4 @@
-import { all, call, put, select, takeEvery } from 'redux-saga/effects'
+import { all, call, put, race, select, take as takeAction, takeEvery } from 'redux-saga/effects'
 
 import { editComment, postComment } from '#core/comments/index.js'
 import { getPositionMs } from '#core/player/engine-sagas.js'
@@ -32,8 +32,11 @@ function * pauseWhileComposing () {
     yield call(waitForState, selectIsComposerOpen)
     const wasPlaying = yield select(selectIsPlaying)
     yield put(pausePlayback())
-    yield call(waitForChange, selectIsComposerOpen, true)
-    if (wasPlaying) yield put(resumePlayback())
+    const closeEffect = call(waitForChange, selectIsComposerOpen, true)
+    // A second pause, such as one for unplugged headphones, outlasts the composer.
+    const [secondPause] = yield race([takeAction(pausePlayback.match), closeEffect])
+    yield closeEffect
+    if (wasPlaying && !secondPause) yield put(resumePlayback())
   }
 }
 

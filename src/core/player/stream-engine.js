@@ -10,10 +10,9 @@ import { finishTake, resumePlayback } from './actions.js'
 import {
   activateAudioSession, correctDrift, getPositionMs, reportPlaybackFailure, selectEngineCommand
 } from './engine-sagas.js'
-import { selectCurrentTake, selectTakeMetadata } from './selectors.js'
+import { selectCurrentBlocker, selectCurrentTake, selectTakeMetadata } from './selectors.js'
 import {
-  pausePlayback, reportDuration, reportStall, selectDraftId, selectEngine, selectIsPlaying,
-  selectSeekCount
+  pausePlayback, reportDuration, reportStall, selectDraftId, selectEngine, selectSeekCount
 } from './slice.js'
 import { isSourceStale, resolveSource } from './stream-source.js'
 
@@ -67,8 +66,8 @@ function * storeDuration (stream, fileDurationMs) {
 /** Follows a command from the lock screen, which the player has already carried out. */
 function * followPlayState (isPlaying) {
   const streamPlayer = yield call(getService, 'streamPlayer')
-  // Playback restarts through the state, unless the take is blocked.
-  if (isPlaying && !(yield select(selectIsPlaying))) streamPlayer.pausePlayback()
+  const isRefused = isPlaying && (yield select(selectCurrentBlocker))
+  if (isRefused) streamPlayer.pausePlayback()
   yield put(isPlaying ? resumePlayback() : pausePlayback())
 }
 

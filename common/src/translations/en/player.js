@@ -1,5 +1,5 @@
 export default {
-  openPlayer: 'Open the player: {{track}}, {{take}}',
+  openPlayer: 'Opens the player',
   nextTrack: 'Next track',
   previousTrack: 'Previous track',
   skipBack: 'Back 5 seconds',

@@ -1,5 +1,5 @@
 export default {
-  openPlayer: 'Abrir el reproductor: {{track}}, {{take}}',
+  openPlayer: 'Abre el reproductor',
   nextTrack: 'Canción siguiente',
   previousTrack: 'Canción anterior',
   skipBack: 'Retroceder 5 segundos',

@@ -1,5 +1,5 @@
 export default {
-  openPlayer: 'Ava pleier: {{track}}, {{take}}',
+  openPlayer: 'Avab pleieri',
   nextTrack: 'Järgmine lugu',
   previousTrack: 'Eelmine lugu',
   skipBack: '5 sekundit tagasi',

@@ -6,21 +6,28 @@ import { useSelector } from 'react-redux'
 import { formatDuration } from '@takesheet/common/time.js'
 
 import { selectOpenCommentDraft } from '#core/composer/index.js'
-import { BORDER_WIDTH, OPACITY, SPACING, getHitSlop, useStyles } from '#styles/index.js'
+import {
+  BORDER_WIDTH, OPACITY, SPACING, TEXT_STYLES, getGlyphWidth, getHitSlop, useStyles
+} from '#styles/index.js'
 import { selectPinnedComments } from '#views/components/comments/comment-items.js'
 import { useCommentAuthor } from '#views/components/comments/use-comment-author.js'
 import { Icon, Text, Touchable } from '#views/components/index.js'
 import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
 import { usePositionSteps } from '#views/hooks/use-playback-progress.js'
 
-import { PIN_SIZE, findActiveComment, findTappedComment, groupPins } from './pin-groups.js'
+import {
+  PIN_SIZE, findActiveComment, findTappedComment, groupPins, isPinCovered, layOutCaption
+} from './pin-groups.js'
 
+const ROW_GAP = 6
 const STEM_HEIGHT = 12
-const MAX_CAPTION_WIDTH = 220
+const PIN_SLOP = getHitSlop(PIN_SIZE)
+// The waveform is directly below, so the target extends mostly upward.
+const PIN_HIT_SLOP = { top: 2 * PIN_SLOP - ROW_GAP, bottom: ROW_GAP, right: PIN_SLOP }
 const MAX_SHOWN_COUNT = 99
 const ACTIVE_CHECK_INTERVAL_MS = 200
 
-function Pin ({ albumId, group, onPress }) {
+function Pin ({ albumId, group, isCovered, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const [firstComment] = group.comments
@@ -36,9 +43,9 @@ function Pin ({ albumId, group, onPress }) {
     <Touchable
       isRepeatable
       aria-label={label}
-      hitSlop={getHitSlop(PIN_SIZE)}
+      hitSlop={{ ...PIN_HIT_SLOP, left: Math.min(PIN_SLOP, group.leftGap / 2) }}
       onPress={onPress}
-      style={[styles.pin, { left: group.left }, isDone && styles.done]}
+      style={[styles.pin, { left: group.left }, isDone && styles.done, isCovered && styles.covered]}
     >
       <View style={[styles.stem, { left: group.x - group.left }]} />
       {count === 1 && <MemberAvatar member={author} size={PIN_SIZE} />}
@@ -53,16 +60,15 @@ function Pin ({ albumId, group, onPress }) {
   )
 }
 
-/** Shows `text` beside the pin at `left`, on its right unless the left has much more room. */
-function Caption ({ text, left, width }) {
-  const styles = useStyles(createStyles)
-  const rightRoom = width - left - PIN_SIZE
-  const sideStyle = rightRoom >= left / 2
-    ? { left: left + PIN_SIZE, maxWidth: Math.min(rightRoom, MAX_CAPTION_WIDTH) }
-    : { right: width - left, maxWidth: Math.min(left, MAX_CAPTION_WIDTH) }
+function measureCaption (text) {
+  // One extra glyph allows for an emoji, which is wider than its two columns.
+  return (text.length + 1) * getGlyphWidth(TEXT_STYLES.detail) + SPACING.sm
+}
 
+function Caption ({ text, layout }) {
+  const styles = useStyles(createStyles)
   return (
-    <View aria-hidden testID='pin-caption' style={[styles.caption, sideStyle]}>
+    <View aria-hidden testID='pin-caption' style={[styles.caption, layout]}>
       <Text variant='detail' colour='textOnPaper' numberOfLines={1} allowFontScaling={false}>
         {text}
       </Text>
@@ -99,6 +105,8 @@ export const CommentPins = memo(function CommentPins ({
   const groups = useMemo(() => groupPins(comments, scale), [comments, scale])
   const [activeComment, setActiveComment] = useState()
   const activeGroup = groups.find(group => group.comments.includes(activeComment))
+  const caption = activeGroup && !activeComment.isDeleted &&
+    layOutCaption(activeGroup, measureCaption(activeComment.body), scale.width)
 
   usePositionSteps(positionMs, ACTIVE_CHECK_INTERVAL_MS, useCallback(
     timeMs => setActiveComment(findActiveComment(comments, timeMs)),
@@ -113,21 +121,21 @@ export const CommentPins = memo(function CommentPins ({
           key={group.comments[0].id}
           albumId={take.albumId}
           group={group}
+          isCovered={caption && group !== activeGroup && isPinCovered(group, caption)}
           onPress={() => onPinPress(findTappedComment(group, activeComment))}
         />
       ))}
-      {activeGroup && !activeComment.isDeleted && (
-        <Caption text={activeComment.body} left={activeGroup.left} width={scale.width} />
-      )}
+      {caption && <Caption text={activeComment.body} layout={caption} />}
       <DraftPin scale={scale} />
     </View>
   )
 })
 
 const createStyles = ({ colours }) => StyleSheet.create({
-  row: { height: PIN_SIZE + 6 },
+  row: { height: PIN_SIZE + ROW_GAP },
   pin: { position: 'absolute', width: PIN_SIZE, height: PIN_SIZE },
   done: { opacity: OPACITY.pending },
+  covered: { opacity: 0 },
   stem: {
     position: 'absolute',
     top: PIN_SIZE,
@@ -144,7 +152,7 @@ const createStyles = ({ colours }) => StyleSheet.create({
     position: 'absolute',
     justifyContent: 'center',
     height: PIN_SIZE,
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: SPACING.sm,
     backgroundColor: colours.paper,
     pointerEvents: 'none'
   }

@@ -76,7 +76,7 @@ function MiniPlayerBar ({ take, isRaised }) {
       <ProgressLine takeId={take.id} />
       <View testID='mini-player' style={styles.row}>
         <Touchable
-          aria-label={t('player.openPlayer', { track: track.title, take: take.name })}
+          accessibilityHint={t('player.openPlayer')}
           onPress={() => pushPage(PLAYER_PATH)}
           style={styles.summary}
         >

@@ -4,13 +4,15 @@ import { convertTimeToX, isInViewport } from './viewport.js'
 
 export const PIN_SIZE = 22
 const PIN_GAP = 2
+const MAX_CAPTION_WIDTH = 220
 const ACTIVE_DURATION_MS = 4000
 /** An engine can report a position slightly before the one that it was told to seek to. */
 const SEEK_TOLERANCE_MS = 100
 
 /**
- * Returns a `{ x, left, comments }` for each visible pin: the x of its first comment, and the left
- * edge of its tile. `comments` are in time order. Pins that would overlap merge into one.
+ * Returns a `{ x, left, leftGap, comments }` for each visible pin: the x of its first comment, the
+ * left edge of its tile and the distance to the previous tile. `comments` are in time order. Pins
+ * that would overlap merge into one.
  */
 export function groupPins (comments, scale) {
   const groups = []
@@ -18,10 +20,25 @@ export function groupPins (comments, scale) {
     const x = convertTimeToX(scale, comment.atMs)
     const left = clampNumber(x - PIN_SIZE / 2, 0, scale.width - PIN_SIZE)
     const lastGroup = groups.at(-1)
-    if (lastGroup && left - lastGroup.left < PIN_SIZE + PIN_GAP) lastGroup.comments.push(comment)
-    else groups.push({ x, left, comments: [comment] })
+    const leftGap = lastGroup ? left - lastGroup.left - PIN_SIZE : Infinity
+    if (leftGap < PIN_GAP) lastGroup.comments.push(comment)
+    else groups.push({ x, left, leftGap, comments: [comment] })
   }
   return groups
+}
+
+/** Returns `{ left, width }` for a caption beside a pin: on its right, unless more fits left. */
+export function layOutCaption ({ left: pinLeft }, textWidth, rowWidth) {
+  const fullWidth = Math.min(textWidth, MAX_CAPTION_WIDTH)
+  const rightWidth = Math.min(fullWidth, rowWidth - pinLeft - PIN_SIZE)
+  const leftWidth = Math.min(fullWidth, pinLeft)
+  return rightWidth >= leftWidth
+    ? { left: pinLeft + PIN_SIZE, width: rightWidth }
+    : { left: pinLeft - leftWidth, width: leftWidth }
+}
+
+export function isPinCovered (group, caption) {
+  return group.left < caption.left + caption.width && group.left + PIN_SIZE > caption.left
 }
 
 /** Returns the comment that the playhead has just passed, if any. */

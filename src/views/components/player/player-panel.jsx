@@ -31,7 +31,7 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
   const insets = useSafeAreaInsets()
   const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT
   const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES
-  const isMinimal = isCollapsed || (isComposing && isCompact)
+  const areControlsHidden = isCollapsed || isComposing
 
   const playbackPositionMs = usePlaybackPosition(take.id)
   const scrubPositionMs = useSharedValue(null)
@@ -63,7 +63,7 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
           canZoomOut={isZoomed}
           onZoom={zoomAtPlayhead}
         />
-        <Collapsible isCollapsed={isMinimal}>
+        <Collapsible isCollapsed={isCollapsed || (isComposing && isCompact)}>
           <TakeSwitcher key={take.trackId} trackId={take.trackId} takeId={take.id} />
         </Collapsible>
         <View style={[styles.readoutRow, { minHeight: sizes.readout + SPACING.md }]}>
@@ -77,12 +77,12 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
           take={take}
           zoom={zoom}
           height={sizes.waveform}
-          isCollapsed={isMinimal}
+          isCollapsed={areControlsHidden}
           positionMs={positionMs}
           scrubPositionMs={scrubPositionMs}
           {...pinProps}
         />
-        <Collapsible isCollapsed={isCollapsed || isComposing}>
+        <Collapsible isCollapsed={areControlsHidden}>
           <TransportControls playButtonSize={sizes.playButton} />
           <PracticeControls />
         </Collapsible>
