@@ -46,7 +46,7 @@ export function StackPage ({ entry, routes, isModal, isRoot, isFocused, isHidden
 
   const pageSwipe = useMemo(() => ({
     offset,
-    enabled: canSwipe,
+    isEnabled: canSwipe,
     onStart: () => dispatch({ type: 'startSwipe', key }),
     onRelease: isDismissed => isDismissed ? goBack() : dispatch({ type: 'cancelSwipe', key })
   }), [canSwipe, dispatch, goBack, key, offset])
