@@ -77,6 +77,11 @@ function selectIsOnboarded (state) {
   return selectSessionStatus(state) === 'signedIn' && Boolean(selectUser(state).displayName)
 }
 
+/** Any link but the Recorder's own would navigate away from a recording. */
+function selectCanOpenLink (state, link) {
+  return selectIsOnboarded(state) && (link.type === 'record' || !selectIsRecorderBusy(state))
+}
+
 function * routeLink ({ payload: link }) {
   if (STORED_LINK_TYPES.includes(link.type) && !(yield select(selectIsOnboarded))) {
     return yield put(setPreferences({ pendingLink: link }))
@@ -86,8 +91,7 @@ function * routeLink ({ payload: link }) {
     return
   }
 
-  if (link.type === 'record' && (yield select(selectIsRecorderBusy))) return
-  yield call(waitForState, state => selectIsOnboarded(state) && !selectIsRecorderBusy(state))
+  yield call(waitForState, selectCanOpenLink, link)
   yield OPEN_EFFECT_BY_LINK_TYPE[link.type](link)
 }
 

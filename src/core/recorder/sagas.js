@@ -1,1 +1,68 @@
-export function * watchRecorder () {}
+// See docs/recording.md.
+import { all, call, put, select, takeEvery, takeLatest, takeLeading } from 'redux-saga/effects'
+
+import { selectIsActive } from '#core/device/index.js'
+import { RECORDER_PATH, pushPage } from '#core/navigation/index.js'
+import { pausePlayback } from '#core/player/index.js'
+import { selectUser } from '#core/profile/index.js'
+import { waitForState, watchLatestState } from '#core/utils/saga-effects.js'
+
+import {
+  discardDraft, finishReview, focusRecorder, openRecorder, startRecording
+} from './actions.js'
+import { recordTake } from './capture-sagas.js'
+import { playPreview, selectIsPreviewAudible } from './click-sagas.js'
+import { attemptTask, followDevice } from './device-sagas.js'
+import {
+  discardReviewedDraft, leaveReview, loadDraft, offerNextDraft, selectReviewedDraftId
+} from './review-sagas.js'
+import { selectNextDraft } from './selectors.js'
+import {
+  selectIsCapturing, selectIsRecorderOpen, setRecorderDestination, showRecorder
+} from './slice.js'
+
+function * activateRecorder () {
+  if (yield select(selectIsRecorderOpen)) return
+  if (!(yield select(selectIsCapturing))) yield call(offerNextDraft)
+  yield put(showRecorder())
+}
+
+function * handleOpen ({ payload: { albumId, trackId, shouldStart } = {} }) {
+  // A widget's link can arrive first, and neither system opens the microphone in the background.
+  if (shouldStart) yield call(waitForState, selectIsActive)
+  if (!(yield select(selectIsRecorderOpen))) {
+    yield put(setRecorderDestination({ albumId, trackId }))
+    yield call(activateRecorder)
+    yield put(pushPage(RECORDER_PATH))
+  }
+  if (shouldStart) yield put(startRecording())
+}
+
+function * offerDraftsAtLaunch () {
+  if (!(yield select(selectNextDraft))) return
+  yield call(waitForState, state => selectUser(state).displayName)
+  yield put(openRecorder())
+}
+
+function * switchDevice (isOpen) {
+  if (!isOpen) return
+  yield all([put(pausePlayback()), call(followDevice)])
+}
+
+function * switchPreview (isAudible) {
+  if (isAudible) yield call(attemptTask, playPreview)
+}
+
+export function * watchRecorder () {
+  yield all([
+    takeLatest(openRecorder.match, handleOpen),
+    takeEvery(focusRecorder.match, activateRecorder),
+    takeLeading(startRecording.match, recordTake),
+    takeEvery(finishReview.match, leaveReview),
+    takeEvery(discardDraft.match, discardReviewedDraft),
+    call(watchLatestState, selectIsRecorderOpen, switchDevice),
+    call(watchLatestState, selectIsPreviewAudible, switchPreview),
+    call(watchLatestState, selectReviewedDraftId, loadDraft),
+    call(offerDraftsAtLaunch)
+  ])
+}

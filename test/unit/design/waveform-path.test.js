@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { buildWaveformPath, resamplePeaks } from '#views/components/artwork/waveform-path.js'
+import { resamplePeaks } from '@takesheet/common/peaks.js'
+import { buildWaveformPath } from '#views/components/artwork/waveform-path.js'
 
 test('resampling keeps the highest peak at any bar count', () => {
   const peaksArbitrary = fc.array(fc.nat(255), { minLength: 1, maxLength: 1000, size: 'max' })

@@ -1,1 +1,69 @@
-export default {}
+export default {
+  recordTake: 'Grabar una toma',
+  recordNextTake: 'Grabar la siguiente toma',
+  moveButton: { left: 'Mover a la izquierda', right: 'Mover a la derecha' },
+
+  newTake: 'Nueva toma',
+  noDestination: 'Elige la canción después',
+  record: 'Grabar',
+  stop: 'Detener',
+
+  tempo: 'Tempo',
+  bpm: '{{tempoBpm}} BPM',
+  dragHint: 'BPM · arrastra y ajusta',
+  slower: 'Más lento',
+  faster: 'Más rápido',
+  tapTempo: 'Marcar el tempo',
+  click: 'Clic',
+  countIn: 'Cuenta previa',
+  countInOff: 'No',
+  barCount_one: '{{count}} compás',
+  barCount_other: '{{count}} compases',
+  headphoneWarnings: {
+    silent: 'Sin auriculares. Tras la cuenta previa, el clic solo parpadea y no entra en tu toma.',
+    aloud: 'Sin auriculares. El clic suena por el altavoz y se oirá en tu toma.'
+  },
+  playAloud: 'Hacer que suene',
+  keepSilent: 'Solo parpadeo',
+
+  countInBar: 'Cuenta previa · compás {{barNumber}} de {{barCount}}',
+  starting: 'Iniciando',
+  recording: 'Grabando',
+  clipping: 'Satura · aleja el teléfono',
+  notificationText: 'Tu toma se está guardando en este teléfono.',
+  clickModes: {
+    off: '{{tempoBpm}} BPM · sin clic',
+    headphones: '{{tempoBpm}} BPM · con clic',
+    aloud: '{{tempoBpm}} BPM · clic por el altavoz',
+    silent: '{{tempoBpm}} BPM · clic en silencio'
+  },
+  exceedsQuota:
+    'Supera los {{duration}} que quedan en tu plan. Puede esperar en este teléfono.',
+  noQuotaLeft: 'No quedan minutos en tu plan. La toma puede esperar en este teléfono.',
+
+  listenBack: 'Escucha la toma',
+  listenBackTotal: 'Escucha la toma · {{duration}}',
+  position: 'Posición',
+  positionValue: '{{position}} de {{duration}}',
+  keep: 'Conservar',
+  keepHint: 'Nada se sube hasta que la conserves.',
+  later: 'Luego',
+  review: 'Revisar',
+  saved: '{{name}} se guardó en {{title}}',
+  discarded: 'Toma descartada',
+  leftUnkept: 'Aún sin conservar. Tu toma sigue en este teléfono.',
+
+  notices: {
+    unkept: 'Toma aún sin conservar.\n{{date}}',
+    interrupted: 'Una llamada u otra app detuvo la grabación. Tu toma está a salvo.',
+    diskFull: 'La grabación se detuvo porque el teléfono está casi lleno. Tu toma está a salvo.',
+    stalled: 'El micrófono dejó de responder. Lo que grabó está a salvo.',
+    lengthLimit: 'La grabación se detuvo en el límite de 4 horas. Tu toma está a salvo.',
+    noSpace: 'No hay espacio para grabar en este teléfono. Libera un poco y vuelve a intentarlo.',
+    microphoneUnavailable: 'El micrófono está ocupado. Si hay una llamada, cuelga y reinténtalo.',
+    failed: 'Algo falló con la grabación. Vuelve a intentarlo.'
+  },
+
+  deniedTitle: 'El micrófono está desactivado',
+  deniedMessage: 'Takesheet lo necesita para grabar tus tomas y solo escucha mientras grabas.'
+}

@@ -1,1 +1,68 @@
-export default {}
+export default {
+  recordTake: 'Salvesta võte',
+  recordNextTake: 'Salvesta järgmine võte',
+  moveButton: { left: 'Liiguta vasakule', right: 'Liiguta paremale' },
+
+  newTake: 'Uus võte',
+  noDestination: 'Loo valid pärast',
+  record: 'Alusta salvestamist',
+  stop: 'Lõpeta',
+
+  tempo: 'Tempo',
+  bpm: '{{tempoBpm}} BPM',
+  dragHint: 'BPM · muutmiseks lohista',
+  slower: 'Aeglasemalt',
+  faster: 'Kiiremini',
+  tapTempo: 'Koputa tempo',
+  click: 'Klõps',
+  countIn: 'Sisselugemine',
+  countInOff: 'Väljas',
+  barCount_one: '{{count}} takt',
+  barCount_other: '{{count}} takti',
+  headphoneWarnings: {
+    silent: 'Kõrvaklappe pole. Pärast sisselugemist klõps ainult vilgub ega jää võttesse.',
+    aloud: 'Kõrvaklappe pole. Klõps kõlab kõlarist ja jääb võttesse kuulda.'
+  },
+  playAloud: 'Mängi kõlarist',
+  keepSilent: 'Ainult vilguta',
+
+  countInBar: 'Sisselugemine · takt {{barNumber}}/{{barCount}}',
+  starting: 'Alustan',
+  recording: 'Salvestan',
+  clipping: 'Liiga vali · mine kaugemale',
+  notificationText: 'Sinu võte salvestatakse sellesse telefoni.',
+  clickModes: {
+    off: '{{tempoBpm}} BPM · klõps väljas',
+    headphones: '{{tempoBpm}} BPM · klõps sees',
+    aloud: '{{tempoBpm}} BPM · klõps kõlarist',
+    silent: '{{tempoBpm}} BPM · hääletu klõps'
+  },
+  exceedsQuota: 'Paketis on alles vaid {{duration}}. Võte saab selles telefonis ruumi oodata.',
+  noQuotaLeft: 'Paketi minutid on otsas. Võte saab selles telefonis ruumi oodata.',
+
+  listenBack: 'Kuula üle',
+  listenBackTotal: 'Kuula üle · {{duration}}',
+  position: 'Asukoht',
+  positionValue: '{{position}}, kokku {{duration}}',
+  keep: 'Jäta alles',
+  keepHint: 'Enne seda ei laadita midagi üles.',
+  later: 'Hiljem',
+  review: 'Ava',
+  saved: '{{name}} on salvestatud loosse {{title}}',
+  discarded: 'Võte on ära visatud',
+  leftUnkept: 'Võte ootab selles telefonis sinu otsust.',
+
+  notices: {
+    unkept: 'See võte ootab otsust.\n{{date}}',
+    interrupted: 'Kõne või teine rakendus peatas salvestamise. Sinu võte on alles.',
+    diskFull: 'Salvestamine peatus, sest telefon on peaaegu täis. Sinu võte on alles.',
+    stalled: 'Mikrofon lakkas vastamast. Seni salvestatu on alles.',
+    lengthLimit: 'Salvestamine peatus 4 tunni piiril. Sinu võte on alles.',
+    noSpace: 'Telefonis pole salvestamiseks ruumi. Vabasta ruumi ja proovi uuesti.',
+    microphoneUnavailable: 'Mikrofon on hõivatud. Kui kõne käib, lõpeta see ja proovi uuesti.',
+    failed: 'Salvestamisel läks midagi valesti. Proovi uuesti.'
+  },
+
+  deniedTitle: 'Mikrofon on keelatud',
+  deniedMessage: 'Takesheet vajab seda võtete salvestamiseks ja kuulab ainult salvestamise ajal.'
+}

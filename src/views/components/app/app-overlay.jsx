@@ -22,7 +22,7 @@ export function AppOverlay ({ route, params }) {
       <NavigationBridge />
       {route.hasMiniPlayer && <MiniPlayer />}
       {hasRecordButton && <FloatingRecordButton route={route} params={params} />}
-      <ToastHost hasRecordButton={hasRecordButton} />
+      <ToastHost hasRecordButton={hasRecordButton} isAtTop={route.hasTopToast} />
       <ImportSheets hasRecordButton={hasRecordButton} />
       <DestinationPrompt />
       <QuotaPrompt />

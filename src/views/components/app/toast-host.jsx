@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { dismissToast, selectToast } from '#core/toasts/index.js'
 import { Toast } from '#views/components/index.js'
 
-export function ToastHost ({ hasRecordButton }) {
+export function ToastHost ({ hasRecordButton, isAtTop }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const toast = useSelector(selectToast)
@@ -17,6 +17,7 @@ export function ToastHost ({ hasRecordButton }) {
       message={t(messageKey, values)}
       actionLabel={button && t(button.labelKey)}
       hasRecordButton={hasRecordButton}
+      isAtTop={isAtTop}
       onAction={() => dispatch(button.action)}
       onDismiss={() => dispatch(dismissToast(id))}
     />

@@ -1,4 +1,5 @@
 import { clampNumber } from '@takesheet/common/numbers.js'
+import { resamplePeaks } from '@takesheet/common/peaks.js'
 
 const BAR_WIDTH = 2
 const BAR_GAP = 1
@@ -7,19 +8,6 @@ const MIN_BAR_HEIGHT = 2
 const MIN_FULL_HEIGHT_PEAK = 0.01
 
 export const BAR_PITCH = BAR_WIDTH + BAR_GAP
-
-/** Returns `barCount` values, each the maximum of the peaks that fall in its bar. */
-export function resamplePeaks (peaks, barCount) {
-  return Array.from({ length: barCount }, (_, barIndex) => {
-    const startIndex = Math.floor(barIndex * peaks.length / barCount)
-    const endIndex = Math.floor((barIndex + 1) * peaks.length / barCount)
-    let maxPeak = peaks[startIndex] ?? 0
-    for (let index = startIndex + 1; index < endIndex; index++) {
-      maxPeak = Math.max(maxPeak, peaks[index])
-    }
-    return maxPeak
-  })
-}
 
 /** Returns the peak value to draw at full height, so that a quiet take is readable too. */
 export function getFullHeightPeak (peaks) {

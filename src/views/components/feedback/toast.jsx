@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FADE_DURATION_MS, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
@@ -12,20 +13,23 @@ const ACTION_DURATION_MS = 8000
 const ENTERING_ANIMATION = FadeIn.duration(FADE_DURATION_MS)
 
 /**
- * A message above the mini player, and above the record button with `hasRecordButton`. It calls
- * `onDismiss` after `durationMs` or after its action. Give each toast its own `key`.
+ * A message above the mini player, and above the record button with `hasRecordButton`; or with
+ * `isAtTop`, below the page header. It calls `onDismiss` after `durationMs` or after its action.
+ * Give each toast its own `key`.
  */
 export function Toast ({
   message,
   actionLabel,
   durationMs = actionLabel ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   hasRecordButton,
+  isAtTop,
   onAction,
   onDismiss,
   style
 }) {
   const styles = useStyles(createStyles)
   const bottom = useBottomInset({ hasRecordButton })
+  const top = useSafeAreaInsets().top + SIZES.control
   const handleTimeout = useEffectEvent(() => onDismiss?.())
   useAnnouncement([message, actionLabel].filter(Boolean).join(', '))
 
@@ -43,7 +47,7 @@ export function Toast ({
     <Animated.View
       role='status'
       entering={ENTERING_ANIMATION}
-      style={[styles.toast, !actionLabel && styles.passive, { bottom }, style]}
+      style={[styles.toast, !actionLabel && styles.passive, isAtTop ? { top } : { bottom }, style]}
     >
       <Text variant='detail' colour='background' style={styles.message}>{message}</Text>
       {Boolean(actionLabel) && (

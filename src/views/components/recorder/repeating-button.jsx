@@ -1,0 +1,36 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import { IconButton } from '#views/components/index.js'
+
+const HOLD_DURATION_MS = 350
+const REPEAT_INTERVAL_MS = 70
+
+/** An IconButton that calls `onStep` for a press, and repeatedly while it is held. */
+export function RepeatingButton ({ onStep, isDisabled, ...buttonProps }) {
+  const [isHeld, setIsHeld] = useState(false)
+  const handleRepeat = useEffectEvent(() => onStep())
+
+  useEffect(() => {
+    if (!isHeld) return
+    const intervalId = setInterval(() => handleRepeat(), REPEAT_INTERVAL_MS)
+    return () => clearInterval(intervalId)
+  }, [isHeld])
+
+  function handleLongPress () {
+    onStep()
+    setIsHeld(true)
+  }
+
+  return (
+    <IconButton
+      isRepeatable
+      // The button stays enabled while it is held, so that it reports the release.
+      isDisabled={isDisabled && !isHeld}
+      delayLongPress={HOLD_DURATION_MS}
+      onPress={onStep}
+      onLongPress={handleLongPress}
+      onPressOut={() => setIsHeld(false)}
+      {...buttonProps}
+    />
+  )
+}
