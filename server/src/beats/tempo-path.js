@@ -14,7 +14,7 @@ const PERIOD_STEP_RATIO = 1.01
 // Each prior is a Gaussian over log tempo, with a standard deviation in octaves.
 const GENERAL_PRIOR_BPM = 125
 const GENERAL_PRIOR_OCTAVES = 1
-const RECORDED_PRIOR_OCTAVES = 0.2
+const RECORDED_PRIOR_OCTAVES = 0.4
 const RECORDED_PRIOR_WEIGHT = 2
 /** The search extends to this ratio on each side of the recorded tempo. */
 const RECORDED_SEARCH_RATIO = 1.2
