@@ -2,7 +2,16 @@ import { MAX_EMAIL_LENGTH } from './limits.js'
 
 // Excludes the characters with which an SMTP header could name a second recipient.
 const EMAIL_PATTERN = /^[^\s@,;:<>()[\]\\"]+@[^\s@,;:<>()[\]\\".]+(\.[^\s@,;:<>()[\]\\".]+)+$/
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g
+const APOSTROPHE_PATTERN = /['‘’ʼ`´]/g
+// Combining accents, and the variation selector that some keyboards append to an emoji.
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]|\ufe0f/g
+// Characters that Unicode normalization leaves unchanged.
+const FOLDED_LETTERS = {
+  ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', ς: 'σ', ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th'
+}
+const FOLDED_PUNCTUATION = { '“': '"', '”': '"', '„': '"', '«': '"', '»': '"', '–': '-', '—': '-' }
+const FOLDED_CHARACTERS = { ...FOLDED_LETTERS, ...FOLDED_PUNCTUATION }
+const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g')
 
 export function normalizeEmail (email) {
   return email.trim().toLowerCase()
@@ -23,7 +32,12 @@ export function compareStrings (first, second) {
   return first < second ? -1 : 1
 }
 
-/** Removes case and accents, for matching what a user types. */
+/** Removes case, accents and apostrophes, for matching what a user types. */
 export function foldText (text) {
-  return text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').toLowerCase()
+  return text
+    .replace(APOSTROPHE_PATTERN, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARK_PATTERN, '')
+    .replace(FOLDED_CHARACTER_PATTERN, character => FOLDED_CHARACTERS[character])
 }

@@ -15,5 +15,9 @@ export const finishAlbumShare = createAction('albums/finishAlbumShare')
 export const shareAlbum = createAction('albums/shareAlbum')
 /** Payload: an album id. */
 export const revokeInvites = createAction('albums/revokeInvites')
-/** Payload: `{ albumId, userId }`. With the user's own id, leaves the album. */
+/** Payload: `{ albumId, userId }`. Also revokes the album's links. */
 export const removeMember = createAction('albums/removeMember')
+/** Payload: an album id. Returns to the library. */
+export const leaveAlbum = createAction('albums/leaveAlbum')
+/** Payload: `{ albumId, reason }`. */
+export const reportAlbum = createAction('albums/reportAlbum')

@@ -1,2 +1,3 @@
 export * from './actions.js'
 export * from './mutations.js'
+export * from './selectors.js'

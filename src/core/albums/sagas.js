@@ -2,16 +2,18 @@ import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effect
 
 import { sendRequest } from '#core/api/sagas.js'
 import { pickImage } from '#core/images/sagas.js'
-import { selectAlbum, selectAlbums } from '#core/library/index.js'
+import { requestSync, selectAlbum, selectAlbums } from '#core/library/index.js'
 import { syncLibrary } from '#core/library/sagas.js'
+import { LIBRARY_PATH, resetStack } from '#core/navigation/index.js'
 import { selectUser } from '#core/profile/index.js'
 import { enqueueDeletion, waitForQueue } from '#core/queue/sagas.js'
+import { showToast } from '#core/toasts/index.js'
 import { takeOperation } from '#core/utils/operations.js'
 import { getService } from '#core/utils/saga-effects.js'
 
 import {
-  addAlbum, deleteAlbumWithUndo, finishAlbumShare, pickCover, removeMember, revokeInvites,
-  shareAlbum
+  addAlbum, deleteAlbumWithUndo, finishAlbumShare, leaveAlbum, pickCover, removeMember, reportAlbum,
+  revokeInvites, shareAlbum
 } from './actions.js'
 import { createAlbum, deleteAlbum, restoreAlbum, setCover } from './mutations.js'
 
@@ -47,12 +49,31 @@ function * shareInviteLink (albumId) {
 
 function * deleteInvites (albumId) {
   yield call(sendRequest, { method: 'DELETE', path: `/albums/${albumId}/invites` })
+  yield put(showToast({ messageKey: 'album.linksRevoked' }))
 }
 
 function * deleteMembership ({ albumId, userId }) {
   yield call(waitForQueue)
   yield call(sendRequest, { method: 'DELETE', path: `/albums/${albumId}/members/${userId}` })
+}
+
+function * deleteOtherMembership (membership) {
+  yield call(deleteMembership, membership)
   yield call(syncLibrary)
+}
+
+function * deleteOwnMembership (albumId) {
+  const { title } = yield select(selectAlbum, albumId)
+  const user = yield select(selectUser)
+  yield call(deleteMembership, { albumId, userId: user.id })
+  yield put(resetStack([LIBRARY_PATH]))
+  yield put(showToast({ messageKey: 'album.left', values: { title } }))
+  yield put(requestSync())
+}
+
+function * sendReport ({ albumId, reason }) {
+  yield call(sendRequest, { method: 'POST', path: `/albums/${albumId}/reports`, body: { reason } })
+  yield put(showToast({ messageKey: 'album.reported' }))
 }
 
 export function * watchAlbums () {
@@ -62,6 +83,8 @@ export function * watchAlbums () {
     takeOperation(pickCover, enqueuePickedCover),
     takeOperation(shareAlbum, shareInviteLink),
     takeOperation(revokeInvites, deleteInvites),
-    takeOperation(removeMember, deleteMembership)
+    takeOperation(removeMember, deleteOtherMembership),
+    takeOperation(leaveAlbum, deleteOwnMembership),
+    takeOperation(reportAlbum, sendReport)
   ])
 }

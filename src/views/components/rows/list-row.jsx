@@ -7,7 +7,7 @@ import { Text } from '../text/text.jsx'
 /**
  * A row of content. `leading`, `titleAccessory` and `trailing` are part of the press target.
  * `leadingAction` and `trailingAction` hold buttons of their own, outside that target, where a
- * screen reader can reach them. Other props go to Touchable.
+ * screen reader can reach them. `children` go below `detail`. Other props go to Touchable.
  */
 export function ListRow ({
   title,
@@ -21,6 +21,7 @@ export function ListRow ({
   isActive = false,
   isPending = false,
   onPress,
+  children,
   ...touchableProps
 }) {
   const styles = useStyles(createStyles)
@@ -48,6 +49,7 @@ export function ListRow ({
         {Boolean(detail) && (
           <Text variant='detail' colour='textMuted' numberOfLines={2}>{detail}</Text>
         )}
+        {children}
       </View>
       {trailing}
       {hasChevron && <Icon name='chevron-right' size={20} colour='textMuted' />}

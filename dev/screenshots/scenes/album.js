@@ -1,0 +1,83 @@
+// The Album page and its sheets.
+import { MARA } from '#dev/seed/test-logins.js'
+import {
+  getFocusedPage, getPageButton, getSheetButton, getTrackRow, openAlbum
+} from '#test/helpers/e2e/library.js'
+
+import { createLargeAlbum } from '../large-album.js'
+import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+
+async function chooseMenuAction (phone, t, labelKey) {
+  await getPageButton(phone, t('album.actions')).tap()
+  await getSheetButton(phone, t(labelKey)).tap()
+}
+
+async function captureSheet ({ t, captureScreen }, phone, { messageKey, name }) {
+  await phone.page.getByText(t(messageKey)).waitFor()
+  await captureScreen(phone, name)
+}
+
+function cancelSheet (phone, t) {
+  return phone.page.getByRole('button', { name: t('common.cancel'), exact: true }).tap()
+}
+
+export async function captureAlbum (scene) {
+  const { t, openPhone, captureScreen } = scene
+  const phone = await openPhone(MARA)
+  await openAlbum(phone, 'Spring EP')
+  await getPageButton(phone, t('album.playTrack', { title: 'Night Bus' })).tap()
+  await captureScreen(phone, 'playing')
+
+  await getPageButton(phone, t('album.actions')).tap()
+  await captureScreen(phone, 'menu')
+  await phone.updateSettings({ isStalled: true })
+  await getSheetButton(phone, t('album.download')).tap()
+  await getPageButton(phone, t('album.stopDownload')).waitFor()
+  await captureScreen(phone, 'downloading')
+  await phone.goOffline()
+  await captureScreen(phone, 'offline')
+  await phone.goOnline()
+  await getFocusedPage(phone).getByText(t('album.downloaded')).waitFor()
+
+  await phone.swipeElement(getTrackRow(phone, 'Paper Lanterns'), { deltaX: -160 })
+  await captureScreen(phone, 'downloaded-and-swiped')
+  await getPageButton(phone, t('common.colour')).tap()
+  await captureSheet(scene, phone, { messageKey: 'album.colourDetail', name: 'track-colour' })
+}
+
+export async function captureMembers (scene) {
+  const { harness, t, openPhone, captureScreen } = scene
+  const { user, client, album } = await createLargeAlbum(harness.server)
+  const phone = await openPhone(user)
+  await openAlbum(phone, LONG_TITLE)
+  await captureScreen(phone, 'long-text')
+
+  await chooseMenuAction(phone, t, 'album.report')
+  await captureSheet(scene, phone, { messageKey: 'album.reportMessage', name: 'report' })
+  await cancelSheet(phone, t)
+
+  await getPageButton(phone, t('common.memberCount', { count: 7 })).tap()
+  await captureSheet(scene, phone, { messageKey: 'album.membersDetail', name: 'members' })
+  await getSheetButton(phone, t('album.removeMember', { name: LONG_NAME })).tap()
+  await captureSheet(scene, phone, { messageKey: 'album.removeMessage', name: 'remove-member' })
+  await cancelSheet(phone, t)
+  await getSheetButton(phone, t('album.leaveAlbum')).tap()
+  await captureSheet(scene, phone, { messageKey: 'album.leaveMessage', name: 'leave' })
+  await cancelSheet(phone, t)
+
+  await phone.goOffline()
+  await chooseMenuAction(phone, t, 'album.revokeLinks')
+  await captureSheet(scene, phone, { messageKey: 'album.revokeMessage', name: 'revoke-offline' })
+
+  await client.delete(`/albums/${album.id}`)
+  await phone.goOnline()
+  await phone.page.getByText(t('album.goneTitle')).waitFor()
+  await captureScreen(phone, 'gone')
+
+  await getPageButton(phone, t('library.openLibrary')).tap()
+  await openAlbum(phone, 'Riffs')
+  await captureScreen(phone, 'empty')
+  await getPageButton(phone, t('album.newTrack')).tap()
+  await getSheetButton(phone, t('library.create')).last().tap()
+  await captureScreen(phone, 'new-track-error')
+}

@@ -1,0 +1,74 @@
+// The Library, search and the person page.
+import { MARA } from '#dev/seed/test-logins.js'
+import {
+  getAlbumItem, getFocusedPage, getPageButton, getSheetButton
+} from '#test/helpers/e2e/library.js'
+import { createTestUser } from '#test/helpers/server/index.js'
+
+import { createLargeAlbum } from '../large-album.js'
+import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+
+export async function captureLibrary ({ t, openPhone, captureScreen }) {
+  const phone = await openPhone(MARA)
+  await getAlbumItem(phone, 'Spring EP').waitFor()
+  await captureScreen(phone, 'grid')
+
+  await getPageButton(phone, t('library.showList')).tap()
+  await captureScreen(phone, 'list')
+
+  await getPageButton(phone, t('library.sortAlbums')).tap()
+  await captureScreen(phone, 'sort')
+  await phone.page.getByRole('radio', { name: t('library.sortOrders.manual') }).tap()
+
+  const searchField = getFocusedPage(phone).getByRole('searchbox')
+  await searchField.tap()
+  await searchField.fill('xylophone')
+  await captureScreen(phone, 'no-results')
+  await searchField.fill('li')
+  await captureScreen(phone, 'search')
+
+  await searchField.fill('liis')
+  await getFocusedPage(phone).getByRole('button', { name: 'Liis' }).tap()
+  await captureScreen(phone, 'person')
+}
+
+export async function captureFirstUse ({ harness, t, openPhone, captureScreen }) {
+  const { user } = await createTestUser(harness.server)
+  const phone = await openPhone(user)
+  await phone.page.getByText(t('library.emptyTitle')).waitFor()
+  await captureScreen(phone, 'empty')
+
+  await phone.updateSettings({ isStalled: true })
+  await phone.restartApp()
+  await phone.page.getByRole('progressbar', { name: t('common.loading') }).waitFor()
+  await captureScreen(phone, 'loading')
+
+  await phone.goOffline()
+  await phone.page.getByText(t('library.errorTitle')).waitFor()
+  await captureScreen(phone, 'offline-nothing-stored')
+
+  await getPageButton(phone, t('library.newAlbum')).tap()
+  await phone.page.getByRole('textbox').fill('Basement tapes')
+  await captureScreen(phone, 'new-album')
+  await getSheetButton(phone, t('library.create')).tap()
+  await getPageButton(phone, t('common.backTo', { page: t('library.title') })).tap()
+  await captureScreen(phone, 'pending')
+}
+
+export async function captureLongText ({ harness, t, openPhone, captureScreen }) {
+  const { user } = await createLargeAlbum(harness.server)
+  const phone = await openPhone(user)
+  await getAlbumItem(phone, LONG_TITLE).waitFor()
+  await captureScreen(phone, 'long-grid')
+  await phone.holdAndDrag(getAlbumItem(phone, 'Riffs'), {
+    deltaX: 40, deltaY: 50, beforeRelease: () => captureScreen(phone, 'dragging')
+  })
+
+  await getPageButton(phone, t('library.showList')).tap()
+  await captureScreen(phone, 'long-list')
+
+  await getFocusedPage(phone).getByRole('searchbox').fill('an de')
+  await captureScreen(phone, 'long-search')
+  await getFocusedPage(phone).getByRole('button', { name: LONG_NAME }).tap()
+  await captureScreen(phone, 'long-person')
+}

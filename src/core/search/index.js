@@ -1,0 +1,3 @@
+export * from './highlight.js'
+export * from './matching.js'
+export * from './selectors.js'

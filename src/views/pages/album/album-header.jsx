@@ -1,0 +1,132 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectAlbumDownload } from '#core/albums/index.js'
+import { playAlbum } from '#core/player/index.js'
+import {
+  BORDER_WIDTH, getHitSlop, OPACITY, PAGE_MARGIN, SPACING, useStyles
+} from '#styles/index.js'
+import { Button, ButtonRow, Icon, ItemHeading, Text, Touchable } from '#views/components/index.js'
+import { AlbumCover } from '#views/components/library/album-cover.jsx'
+import { formatAlbumTotals } from '#views/components/library/album-texts.js'
+import { DetailLine } from '#views/components/library/detail-line.jsx'
+import { MemberAvatarRow } from '#views/components/library/member-avatar.jsx'
+import { SHARE_ICON, useAlbumSharing } from '#views/components/library/use-album-sharing.js'
+import { usePendingText } from '#views/components/library/use-pending-text.js'
+
+import { DownloadProgress } from './download-progress.jsx'
+import { useCoverSize } from './use-cover-size.js'
+
+const AVATAR_SIZE = 28
+const MAX_AVATAR_COUNT = 5
+
+function AlbumTotals ({ album, summary }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const isDownloaded = useSelector(state => selectAlbumDownload(state, album).isDownloaded)
+  const { trackText, takeText, durationText } = formatAlbumTotals(t, summary)
+
+  return (
+    <View style={styles.totals}>
+      <DetailLine parts={[trackText, takeText]} />
+      <View style={styles.durationLine}>
+        <Text variant='detail' colour='textMuted'>{durationText}</Text>
+        {isDownloaded && (
+          <View style={styles.downloaded}>
+            <Icon name='arrow-down-circle' size={14} colour='success' />
+            <Text variant='detail' colour='success'>{t('album.downloaded')}</Text>
+          </View>
+        )}
+      </View>
+    </View>
+  )
+}
+
+function AlbumButtons ({ albumId, hasTakes, onNewTrack }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { isSharing, startSharing } = useAlbumSharing(albumId)
+
+  return (
+    <ButtonRow>
+      <Button
+        variant='solid'
+        icon='play'
+        label={t('album.play')}
+        aria-label={t('album.playAlbum')}
+        isDisabled={!hasTakes}
+        onPress={() => dispatch(playAlbum({ albumId }))}
+      />
+      <Button
+        icon={SHARE_ICON}
+        label={t('common.share')}
+        isBusy={isSharing}
+        onPress={startSharing}
+      />
+      <Button
+        icon='plus'
+        label={t('album.track')}
+        aria-label={t('album.newTrack')}
+        onPress={onNewTrack}
+      />
+    </ButtonRow>
+  )
+}
+
+export function AlbumHeader ({ album, summary, onOpenSheet }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const coverSize = useCoverSize()
+  const pendingText = usePendingText(album.id)
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.overview}>
+        <View>
+          <AlbumCover album={album} size={coverSize} style={pendingText && styles.pending} />
+        </View>
+        <View style={styles.text}>
+          <ItemHeading>{album.title}</ItemHeading>
+          <AlbumTotals album={album} summary={summary} />
+          {pendingText && <Text variant='detail' colour='textMuted'>{pendingText}</Text>}
+          <Touchable
+            aria-label={t('common.memberCount', { count: album.members.length })}
+            hitSlop={getHitSlop(AVATAR_SIZE)}
+            onPress={() => onOpenSheet('members')}
+            style={styles.members}
+          >
+            <MemberAvatarRow
+              members={album.members}
+              size={AVATAR_SIZE}
+              maxTileCount={MAX_AVATAR_COUNT}
+            />
+          </Touchable>
+        </View>
+      </View>
+      <AlbumButtons
+        albumId={album.id}
+        hasTakes={summary.takeCount > 0}
+        onNewTrack={() => onOpenSheet('newTrack')}
+      />
+      <DownloadProgress album={album} />
+    </View>
+  )
+}
+
+const createStyles = ({ colours }) => StyleSheet.create({
+  header: {
+    gap: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    paddingHorizontal: PAGE_MARGIN,
+    borderBottomWidth: BORDER_WIDTH,
+    borderColor: colours.border
+  },
+  overview: { flexDirection: 'row', gap: SPACING.lg },
+  pending: { opacity: OPACITY.pending },
+  text: { flex: 1, justifyContent: 'flex-end' },
+  totals: { marginTop: SPACING.xs },
+  durationLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  downloaded: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  members: { alignSelf: 'flex-start', marginTop: SPACING.md }
+})

@@ -1,0 +1,86 @@
+import { formatDuration } from '@takesheet/common/time.js'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectAlbumSummary } from '#core/library/index.js'
+import { getTrackPath } from '#core/navigation/index.js'
+import { selectCurrentTake } from '#core/player/index.js'
+import { deleteTrackWithUndo } from '#core/tracks/index.js'
+import { Badge, ColourMark, ListRow, SwipeableRow } from '#views/components/index.js'
+import { CommentCount } from '#views/components/library/comment-count.jsx'
+import { DetailLine } from '#views/components/library/detail-line.jsx'
+import { usePendingText } from '#views/components/library/use-pending-text.js'
+import { useRetainedSelector } from '#views/hooks/use-retained-selector.js'
+import { useNavigation } from '#views/navigation/index.js'
+
+import { TrackNumber } from './track-number.jsx'
+
+export const TrackRow = memo(function TrackRow ({
+  albumId,
+  trackId,
+  trackNumber,
+  moveActions,
+  onColour,
+  onRename
+}) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { pushPage } = useNavigation()
+  const summary = useRetainedSelector(
+    state => selectAlbumSummary(state, albumId)?.trackSummariesById[trackId]
+  )
+  const isCurrent = useSelector(state => selectCurrentTake(state)?.trackId === trackId)
+  const pendingText = usePendingText(trackId)
+  if (!summary) return null
+
+  const { track, takeCount, durationMs, openCommentCount, newCount } = summary
+  const details = [
+    t('common.takeCount', { count: takeCount }),
+    durationMs > 0 && formatDuration(durationMs),
+    pendingText
+  ]
+  const spokenParts = [
+    track.title,
+    track.colour !== 'none' && t(`common.colours.${track.colour}`),
+    newCount > 0 && t('track.new'),
+    ...details,
+    openCommentCount > 0 && t('common.openCommentCount', { count: openCommentCount })
+  ]
+  const swipeActions = [
+    { icon: 'palette-outline', label: t('common.colour'), onPress: () => onColour(trackId) },
+    { icon: 'pencil-outline', label: t('common.rename'), onPress: () => onRename(trackId) },
+    {
+      icon: 'trash-can-outline',
+      label: t('common.delete'),
+      isDanger: true,
+      onPress: () => dispatch(deleteTrackWithUndo(trackId))
+    }
+  ]
+  const marks = (
+    <>
+      <ColourMark colour={track.colour} />
+      {newCount > 0 && <Badge label={t('track.new')} />}
+    </>
+  )
+
+  return (
+    <SwipeableRow itemId={trackId} actions={swipeActions}>
+      <ListRow
+        testID='track-row'
+        hasChevron
+        aria-label={spokenParts.filter(Boolean).join(', ')}
+        title={track.title}
+        titleAccessory={marks}
+        leadingAction={<TrackNumber summary={summary} number={trackNumber} isCurrent={isCurrent} />}
+        trailing={<CommentCount count={openCommentCount} />}
+        isActive={isCurrent}
+        isPending={Boolean(pendingText)}
+        screenReaderActions={[...swipeActions, ...moveActions]}
+        onPress={() => pushPage(getTrackPath(trackId))}
+      >
+        <DetailLine parts={details} />
+      </ListRow>
+    </SwipeableRow>
+  )
+})

@@ -1,0 +1,91 @@
+// Each row takes an `entry` of the search index and the query's folded `words`.
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectAlbumsOfMember } from '#core/albums/index.js'
+import { selectAlbum, selectAlbumSummary } from '#core/library/index.js'
+import { getAlbumPath, getPersonPath, getTrackPath } from '#core/navigation/index.js'
+import { splitByMatches } from '#core/search/index.js'
+import { ColourMark, ListRow, Text } from '#views/components/index.js'
+import { AlbumCover } from '#views/components/library/album-cover.jsx'
+import { formatAlbumTotals } from '#views/components/library/album-texts.js'
+import { DetailLine } from '#views/components/library/detail-line.jsx'
+import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
+import { useNavigation } from '#views/navigation/index.js'
+
+const LEADING_SIZE = 44
+
+function HighlightedText ({ text, words }) {
+  return splitByMatches(text, words).map((segment, index) => segment.isMatch
+    ? <Text key={index} testID='match' variant='bodyBold' colour='accentText'>{segment.text}</Text>
+    : <Text key={index}>{segment.text}</Text>
+  )
+}
+
+function ResultRow ({ entry, words, details, path, ...rowProps }) {
+  const { pushPage } = useNavigation()
+  return (
+    <ListRow
+      hasChevron
+      aria-label={[entry.title, ...details].join(', ')}
+      title={<HighlightedText text={entry.title} words={words} />}
+      onPress={() => pushPage(path)}
+      {...rowProps}
+    >
+      <DetailLine parts={details} />
+    </ListRow>
+  )
+}
+
+export function AlbumResult ({ entry, words }) {
+  const { t } = useTranslation()
+  const album = useSelector(state => selectAlbum(state, entry.id))
+  const summary = useSelector(state => selectAlbumSummary(state, entry.id))
+  if (!album) return null
+
+  const { trackText, takeText } = formatAlbumTotals(t, summary)
+  return (
+    <ResultRow
+      entry={entry}
+      words={words}
+      details={[trackText, takeText]}
+      leading={<AlbumCover album={album} size={LEADING_SIZE} />}
+      path={getAlbumPath(entry.id)}
+    />
+  )
+}
+
+export function TrackResult ({ entry, words }) {
+  const { t } = useTranslation()
+  const album = useSelector(state => selectAlbum(state, entry.albumId))
+  const summary = useSelector(
+    state => selectAlbumSummary(state, entry.albumId)?.trackSummariesById[entry.id]
+  )
+  if (!summary) return null
+
+  return (
+    <ResultRow
+      entry={entry}
+      words={words}
+      details={[album.title, t('common.takeCount', { count: summary.takeCount })]}
+      leading={<AlbumCover album={album} size={LEADING_SIZE} />}
+      titleAccessory={<ColourMark colour={summary.track.colour} />}
+      path={getTrackPath(entry.id)}
+    />
+  )
+}
+
+export function PersonResult ({ entry, words }) {
+  const { t } = useTranslation()
+  const albumCount = useSelector(state => selectAlbumsOfMember(state, entry.id).length)
+
+  return (
+    <ResultRow
+      entry={entry}
+      words={words}
+      details={[t('library.sharedAlbumCount', { count: albumCount })]}
+      leading={<MemberAvatar member={entry.member} size={LEADING_SIZE} />}
+      path={getPersonPath(entry.id)}
+    />
+  )
+}
