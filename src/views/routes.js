@@ -33,7 +33,7 @@ export const routes = [
   { path: getPersonPath(':userId'), Component: PersonPage, hasMiniPlayer: true },
   { path: PENDING_PATH, Component: PendingPage, hasMiniPlayer: true },
   { path: PLAYER_PATH, Component: PlayerPage, presentation: 'modal', hasRecordButton: true },
-  { path: RECORDER_PATH, Component: RecorderPage, presentation: 'modal', hasTopToast: true },
+  { path: RECORDER_PATH, Component: RecorderPage, presentation: 'modal' },
   { path: getInvitePath(':token'), Component: InvitePage, presentation: 'modal' },
   { path: getSeatCodePath(':code?'), Component: SeatCodePage, presentation: 'modal' },
   { path: SETTINGS_PATH, Component: SettingsPage },

@@ -39,9 +39,10 @@ function * handleOpen ({ payload: { albumId, trackId, shouldStart } = {} }) {
 }
 
 function * offerDraftsAtLaunch () {
-  if (!(yield select(selectNextDraft))) return
+  const draft = yield select(selectNextDraft)
+  if (!draft) return
   yield call(waitForState, state => selectUser(state).displayName)
-  yield put(openRecorder())
+  yield put(openRecorder({ albumId: draft.albumId, trackId: draft.trackId }))
 }
 
 function * switchDevice (isOpen) {

@@ -28,8 +28,7 @@ export function createTakeMeter (maxLeadInMs) {
       trimEstimator.addRecorderPosition(report.positionMs)
       trimStartMs = Math.min(trimEstimator.getTrimStartMs(), Math.round(maxLeadInMs))
     }
-    // iOS reports position 0 for a recorder that the system has stopped.
-    positionMs = Math.max(positionMs, Math.round(report.positionMs))
+    positionMs = Math.round(report.positionMs)
     levelHistory.addLevel(report)
   }
 

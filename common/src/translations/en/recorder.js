@@ -4,7 +4,7 @@ export default {
   moveButton: { left: 'Move to the left', right: 'Move to the right' },
 
   newTake: 'New take',
-  noDestination: 'Choose a track after',
+  noDestination: 'No track chosen yet',
   record: 'Record',
   stop: 'Stop',
 
@@ -25,7 +25,7 @@ export default {
     aloud: 'No headphones. The click plays aloud, so you will hear it in your take.'
   },
   playAloud: 'Play it aloud',
-  keepSilent: 'Only flash it',
+  keepSilent: 'Mute it',
 
   countInBar: 'Count-in · bar {{barNumber}} of {{barCount}}',
   starting: 'Starting',
@@ -38,9 +38,8 @@ export default {
     aloud: '{{tempoBpm}} BPM · click aloud',
     silent: '{{tempoBpm}} BPM · silent click'
   },
-  exceedsQuota:
-    'Longer than the {{duration}} left in your plan. It can wait on this phone for room.',
-  noQuotaLeft: 'Your plan has no minutes left. This take can wait on this phone for room.',
+  exceedsQuota: 'Longer than the {{duration}} left in your plan. It uploads once you have room.',
+  noQuotaLeft: 'Your plan has no minutes left. This take uploads once you have room.',
 
   listenBack: 'Listen back',
   listenBackTotal: 'Listen back · {{duration}}',

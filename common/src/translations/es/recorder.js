@@ -4,7 +4,7 @@ export default {
   moveButton: { left: 'Mover a la izquierda', right: 'Mover a la derecha' },
 
   newTake: 'Nueva toma',
-  noDestination: 'Elige la canción después',
+  noDestination: 'Aún sin canción',
   record: 'Grabar',
   stop: 'Detener',
 
@@ -24,7 +24,7 @@ export default {
     aloud: 'Sin auriculares. El clic suena por el altavoz y se oirá en tu toma.'
   },
   playAloud: 'Hacer que suene',
-  keepSilent: 'Solo parpadeo',
+  keepSilent: 'Silenciarlo',
 
   countInBar: 'Cuenta previa · compás {{barNumber}} de {{barCount}}',
   starting: 'Iniciando',
@@ -37,9 +37,8 @@ export default {
     aloud: '{{tempoBpm}} BPM · clic por el altavoz',
     silent: '{{tempoBpm}} BPM · clic en silencio'
   },
-  exceedsQuota:
-    'Supera los {{duration}} que quedan en tu plan. Puede esperar en este teléfono.',
-  noQuotaLeft: 'No quedan minutos en tu plan. La toma puede esperar en este teléfono.',
+  exceedsQuota: 'Supera los {{duration}} que quedan en tu plan. Se subirá cuando haya espacio.',
+  noQuotaLeft: 'No quedan minutos en tu plan. La toma se subirá cuando haya espacio.',
 
   listenBack: 'Escucha la toma',
   listenBackTotal: 'Escucha la toma · {{duration}}',

@@ -4,7 +4,7 @@ export default {
   moveButton: { left: 'Liiguta vasakule', right: 'Liiguta paremale' },
 
   newTake: 'Uus võte',
-  noDestination: 'Loo valid pärast',
+  noDestination: 'Lugu on veel valimata',
   record: 'Alusta salvestamist',
   stop: 'Lõpeta',
 
@@ -24,7 +24,7 @@ export default {
     aloud: 'Kõrvaklappe pole. Klõps kõlab kõlarist ja jääb võttesse kuulda.'
   },
   playAloud: 'Mängi kõlarist',
-  keepSilent: 'Ainult vilguta',
+  keepSilent: 'Vaigista',
 
   countInBar: 'Sisselugemine · takt {{barNumber}}/{{barCount}}',
   starting: 'Alustan',
@@ -37,8 +37,8 @@ export default {
     aloud: '{{tempoBpm}} BPM · klõps kõlarist',
     silent: '{{tempoBpm}} BPM · hääletu klõps'
   },
-  exceedsQuota: 'Paketis on alles vaid {{duration}}. Võte saab selles telefonis ruumi oodata.',
-  noQuotaLeft: 'Paketi minutid on otsas. Võte saab selles telefonis ruumi oodata.',
+  exceedsQuota: 'Paketis on alles vaid {{duration}}. Võte laaditakse üles, kui ruumi tekib.',
+  noQuotaLeft: 'Paketi minutid on otsas. Võte laaditakse üles, kui ruumi tekib.',
 
   listenBack: 'Kuula üle',
   listenBackTotal: 'Kuula üle · {{duration}}',

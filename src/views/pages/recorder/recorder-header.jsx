@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectAlbum, selectTrack } from '#core/library/index.js'
 import {
   postponeDraft, selectRecorderDestination, selectRecorderNotice, selectRecorderRecord
 } from '#core/recorder/index.js'
-import { MAX_HEADING_FONT_SCALE } from '#styles/index.js'
+import { MAX_HEADING_FONT_SCALE, SPACING } from '#styles/index.js'
 import { useDefaultTakeName } from '#views/components/destination/use-default-take-name.js'
 import { Banner, Text } from '#views/components/index.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
@@ -15,6 +16,7 @@ import { SwipeDownRegion } from '#views/navigation/index.js'
 const LINE_PROPS = {
   align: 'center', numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADING_FONT_SCALE
 }
+const LOCATION_PROPS = { ...LINE_PROPS, variant: 'detail', colour: 'textMuted' }
 
 const ICON_BY_NOTICE = {
   interrupted: 'phone',
@@ -41,11 +43,13 @@ function NoticeBanner () {
         message={t('recorder.notices.unkept', { date: formatDateTime(recordedAt) })}
         actionLabel={t('recorder.later')}
         onAction={() => dispatch(postponeDraft())}
+        style={styles.banner}
       />
     )
   }
   const icon = ICON_BY_NOTICE[notice]
-  return icon ? <Banner icon={icon} message={t(`recorder.notices.${notice}`)} /> : null
+  if (!icon) return null
+  return <Banner icon={icon} message={t(`recorder.notices.${notice}`)} style={styles.banner} />
 }
 
 /** Names the take and where it will go, above any notice. */
@@ -56,7 +60,6 @@ export function RecorderHeader ({ onClose }) {
   const trackTitle = useSelector(state => selectTrack(state, trackId)?.title)
   const keptName = useSelector(state => selectRecorderRecord(state)?.name)
   const nextTakeName = useDefaultTakeName(trackId)
-  const location = [albumTitle, trackTitle].filter(Boolean).join(' / ')
 
   return (
     <SwipeDownRegion>
@@ -64,11 +67,23 @@ export function RecorderHeader ({ onClose }) {
         <Text role='heading' variant='bodyBold' {...LINE_PROPS}>
           {keptName ?? (trackTitle ? nextTakeName : t('recorder.newTake'))}
         </Text>
-        <Text variant='detail' colour='textMuted' ellipsizeMode='middle' {...LINE_PROPS}>
-          {location || t('recorder.noDestination')}
-        </Text>
+        <View accessible style={styles.location}>
+          <Text {...LOCATION_PROPS} style={trackTitle ? styles.parentTitle : styles.title}>
+            {albumTitle ?? t('recorder.noDestination')}
+          </Text>
+          {Boolean(trackTitle) && (
+            <Text {...LOCATION_PROPS} style={styles.title}>/ {trackTitle}</Text>
+          )}
+        </View>
       </PageHeader>
       <NoticeBanner />
     </SwipeDownRegion>
   )
 }
+
+const styles = StyleSheet.create({
+  location: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
+  parentTitle: { maxWidth: '55%' },
+  title: { flexShrink: 1 },
+  banner: { marginTop: SPACING.sm }
+})
