@@ -176,6 +176,18 @@ test('says so when a call holds the audio session', async t => {
   assert.equal(getToastKey(app), 'player.audioUnavailable')
 })
 
+test('says so when another device moves the take', async () => {
+  const account = await createReadyTake(testServer)
+  const otherTrack = await createTrack(account.client, { albumId: account.album.id })
+  const app = await startApp(account)
+  await startTake(app, account.take.id)
+
+  await account.client.post(`/takes/${account.take.id}/move`, { trackId: otherTrack.id })
+
+  await app.waitForState(state => selectCurrentTake(state).trackId === otherTrack.id)
+  assert.equal(getToastKey(app), 'player.moved')
+})
+
 test('unloads the take when the user is removed from its album', async () => {
   const member = await createMember(testServer, owner)
   const { app, audioState } = await playMainTake(member)

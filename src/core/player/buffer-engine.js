@@ -20,7 +20,8 @@ import {
   activateAudioSession, correctDrift, getPositionMs, reportPlaybackFailure, selectEngineCommand
 } from './engine-sagas.js'
 import {
-  reportStall, selectIsClickOn, selectIsPlaying, selectLoop, setEngine, setLoop, toggleClick
+  reportPosition, reportStall, selectIsClickOn, selectIsPlaying, selectLoop, setEngine, setLoop,
+  toggleClick
 } from './slice.js'
 
 /** The returned function looks for the cached file each time, since that can come and go. */
@@ -63,10 +64,11 @@ function * followCommands (player) {
       player.pausePlayback()
     } else if (isStarted) {
       player.seekTo(yield call(getPositionMs))
+      yield put(reportPosition(player.getPositionMs()))
     } else if (yield call(activateAudioSession)) {
       isStarted = true
       yield call(player.startPlayback, yield call(getPositionMs))
-      yield put(reportStall(false))
+      yield put(reportPosition(player.getPositionMs()))
     }
   }
 

@@ -2,19 +2,14 @@
 // state, so views never know which engine is active. See docs/playback.md.
 import { all, call, getContext, put, select } from 'redux-saga/effects'
 
-import { ApiError } from '#core/api/index.js'
-import { sendRequest } from '#core/api/sagas.js'
-import { selectIsActive, selectIsOnline } from '#core/device/index.js'
-import { requestDownloads } from '#core/downloads/index.js'
-import { selectUser } from '#core/profile/index.js'
+import { selectIsActive } from '#core/device/index.js'
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
-import { setOpenTake } from '#core/take-data/index.js'
-import { markTakeOpened } from '#core/takes/index.js'
 import { selectUploadRecord } from '#core/uploads/index.js'
-import { getService, waitForState, watchLatestState, watchState } from '#core/utils/saga-effects.js'
+import { getService, waitForState, watchLatestState } from '#core/utils/saga-effects.js'
 
 import { runBufferEngine, runScrubber } from './buffer-engine.js'
 import { selectIsCurrentTakeReady } from './click-selectors.js'
+import { watchCurrentTake } from './current-take-sagas.js'
 import { showBlockerToast } from './engine-sagas.js'
 import { watchPractice } from './practice-sagas.js'
 import { selectCurrentBlocker, selectCurrentTake } from './selectors.js'
@@ -100,33 +95,6 @@ function * closeFinishedDrafts () {
   }
 }
 
-function selectPlayingTakeId (state) {
-  return selectIsPlaying(state) && selectCanDecode(state) ? selectCurrentTake(state).id : null
-}
-
-/** Recent listening describes the present, so a report that fails is not sent later. */
-function * reportListening (takeId) {
-  const { sharesListening } = yield select(selectUser)
-  if (!sharesListening || !(yield select(selectIsOnline))) return
-  try {
-    yield call(sendRequest, { method: 'PUT', path: `/takes/${takeId}/listening`, body: {} })
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error
-  }
-}
-
-function * registerPlay (takeId) {
-  if (!takeId) return
-  const { albumId, isOpened, seenCommentAt } = yield select(selectCurrentTake)
-  yield put(requestDownloads({ takeIds: [takeId], reason: 'playback' }))
-  if (!isOpened) yield put(markTakeOpened({ albumId, takeId, seenCommentAt }))
-  yield call(reportListening, takeId)
-}
-
-function * openTakeData (takeId) {
-  yield put(setOpenTake(takeId))
-}
-
 export function * watchPlayer () {
   const { platform, streamPlayer } = yield getContext('services')
   // ExoPlayer has no AIFF extractor.
@@ -137,8 +105,7 @@ export function * watchPlayer () {
       call(watchPractice),
       call(watchLatestState, selectLoadedId, runEngines),
       call(watchLatestState, selectLockScreenEngine, assignLockScreen),
-      call(watchLatestState, selectPlayingTakeId, registerPlay),
-      call(watchState, state => selectCurrentTake(state)?.id ?? null, openTakeData),
+      call(watchCurrentTake),
       call(pauseBlockedPlayback),
       call(closeFinishedDrafts)
     ])

@@ -24,8 +24,9 @@ export function selectCurrentTake (state) {
 
 /** The duration of the open draft, or else of the current take. It is 0 while unknown. */
 export function selectDurationMs (state) {
-  const audio = selectUploadRecord(state, selectDraftId(state)) ?? selectCurrentTake(state)
-  return audio?.durationMs || selectLoadedDurationMs(state)
+  const draft = selectUploadRecord(state, selectDraftId(state))
+  if (draft) return draft.durationMs
+  return selectCurrentTake(state)?.durationMs || selectLoadedDurationMs(state)
 }
 
 const selectLoadedPlayhead = createSelector(

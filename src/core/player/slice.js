@@ -16,6 +16,7 @@ const initialState = {
   anchor: { positionMs: 0, timestampMs: null },
   // Increments whenever the engine must move to the anchor.
   seekCount: 0,
+  // The stream player's measurement of the take, for an import that the server has not measured.
   loadedDurationMs: 0,
   loopsByTakeId: {},
   isClickOn: false,
@@ -60,7 +61,6 @@ function requestSeek (state, positionMs) {
 function resetSource (state, positionMs) {
   state.isStalled = false
   state.isScrubbing = false
-  state.loadedDurationMs = 0
   requestSeek(state, positionMs)
 }
 
@@ -78,6 +78,7 @@ export const playerSlice = createSlice({
   initialState,
   reducers: {
     setCurrentTake (state, { payload: { takeId, positionMs = 0, isPlaying, isAlbumPlayback } }) {
+      if (takeId !== state.takeId) state.loadedDurationMs = 0
       Object.assign(state, { takeId, isPlaying, isAlbumPlayback, beatErrorCode: null })
       resetSource(state, positionMs)
     },

@@ -7,7 +7,7 @@ import { selectIsOnline } from '#core/device/index.js'
 import { selectUploadRecord } from '#core/uploads/index.js'
 
 import { selectSourceType } from './selectors.js'
-import { selectIsBuffering, selectIsStalled } from './slice.js'
+import { selectIsBuffering, selectIsPlaying, selectIsStalled } from './slice.js'
 
 // A URL lasts six hours and a take up to four. Unlike `expiresAt`, an age needs no correct clock.
 const URL_RENEWAL_AGE_MS = HOUR_MS
@@ -35,6 +35,8 @@ export function * resolveSource (takeId) {
 export function isSourceStale (state, takeId, source) {
   // The file of an upload record stays for as long as its take is open.
   if (source.type === 'record') return false
+  // A paused source stays loaded, and the lock-screen controls with it.
+  if (!selectIsPlaying(state)) return false
   const hasTypeChanged = selectSourceType(state, takeId) !== source.type
   if (source.type === 'cache') return hasTypeChanged
   if (hasTypeChanged) return !selectIsOnline(state) || selectIsStalled(state)

@@ -50,12 +50,6 @@ function LoopHandle ({ edge, scale, durationMs, loopDrag }) {
     onDeactivate: () => scheduleOnRN(commitLoop, draggedLoop.get() ?? loop)
   })
 
-  const positionStyle = useAnimatedStyle(() => {
-    const timeMs = shownLoop.get()?.[edgeKey]
-    const x = isInViewport(scale, timeMs) ? convertTimeToX(scale, timeMs) : OFFSCREEN_X
-    return { transform: [{ translateX: x - lineOffset }] }
-  })
-
   function handleAdjust (direction) {
     const steppedMs = loop[edgeKey] + direction * ADJUST_STEP_MS
     const timeMs = snapToBeat(grid ?? [], steppedMs, ADJUST_STEP_MS / 2)
@@ -71,15 +65,32 @@ function LoopHandle ({ edge, scale, durationMs, loopDrag }) {
   })
 
   return (
-    <Animated.View style={[styles.handle, positionStyle]}>
-      <View style={[styles.line, { left: lineOffset - LINE_WIDTH / 2 }]} />
-      <GestureDetector gesture={gesture}>
-        <View {...adjustableProps} style={styles.target}>
-          <View style={[styles.grip, { marginLeft: lineOffset - GRIP_WIDTH / 2 }]}>
-            <View style={styles.gripLines} />
-          </View>
+    <GestureDetector gesture={gesture}>
+      <View {...adjustableProps} style={styles.target}>
+        <View style={[styles.grip, { marginLeft: lineOffset - GRIP_WIDTH / 2 }]}>
+          <View style={styles.gripLines} />
         </View>
-      </GestureDetector>
+      </View>
+    </GestureDetector>
+  )
+}
+
+/** The line shows while a new loop is still being dragged out; the handle, once it exists. */
+function LoopEdge (props) {
+  const styles = useStyles(createStyles)
+  const { edge, scale, loopDrag: { loop, shownLoop } } = props
+  const edgeKey = `${edge}Ms`
+  const lineOffset = LINE_OFFSET_BY_EDGE[edge]
+  const positionStyle = useAnimatedStyle(() => {
+    const timeMs = shownLoop.get()?.[edgeKey]
+    const x = isInViewport(scale, timeMs) ? convertTimeToX(scale, timeMs) : OFFSCREEN_X
+    return { transform: [{ translateX: x - lineOffset }] }
+  })
+
+  return (
+    <Animated.View style={[styles.edge, positionStyle]}>
+      <View style={[styles.line, { left: lineOffset - LINE_WIDTH / 2 }]} />
+      {loop && <LoopHandle {...props} />}
     </Animated.View>
   )
 }
@@ -98,8 +109,8 @@ export function LoopRegion (props) {
   return (
     <>
       <Animated.View style={[styles.shade, shadeStyle]} />
-      {loop && <LoopHandle edge='start' {...props} />}
-      {loop && <LoopHandle edge='end' {...props} />}
+      <LoopEdge edge='start' {...props} />
+      <LoopEdge edge='end' {...props} />
     </>
   )
 }
@@ -110,7 +121,7 @@ const createStyles = ({ colours }) => StyleSheet.create({
   shade: {
     ...FULL_HEIGHT, opacity: 0.13, backgroundColor: colours.textPrimary, pointerEvents: 'none'
   },
-  handle: {
+  edge: {
     ...FULL_HEIGHT, justifyContent: 'center', width: SIZES.touchTarget, pointerEvents: 'box-none'
   },
   line: {
