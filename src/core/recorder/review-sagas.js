@@ -55,14 +55,18 @@ export function * leaveReview ({ payload: { albumId, trackId, name, shouldRecord
   yield shouldRecordAnother ? put(enterReadyPhase()) : call(offerNextDraft)
 }
 
-/** Returns whether the user pressed Undo before its toast went away. */
+/** Returns whether the user pressed Undo. If another toast replaces it, it shows again later. */
 function * offerUndo (id) {
-  yield put(showUndoToast({ messageKey: 'recorder.discarded', undoAction: undoDiscard(id) }))
-  const [undoAction] = yield race([
-    takeAction(action => undoDiscard.match(action) && action.payload === id),
-    call(waitForChange, selectToast, yield select(selectToast))
-  ])
-  return Boolean(undoAction)
+  while (true) {
+    yield put(showUndoToast({ messageKey: 'recorder.discarded', undoAction: undoDiscard(id) }))
+    const [undoAction] = yield race([
+      takeAction(action => undoDiscard.match(action) && action.payload === id),
+      call(waitForChange, selectToast, yield select(selectToast))
+    ])
+    if (undoAction) return true
+    if (!(yield select(selectToast))) return false
+    yield call(waitForState, state => !selectToast(state))
+  }
 }
 
 /** During another recording, the draft waits until that one is kept or discarded. */

@@ -11,7 +11,7 @@ export function createRecorderPage ({ page }, t) {
     await getButton('recorder.record').waitFor()
   }
 
-  /** Resolves once the recording's timer has reached `seconds`, from 1 to 9. */
+  /** Resolves once the recording's timer has reached `seconds`, from 1 to 10. */
   function waitForSeconds (seconds) {
     const timePattern = new RegExp(`^(?!0:0[0-${seconds - 1}])`)
     return focusedPage.getByRole('timer', { name: timePattern }).waitFor()
