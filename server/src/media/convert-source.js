@@ -17,7 +17,7 @@ export async function convertSource (options) {
   const { sourcePath, outputPath, sourceType, timeZone, signal } = options
   const trimStartMs = options.trimStartMs ?? 0
   const source = await probeSource({ sourcePath, sourceType, signal })
-  assertDurationWithinLimit(source.declaredDurationMs - trimStartMs)
+  assertDurationWithinLimit(source.estimatedDurationMs - trimStartMs)
 
   const conversion = { source, outputPath, trimStartMs, signal }
   const { measurement, packetLayout } = await copyAudio(conversion) ?? await encodeAudio(conversion)

@@ -1,3 +1,4 @@
+import { MAX_TAKE_DURATION_MS } from '@takesheet/common/limits.js'
 import { SAMPLE_RATE } from '@takesheet/common/takes.js'
 
 import { assertDurationWithinLimit, CHANNEL_COUNT, SAMPLES_PER_MS } from './output-format.js'
@@ -9,6 +10,8 @@ export const PCM_OUTPUT_ARGS = ['-flush_packets', '0', '-f', 'f32le', 'pipe:1']
 
 const FRAME_BYTE_COUNT = CHANNEL_COUNT * Float32Array.BYTES_PER_ELEMENT
 const FRAMES_PER_WINDOW = SAMPLE_RATE / WINDOWS_PER_SECOND
+// One more, because a duration is rounded before it is compared with the limit.
+const MAX_WINDOW_COUNT = MAX_TAKE_DURATION_MS * SAMPLES_PER_MS / FRAMES_PER_WINDOW + 1
 
 /** Returns the peak amplitude of interleaved `samples` and the RMS level of the louder channel. */
 function measureWindow (samples) {
@@ -35,27 +38,29 @@ function getDurationMs (byteCount) {
  * level of each 10 ms window. Rejects as soon as the audio passes the duration limit.
  */
 export async function measureAudio (pcmChunks) {
-  const windowPeaks = []
-  const windowLevels = []
+  const windowPeaks = new Float32Array(MAX_WINDOW_COUNT)
+  const windowLevels = new Float32Array(MAX_WINDOW_COUNT)
   const windowSamples = new Float32Array(FRAMES_PER_WINDOW * CHANNEL_COUNT)
   const windowBytes = Buffer.from(windowSamples.buffer)
   let byteCount = 0
+  let windowCount = 0
 
   const getWindowOffset = () => byteCount % windowBytes.length
 
   function completeWindow () {
     const { peak, level } = measureWindow(windowSamples)
-    windowPeaks.push(peak)
-    windowLevels.push(level)
+    windowPeaks[windowCount] = peak
+    windowLevels[windowCount] = level
+    windowCount += 1
   }
 
   for await (const chunk of pcmChunks) {
+    assertDurationWithinLimit(getDurationMs(byteCount + chunk.length))
     const chunkOffset = byteCount
     while (byteCount < chunkOffset + chunk.length) {
       byteCount += chunk.copy(windowBytes, getWindowOffset(), byteCount - chunkOffset)
       if (getWindowOffset() === 0) completeWindow()
     }
-    assertDurationWithinLimit(getDurationMs(byteCount))
   }
   if (getWindowOffset() > 0) {
     windowBytes.fill(0, getWindowOffset())
@@ -63,8 +68,8 @@ export async function measureAudio (pcmChunks) {
   }
 
   return {
-    windowPeaks,
-    windowLevels,
+    windowPeaks: windowPeaks.subarray(0, windowCount),
+    windowLevels: windowLevels.subarray(0, windowCount),
     sampleCount: byteCount / FRAME_BYTE_COUNT,
     durationMs: getDurationMs(byteCount)
   }

@@ -40,7 +40,7 @@ function encodeFinePeaks (windowPeaks) {
  */
 export function buildWaveforms (windowPeaks) {
   // Decoded lossy audio overshoots full scale slightly.
-  const clampedPeaks = new Float32Array(windowPeaks).map(peak => Math.min(peak, 1))
+  const clampedPeaks = windowPeaks.map(peak => Math.min(peak, 1))
   const peaks = resamplePeaks(clampedPeaks, PEAK_COUNT, findMaxPeak)
   return {
     peaks,

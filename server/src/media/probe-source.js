@@ -1,6 +1,7 @@
 import { access, constants } from 'node:fs/promises'
 import { json } from 'node:stream/consumers'
 
+import { MAX_TAKE_DURATION_MS } from '@takesheet/common/limits.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
 import { MediaError } from './media-error.js'
@@ -11,8 +12,8 @@ const DEMUXERS_BY_SOURCE_TYPE = {
   import: IMPORT_DEMUXERS,
   recording: [...IMPORT_DEMUXERS, 'aac', 'caf']
 }
-// These estimate the duration from the first frames' bit rate, which can be several times off.
-const DURATION_ESTIMATING_DEMUXERS = ['mp3', 'aac']
+// An mp3 frame has half as many samples at the sample rates below those of MPEG-1.
+const MPEG1 = { minSampleRate: 32_000, samplesPerFrame: 1152 }
 // The limit of ffmpeg's pan filter.
 const MAX_CHANNEL_COUNT = 64
 const INVALID_INPUT_EXIT_CODE = 1
@@ -20,7 +21,7 @@ const INVALID_INPUT_EXIT_CODE = 1
 const PROBE_ENTRIES = [
   'format=format_name,duration',
   'format_tags=date,creation_time',
-  'stream=index,codec_type,codec_name,profile,sample_fmt,sample_rate,channels',
+  'stream=index,codec_type,codec_name,profile,sample_fmt,sample_rate,channels,nb_read_packets',
   'stream_disposition=attached_pic'
 ].join(':')
 
@@ -58,8 +59,23 @@ function selectAudioStream (streams) {
 }
 
 /**
+ * ffprobe estimates the duration of mp3 and ADTS from the first frames' bit rate, which can be
+ * several times too long. An mp3 that seems to pass the limit has its frames counted instead.
+ */
+async function estimateDurationMs (format, inputArgs, signal) {
+  if (format.format_name === 'aac' || !format.duration) return 0
+  const durationMs = Math.round(format.duration * SECOND_MS)
+  if (format.format_name !== 'mp3' || durationMs <= MAX_TAKE_DURATION_MS) return durationMs
+
+  const { streams } = await readProbeEntries(['-count_packets', ...inputArgs], signal)
+  const { nb_read_packets: frameCount, sample_rate: sampleRate } = selectAudioStream(streams)
+  const samplesPerFrame = MPEG1.samplesPerFrame / (sampleRate < MPEG1.minSampleRate ? 2 : 1)
+  return Math.round(frameCount * samplesPerFrame / sampleRate * SECOND_MS)
+}
+
+/**
  * Describes a source by its content, whatever its file name. `inputArgs` are the ffmpeg arguments
- * that open it. `declaredDurationMs` is 0 when the container declares no duration.
+ * that open it. `estimatedDurationMs` serves only to refuse a long file early; 0 means unknown.
  */
 export async function probeSource ({ sourcePath, sourceType, signal }) {
   // ffprobe has one exit code for an unreadable path and for invalid content.
@@ -68,13 +84,12 @@ export async function probeSource ({ sourcePath, sourceType, signal }) {
   const { format, streams } = await readProbeEntries(inputArgs, signal)
   const stream = selectAudioStream(streams)
   const [demuxer] = format.format_name.split(',')
-  const hasDeclaredDuration = format.duration && !DURATION_ESTIMATING_DEMUXERS.includes(demuxer)
 
   return {
     path: sourcePath,
     inputArgs,
     extension: demuxer === 'mov' ? 'm4a' : demuxer,
-    declaredDurationMs: hasDeclaredDuration ? Math.round(format.duration * SECOND_MS) : 0,
+    estimatedDurationMs: await estimateDurationMs(format, inputArgs, signal),
     tags: format.tags ?? {},
     streamIndex: stream.index,
     codec: stream.codec_name,

@@ -116,6 +116,17 @@ test('refuses a file that declares more than the duration limit', async () => {
   await assert.rejects(convertBytes(bytes), { code: 'take_too_long' })
 })
 
+test('refuses an mp3 over the duration limit by its frame count', async () => {
+  // 16 frames of 72 ms, with the encoder's padding.
+  const mp3Bytes = await buildAudioFile('mp3', {
+    sampleRate: 8000, ffmpegArgs: ['-b:a', '8k', '-write_xing', '0', '-id3v2_version', '0']
+  })
+
+  const conversion = convertBytes(Buffer.alloc(13_000 * mp3Bytes.length, mp3Bytes))
+
+  await assert.rejects(conversion, { code: 'take_too_long', message: /durationMs 14976000/ })
+})
+
 test('reports a missing source as a transient error', () => runInTemporaryDirectory(async path => {
   const conversion = convertSource({ sourcePath: join(path, 'missing'), sourceType: 'import' })
 

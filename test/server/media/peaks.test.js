@@ -24,7 +24,7 @@ test('measures the same peaks wherever the PCM stream is split', async () => {
 
     const { windowPeaks } = await measureAudio(chunks)
 
-    assert.deepEqual(windowPeaks, [0.25, 0.75, 0.5])
+    assert.deepEqual([...windowPeaks], [0.25, 0.75, 0.5])
   }), { seed: 1 })
 })
 
