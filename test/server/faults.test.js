@@ -10,7 +10,8 @@ import { buildWav } from '#test/helpers/audio-files/index.js'
 import { startDatabaseProxy } from '#test/helpers/server/database-proxy.js'
 import {
   assertApiError, assertFields, backdateRows, connectSocket, createAlbum, createApiClient,
-  createTestUser, createUploadingTake, putChunk, putSource, waitForConversion, waitUntil
+  createTestUser, createUploadingTake, putChunk, putSource, startInProcessServer, waitForConversion,
+  waitUntil
 } from '#test/helpers/server/index.js'
 import { createTestCluster } from '#test/helpers/server/test-cluster.js'
 
@@ -19,13 +20,16 @@ const bytes = buildWav()
 
 const cluster = await createTestCluster()
 const { database, variables } = cluster
-const api = await cluster.startProcess({ SERVER_ROLE: 'api' })
-after(cluster.removeCluster)
+const api = await startInProcessServer({ ...variables, SERVER_ROLE: 'api' })
 
-async function startProcessForTest (t, overrides) {
-  const serverProcess = await cluster.startProcess(overrides)
-  t.after(() => serverProcess.stopProcess())
-  return serverProcess
+after(async () => {
+  await api.stopServer()
+  await cluster.removeCluster()
+})
+
+async function startHealthyWorker (t) {
+  const worker = await startInProcessServer({ ...variables, SERVER_ROLE: 'worker' })
+  t.after(worker.stopServer)
 }
 
 async function createProcessingTake () {
@@ -47,7 +51,7 @@ async function startHangingConversion (takeId) {
 
 describe('a killed API process', () => {
   test('leaves an acknowledged chunk on disk', async t => {
-    const killedApi = await startProcessForTest(t, { SERVER_ROLE: 'api' })
+    const killedApi = await cluster.startProcess({ SERVER_ROLE: 'api' })
     const { client, take } = await createUploadingTake(killedApi)
     await putChunk(client, take.id, { bytes, end: CHUNK_BYTE_COUNT })
     await putChunk(client, take.id, { bytes, start: CHUNK_BYTE_COUNT, end: 2 * CHUNK_BYTE_COUNT })
@@ -62,7 +66,7 @@ describe('a killed API process', () => {
   })
 
   test('loses only the request that it was receiving', async t => {
-    const killedApi = await startProcessForTest(t, { SERVER_ROLE: 'api' })
+    const killedApi = await cluster.startProcess({ SERVER_ROLE: 'api' })
     const { client, token, take } = await createUploadingTake(killedApi)
     const unfinishedBody = new PassThrough()
     unfinishedBody.write(bytes.subarray(0, CHUNK_BYTE_COUNT))
@@ -73,10 +77,11 @@ describe('a killed API process', () => {
 
     await killedApi.stopProcess('SIGKILL')
     await rejection
-    const restartedClient = createApiClient((await startProcessForTest(t)).baseUrl, token)
-    await putSource(restartedClient, take.id, bytes)
+    await startHealthyWorker(t)
+    const otherApiClient = createApiClient(api.baseUrl, token)
+    await putSource(otherApiClient, take.id, bytes)
 
-    const convertedTake = await waitForConversion(restartedClient, take.id)
+    const convertedTake = await waitForConversion(otherApiClient, take.id)
     assertFields(convertedTake, { status: 'ready', durationMs: 1000 })
   })
 })
@@ -88,7 +93,7 @@ describe('an interrupted conversion', () => {
 
     await killedWorker.stopProcess('SIGKILL')
     await backdateRows(database('jobHeartbeats'), 'updatedAt', MINUTE_MS)
-    await startProcessForTest(t, { SERVER_ROLE: 'worker' })
+    await startHealthyWorker(t)
 
     assert.equal((await waitForConversion(client, take.id)).status, 'ready')
   })
@@ -98,7 +103,7 @@ describe('an interrupted conversion', () => {
     const stoppedWorker = await startHangingConversion(take.id)
 
     const exitCode = await stoppedWorker.stopProcess('SIGTERM')
-    await startProcessForTest(t, { SERVER_ROLE: 'worker' })
+    await startHealthyWorker(t)
 
     assert.equal(exitCode, 0)
     assert.equal((await waitForConversion(client, take.id)).status, 'ready')
@@ -131,12 +136,18 @@ describe('a PostgreSQL outage', () => {
     proxy.stopProxy()
   })
 
+  function endOutage () {
+    proxy.endOutage()
+    const client = createApiClient(server.baseUrl)
+    return waitUntil('readiness', async () => (await client.get('/health')).status === 200)
+  }
+
   test('closes sockets afterwards, and delivers events to those that reconnect', async () => {
     const { client, token } = await createTestUser(api)
     const staleConnection = await connectSocket(server.baseUrl, token)
 
     proxy.startOutage()
-    proxy.endOutage()
+    await endOutage()
     await waitUntil('the socket to close', () => staleConnection.socket.disconnected)
     const { waitForEvent } = await connectSocket(server.baseUrl, token)
     const album = await createAlbum(client)
@@ -146,7 +157,7 @@ describe('a PostgreSQL outage', () => {
 
   test('fails readiness and not liveness', async t => {
     const client = createApiClient(server.baseUrl)
-    t.after(proxy.endOutage)
+    t.after(endOutage)
 
     proxy.startOutage()
 
@@ -160,7 +171,7 @@ describe('a PostgreSQL outage', () => {
 
     proxy.startOutage()
     const response = await putChunk(client, take.id, { bytes, start: CHUNK_BYTE_COUNT })
-    proxy.endOutage()
+    await endOutage()
     await putChunk(client, take.id, { bytes, start: CHUNK_BYTE_COUNT })
 
     assertApiError(response, 503, 'service_unavailable')
@@ -183,7 +194,7 @@ describe('a PostgreSQL outage', () => {
       return server.logEntries.slice(logIndex).some(entry => entry.msg === 'job failed')
     })
     await blockingTransaction.commit()
-    proxy.endOutage()
+    await endOutage()
     await backdateRows(database('jobHeartbeats'), 'updatedAt', MINUTE_MS)
 
     assert.equal((await waitForConversion(client, take.id)).status, 'ready')

@@ -6,6 +6,9 @@ import { waitUntil } from './wait-until.js'
 
 const MAIN_PATH = fileURLToPath(new URL('../../../server/src/main.js', import.meta.url))
 
+// A detached child receives no signal from the terminal, so it is killed in an 'exit' listener.
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1))
+
 /**
  * Runs the production entry point with `variables`, and resolves once it listens.
  * `stopProcess(signal)` signals its process group, ffmpeg included, and returns the exit code.
@@ -27,6 +30,10 @@ export async function startServerProcess (variables) {
     const [exitCode] = await exitPromise
     return exitCode
   }
+
+  const handleExit = () => stopProcess()
+  process.once('exit', handleExit)
+  child.once('close', () => process.off('exit', handleExit))
 
   const baseUrl = await waitUntil('the server to listen', async () => {
     if (hasExited()) throw new Error(`exit code ${await stopProcess()}: ${errorOutput}`)

@@ -34,13 +34,9 @@ export async function createTestEnvironment () {
   }
 }
 
-/**
- * Starts the API and the worker in this process. `environment` overrides variables,
- * `prepareServer(server)` runs before `listen`, and the other options go to `buildServer`.
- */
-export async function startTestServer ({ environment, prepareServer, ...services } = {}) {
-  const { inbox, variables, removeEnvironment } = await createTestEnvironment()
-  const config = loadConfig({ ...variables, ...environment })
+/** `prepareServer(server)` runs before `listen`, and the other options go to `buildServer`. */
+export async function startInProcessServer (variables, { prepareServer, ...services } = {}) {
+  const config = loadConfig(variables)
   const pushes = []
   const pushSender = createFakePushSender({ onMessage: push => pushes.push(push) })
   const server = await buildServer({ config, pushSender, ...services })
@@ -51,10 +47,25 @@ export async function startTestServer ({ environment, prepareServer, ...services
     const closing = server.close()
     server.server.closeAllConnections()
     await closing
-    await removeEnvironment()
   }
 
   const { context } = server
   const { database } = context
-  return { baseUrl, server, context, config, database, inbox, pushes, stopServer }
+  return { baseUrl, server, context, config, database, pushes, stopServer }
+}
+
+/** Starts the API and the worker in a new environment, whose variables `environment` overrides. */
+export async function startTestServer ({ environment, ...options } = {}) {
+  const { inbox, variables, removeEnvironment } = await createTestEnvironment()
+  const testServer = await startInProcessServer({ ...variables, ...environment }, options)
+
+  async function stopServer () {
+    try {
+      await testServer.stopServer()
+    } finally {
+      await removeEnvironment()
+    }
+  }
+
+  return { ...testServer, inbox, stopServer }
 }
