@@ -61,6 +61,7 @@ export default {
   playbackFailed: "This take couldn't be played. Try again.",
   practiceFailed: 'Loop and click stopped working. The take plays without them.',
   audioUnavailable: "Can't play while a call or another app is using the sound.",
+  moved: '“{{name}}” was moved to “{{title}}”.',
   goneTitle: 'This take is no longer here',
   openOtherTake: 'Open “{{name}}”'
 }

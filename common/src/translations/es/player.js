@@ -61,6 +61,7 @@ export default {
   playbackFailed: 'No se pudo reproducir esta toma. Inténtalo de nuevo.',
   practiceFailed: 'El bucle y el clic han fallado. La toma sigue sin ellos.',
   audioUnavailable: 'No se puede reproducir mientras una llamada u otra app usa el sonido.',
+  moved: '«{{name}}» se movió a «{{title}}».',
   goneTitle: 'Esta toma ya no está aquí',
   openOtherTake: 'Abrir «{{name}}»'
 }

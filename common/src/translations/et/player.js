@@ -61,6 +61,7 @@ export default {
   playbackFailed: 'Seda võtet ei õnnestunud esitada. Proovi uuesti.',
   practiceFailed: 'Kordus ja klõps lakkasid töötamast. Võte mängib ilma nendeta.',
   audioUnavailable: 'Esitada ei saa, kuni heli kasutab kõne või teine rakendus.',
+  moved: '„{{name}}“ teisaldati loo „{{title}}“ alla.',
   goneTitle: 'Seda võtet pole enam siin',
   openOtherTake: 'Ava „{{name}}“'
 }

@@ -10,6 +10,10 @@ import { Button, ChoiceSheet, Text, TextLink } from '#views/components/index.js'
 
 import { selectAreDoneCommentsHidden, selectCommentCounts } from './comment-items.js'
 
+function preventLineBreaks (text) {
+  return text.replaceAll(' ', '\u00a0')
+}
+
 /** The counts, which open the filter, and the button that comments at the playhead. */
 export const CommentsHeader = memo(function CommentsHeader ({ takeId }) {
   const { t } = useTranslation()
@@ -26,7 +30,7 @@ export const CommentsHeader = memo(function CommentsHeader ({ takeId }) {
       {doneCount > 0 && (
         <TextLink
           variant='label'
-          label={`${openLabel} · ${doneLabel}`}
+          label={[`${openLabel} ·`, doneLabel].map(preventLineBreaks).join(' ')}
           trailingIcon={areDoneHidden ? 'eye-off-outline' : 'chevron-down'}
           onPress={() => setIsFilterOpen(true)}
           style={styles.counts}

@@ -32,7 +32,7 @@ function LoopHandle ({ edge, scale, durationMs, loopDrag }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
-  const { loop, grid, draggedLoop, shownLoop, getSnappedTime, commitLoop } = loopDrag
+  const { loop, grid, draggedLoop, getSnappedTime, commitLoop } = loopDrag
   const edgeKey = `${edge}Ms`
   const lineOffset = LINE_OFFSET_BY_EDGE[edge]
   const fingerOffset = useSharedValue(0)
@@ -98,7 +98,7 @@ function LoopEdge (props) {
 /** Shades the loop and shows its two handles. `loopDrag` comes from `useLoopDrag`. */
 export function LoopRegion (props) {
   const styles = useStyles(createStyles)
-  const { scale, loopDrag: { loop, shownLoop } } = props
+  const { scale, loopDrag: { shownLoop } } = props
   const shadeStyle = useAnimatedStyle(() => {
     const { startMs, endMs } = shownLoop.get() ?? { startMs: 0, endMs: 0 }
     const left = clampNumber(convertTimeToX(scale, startMs), 0, scale.width)

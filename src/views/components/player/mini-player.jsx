@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -11,10 +11,13 @@ import {
   playNextTrack, selectCurrentTake, selectDraftId, selectDurationMs, selectHasNextTrack,
   selectIsBuffering, selectIsPlaying, togglePlayback
 } from '#core/player/index.js'
-import { PAGE_MARGIN, SIZES, SPACING, ThemeProvider, useStyles, useTheme } from '#styles/index.js'
+import {
+  PAGE_MARGIN, SIZES, SPACING, TEXT_STYLES, ThemeProvider, countColumns, useStyles, useTheme
+} from '#styles/index.js'
 import { Icon, IconButton, Text, Touchable } from '#views/components/index.js'
 import { AlbumCover } from '#views/components/library/album-cover.jsx'
 import { useDelayedFlag } from '#views/hooks/use-delayed-flag.js'
+import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import {
   usePlaybackPosition, usePlaybackProgress, useWholeSecondsMs
 } from '#views/hooks/use-playback-progress.js'
@@ -22,6 +25,7 @@ import { BottomBar } from '#views/layouts/index.js'
 import { useNavigation } from '#views/navigation/index.js'
 
 const COVER_SIZE = 42
+const MIN_NAME_COLUMN_COUNT = 7
 const PLAY_ICON_SIZE = 30
 
 function ProgressLine ({ takeId }) {
@@ -31,11 +35,25 @@ function ProgressLine ({ takeId }) {
   return <View style={styles.line}><Animated.View style={[styles.played, playedStyle]} /></View>
 }
 
-function ElapsedTime ({ takeId }) {
-  const elapsedMs = useWholeSecondsMs(usePlaybackPosition(takeId))
-  const durationMs = useSelector(selectDurationMs)
-  const text = ` · ${formatDuration(elapsedMs)} / ${formatDuration(durationMs)}`
-  return <Text variant='detail' colour='textMuted'>{text}</Text>
+/** "Take 4 · 1:23 / 3:42". The duration is left out where it would crowd out the name. */
+function TakeLine ({ take }) {
+  const styles = useStyles(createStyles)
+  const { fontScale } = useWindowDimensions()
+  const [width, handleLayout] = useLayoutWidth()
+  const elapsed = ` · ${formatDuration(useWholeSecondsMs(usePlaybackPosition(take.id)))}`
+  const times = `${elapsed} / ${formatDuration(useSelector(selectDurationMs))}`
+  const nameColumnCount = countColumns(width, TEXT_STYLES.detail, fontScale) - times.length
+
+  return (
+    <View onLayout={handleLayout} style={styles.detail}>
+      <Text variant='detail' colour='textMuted' numberOfLines={1} style={styles.takeName}>
+        {take.name}
+      </Text>
+      <Text variant='detail' colour='textMuted' style={styles.times}>
+        {nameColumnCount >= MIN_NAME_COLUMN_COUNT ? times : elapsed}
+      </Text>
+    </View>
+  )
 }
 
 function ToggleButton () {
@@ -83,12 +101,7 @@ function MiniPlayerBar ({ take, isRaised }) {
           <AlbumCover album={album} size={COVER_SIZE} />
           <View style={styles.text}>
             <Text variant='bodyBold' numberOfLines={1}>{track.title}</Text>
-            <View style={styles.detail}>
-              <Text variant='detail' colour='textMuted' numberOfLines={1} style={styles.takeName}>
-                {take.name}
-              </Text>
-              <ElapsedTime takeId={take.id} />
-            </View>
+            <TakeLine take={take} />
           </View>
         </Touchable>
         <ToggleButton />
@@ -134,6 +147,7 @@ const createStyles = ({ colours }) => StyleSheet.create({
   text: { flex: 1 },
   detail: { flexDirection: 'row', overflow: 'hidden' },
   takeName: { flexShrink: 1 },
+  times: { flexShrink: 0 },
   toggle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -23,7 +23,7 @@ import { MIN_SPAN_MS } from './viewport.js'
 /** Below this window height, the regular panel would leave no room for a comment. */
 const MIN_REGULAR_HEIGHT = 740
 const REGULAR_SIZES = { readout: 44, waveform: 130, playButton: 60 }
-const COMPACT_SIZES = { readout: 33, waveform: 76, playButton: 48 }
+const COMPACT_SIZES = { readout: 33, waveform: 72, playButton: 44 }
 
 /** The dark half of the Player. Collapsed, it keeps the waveform and the play button. */
 export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinProps }) {
@@ -55,7 +55,7 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
 
   return (
     <DarkSurface style={[styles.panel, { paddingTop: insets.top }]}>
-      <SwipeDownRegion>
+      <SwipeDownRegion style={styles.content}>
         <PlayerHeader
           take={take}
           positionMs={positionMs}
@@ -92,8 +92,9 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
 }
 
 const styles = StyleSheet.create({
-  // The panel gives way to the composer when the keyboard leaves too little room for both.
-  panel: { flexShrink: 1, overflow: 'hidden', paddingBottom: SPACING.sm },
+  panel: { flexShrink: 1, paddingBottom: SPACING.sm },
+  // Where the keyboard leaves too little room, the top gives way and the waveform stays in view.
+  content: { flexShrink: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   readoutRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,16 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
+
+import { sumNumbers } from '@takesheet/common/numbers.js'
 
 import {
   selectClickStatus, selectIsCurrentTakeReady, selectLoopMode, toggleClick, toggleFullLoop,
   toggleLoop
 } from '#core/player/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
+import { getButtonWidth } from '#views/components/buttons/button.jsx'
 import { Button, ButtonRow } from '#views/components/index.js'
 
 export const PracticeControls = memo(function PracticeControls () {
@@ -16,33 +19,46 @@ export const PracticeControls = memo(function PracticeControls () {
   const isReady = useSelector(selectIsCurrentTakeReady)
   const loopMode = useSelector(selectLoopMode)
   const clickStatus = useSelector(selectClickStatus)
+  const { width, fontScale } = useWindowDimensions()
+
+  const toggles = [
+    {
+      icon: 'arrow-expand-horizontal',
+      label: t('player.loop'),
+      isOn: loopMode === 'region',
+      createAction: toggleLoop
+    },
+    {
+      icon: 'repeat',
+      label: t('player.full'),
+      isOn: loopMode === 'full',
+      createAction: toggleFullLoop
+    },
+    {
+      icon: 'metronome',
+      label: t('player.click'),
+      isOn: clickStatus !== 'off',
+      createAction: toggleClick
+    }
+  ]
+  // A second row would push the comments off a small screen, so the icons give way first.
+  const buttonWidths = toggles
+    .map(toggle => getButtonWidth({ ...toggle, isSmall: true }, fontScale))
+  const hasIcons = sumNumbers(buttonWidths) + 2 * (SPACING.sm + PAGE_MARGIN) <= width
 
   return (
     <ButtonRow style={styles.row}>
-      <Button
-        isSmall
-        icon='arrow-expand-horizontal'
-        label={t('player.loop')}
-        isSelected={loopMode === 'region'}
-        isDisabled={!isReady}
-        onPress={() => dispatch(toggleLoop())}
-      />
-      <Button
-        isSmall
-        icon='repeat'
-        label={t('player.full')}
-        isSelected={loopMode === 'full'}
-        isDisabled={!isReady}
-        onPress={() => dispatch(toggleFullLoop())}
-      />
-      <Button
-        isSmall
-        icon='metronome'
-        label={t('player.click')}
-        isSelected={clickStatus !== 'off'}
-        isDisabled={!isReady}
-        onPress={() => dispatch(toggleClick())}
-      />
+      {toggles.map(({ icon, label, isOn, createAction }) => (
+        <Button
+          key={icon}
+          isSmall
+          icon={hasIcons ? icon : undefined}
+          label={label}
+          isSelected={isOn}
+          isDisabled={!isReady}
+          onPress={() => dispatch(createAction())}
+        />
+      ))}
     </ButtonRow>
   )
 })

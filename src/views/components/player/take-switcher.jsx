@@ -73,7 +73,7 @@ export const TakeSwitcher = memo(function TakeSwitcher ({ trackId, takeId }) {
 })
 
 const styles = StyleSheet.create({
-  row: { height: SIZES.control },
+  row: { height: SIZES.touchTarget },
   content: { paddingHorizontal: PAGE_MARGIN - SPACING.xs },
-  cell: { justifyContent: 'center', height: SIZES.control, paddingHorizontal: SPACING.xs }
+  cell: { justifyContent: 'center', height: SIZES.touchTarget, paddingHorizontal: SPACING.xs }
 })
