@@ -6,6 +6,7 @@ import {
   selectCurrentTake, selectCurrentTakeId, selectIsPlaying, selectLoop, setLoop, showTake,
   switchTake, togglePlayback
 } from '#core/player/index.js'
+import { openRecorder, selectIsRecorderBusy } from '#core/recorder/index.js'
 import { selectSessionStatus, signOut } from '#core/session/index.js'
 import { startAppSuite } from '#test/helpers/app/index.js'
 import {
@@ -147,6 +148,15 @@ for (const type of ['interruptionBegan', 'headphonesDisconnected']) {
     assert.equal(audioState.isPlaying, false)
   })
 }
+
+test('starting a recording unloads the take and clears the lock screen', async () => {
+  const { app, audioState } = await playMainTake()
+
+  app.dispatch(openRecorder({ shouldStart: true }))
+
+  await app.waitForState(selectIsRecorderBusy)
+  assert.deepEqual([audioState.source, audioState.isLockScreenEnabled], [null, false])
+})
 
 test('follows a pause from the lock screen', async () => {
   const { app, emitPlayerEvent } = await playMainTake()

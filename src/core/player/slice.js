@@ -16,7 +16,7 @@ const initialState = {
   anchor: { positionMs: 0, timestampMs: null },
   // Increments whenever the engine must move to the anchor.
   seekCount: 0,
-  // The stream player's measurement of the take, for an import that the server has not measured.
+  // The stream player's measurement of what it has loaded, or 0.
   loadedDurationMs: 0,
   loopsByTakeId: {},
   isClickOn: false,
@@ -84,14 +84,15 @@ export const playerSlice = createSlice({
     },
     /** Payload: the id of an upload record, which loads paused. */
     openDraft: createTimedReducer((state, draftId, nowMs) => {
+      if (draftId === state.draftId) return
       holdAnchor(state, nowMs)
       if (!state.draftId) state.positionBeforeDraftMs = state.anchor.positionMs
-      Object.assign(state, { draftId, isPlaying: false })
+      Object.assign(state, { draftId, isPlaying: false, loadedDurationMs: 0 })
       resetSource(state, 0)
     }),
     closeDraft (state) {
       if (!state.draftId) return
-      Object.assign(state, { draftId: null, isPlaying: false })
+      Object.assign(state, { draftId: null, isPlaying: false, loadedDurationMs: 0 })
       resetSource(state, state.positionBeforeDraftMs)
     },
     /** Views dispatch `resumePlayback`, which checks that the take can be played. */

@@ -56,10 +56,9 @@ function * applyCommand (stream, { isRunning, seekCount }) {
 function * storeDuration (stream, fileDurationMs) {
   const durationMs = Math.round(fileDurationMs - stream.offsetMs)
   if (!Number.isFinite(durationMs) || durationMs <= 0) return
+  yield put(reportDuration(durationMs))
   const draft = yield select(selectUploadRecord, yield select(selectDraftId))
-  if (!draft) {
-    yield put(reportDuration(durationMs))
-  } else if (draft.durationMs === 0) {
+  if (draft?.durationMs === 0) {
     yield put(updateUploadRecord({ id: draft.id, changes: { durationMs } }))
   }
 }
