@@ -17,6 +17,8 @@ const ENCODER_ARGS = [
   '-c:a', 'aac', '-b:a', BIT_RATE,
   // Without noise substitution and intensity stereo, a decoded window equals a full decode.
   '-aac_pns', '0', '-aac_is', '0',
+  // At this bit rate, noise shaping costs a tenth of the time and reduces no pre-echo.
+  '-aac_tns', '0',
   // Closes any gap in the source's timestamps. Packet 0 holds the encoder's priming samples.
   '-bsf:a', `setts=ts=(N-1)*${SAMPLES_PER_PACKET}`
 ]
