@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { Eta } from 'eta'
 
 import { getAvatarColour, getCoverArt } from '@takesheet/common/cover-art.js'
+import { describeInvite } from '@takesheet/common/invite-text.js'
 import { LOGO_SHAPES } from '@takesheet/common/logo-art.js'
 import { getInitial } from '@takesheet/common/names.js'
 import { VERMILION } from '@takesheet/common/palette.js'
@@ -12,6 +13,7 @@ import { formatDuration } from '@takesheet/common/time.js'
 const TEMPLATE_HELPERS = {
   artSize: ART_SIZE,
   logoArt: { gradient: [VERMILION, VERMILION], motif: 'logo', shapes: LOGO_SHAPES },
+  describeInvite,
   formatDuration,
   getAvatarColour,
   getCoverArt,

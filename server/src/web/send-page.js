@@ -3,7 +3,6 @@ import detectInAppBrowser from 'inapp-spy'
 import { LANGUAGES, resolveLanguage } from '@takesheet/common/i18n.js'
 
 import { getTranslator } from '../i18n.js'
-import { createFormatters } from './formatters.js'
 import { LEGAL_PAGE_KEY_BY_PATH } from './legal-pages.js'
 import { renderTemplate } from './render-template.js'
 
@@ -27,7 +26,7 @@ export function sendPage (reply, { template, ...values }) {
   const language = getLanguage(request)
   return reply.type('text/html; charset=utf-8').send(renderTemplate(template, {
     ...values,
-    ...createFormatters(language),
+    t: getTranslator(language),
     language,
     languageOptions: LANGUAGE_OPTIONS,
     legalPageKeyByPath: LEGAL_PAGE_KEY_BY_PATH,

@@ -14,14 +14,6 @@ export default {
     body: `Install Takesheet, then open this link again. If nothing happens, open it in your
       phone’s browser or paste it into the app.`
   },
-  invite: {
-    label: '{{name}} invited you to',
-    body: 'Join {{names}} to listen, comment and add takes.',
-    unnamedMember: 'a bandmate',
-    isFree: 'Joining is free.',
-    expiresInHours: 'Link expires in {{hours}} h.',
-    expiresInMinutes: 'Link expires in {{minutes}} min.'
-  },
   seat: {
     title: 'Your teacher invited you to take a seat',
     body: 'A seat gives you {{hours}} hours of storage and an album shared with your teacher.',

@@ -14,14 +14,6 @@ export default {
     body: `Instala Takesheet y vuelve a abrir este enlace. Si no pasa nada, ábrelo en el navegador
       del teléfono o pégalo en la app.`
   },
-  invite: {
-    label: '{{name}} te ha invitado a',
-    body: 'Únete a {{names}} para escuchar, comentar y añadir tomas.',
-    unnamedMember: 'alguien del grupo',
-    isFree: 'Unirse es gratis.',
-    expiresInHours: 'El enlace caduca en {{hours}} h.',
-    expiresInMinutes: 'El enlace caduca en {{minutes}} min.'
-  },
   seat: {
     title: 'Tu profe te ofrece una plaza',
     body: 'Una plaza te da {{hours}} horas de almacenamiento y un álbum compartido con tu profe.',

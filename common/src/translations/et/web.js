@@ -14,14 +14,6 @@ export default {
     body: `Paigalda Takesheet ja ava see link uuesti. Kui midagi ei juhtu, ava see telefoni
       brauseris või kleebi rakendusse.`
   },
-  invite: {
-    label: '{{name}} kutsus sind albumisse',
-    body: 'Siin on juba {{names}}. Liitu, et kuulata, kommenteerida ja võtteid lisada.',
-    unnamedMember: 'bändikaaslane',
-    isFree: 'Liitumine on tasuta.',
-    expiresInHours: 'Link aegub {{hours}} h pärast.',
-    expiresInMinutes: 'Link aegub {{minutes}} min pärast.'
-  },
   seat: {
     title: 'Õpetaja pakub sulle kohta',
     body: 'Koht annab sulle {{hours}} tundi salvestusruumi ja õpetajaga jagatud albumi.',
