@@ -1,15 +1,16 @@
-// An entry is `{ type, id, title, foldedTitle, foldedText }`. `foldedText` is the title, followed
-// for a track by its album's title, so that a query can name both.
+// An entry is `{ type, id, title, foldedTitle, albumWords }`. A track's `albumWords` are the folded
+// words of its album's title, so that a query can name both.
 import { foldText } from '@takesheet/common/text.js'
 
-/** Returns the folded words of `query`. */
-export function parseQuery (query) {
-  return foldText(query).split(/\s+/).filter(Boolean)
+export function listFoldedWords (text) {
+  return foldText(text).split(/\s+/).filter(Boolean)
 }
 
-function isMatch ({ foldedTitle, foldedText }, words) {
-  return words.every(word => foldedText.includes(word)) &&
-    words.some(word => foldedTitle.includes(word))
+/** The title must contain one of `words`, and each word that it lacks must start an album word. */
+function isMatch ({ foldedTitle, albumWords }, words) {
+  const missingWords = words.filter(word => !foldedTitle.includes(word))
+  return missingWords.length < words.length &&
+    missingWords.every(word => albumWords.some(albumWord => albumWord.startsWith(word)))
 }
 
 /** Returns the matches: titles that start with the query, then those with a word that does. */

@@ -5,18 +5,17 @@ import { selectSortedAlbums } from '#core/albums/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { indexById } from '#core/utils/entities.js'
 
+import { listFoldedWords } from './matching.js'
+
 function buildEntry (type, id, title) {
-  const foldedTitle = foldText(title)
-  return { type, id, title, foldedTitle, foldedText: foldedTitle }
+  return { type, id, title, foldedTitle: foldText(title), albumWords: [] }
 }
 
 // Memoized, so that an edit folds the titles of only its own album.
 const buildTrackEntries = weakMapMemoize((tracksById, albumTitle) => {
-  const foldedAlbumTitle = foldText(albumTitle)
-  return Object.values(tracksById).map(({ id, albumId, title }) => {
-    const entry = buildEntry('track', id, title)
-    return { ...entry, albumId, foldedText: `${entry.foldedTitle} ${foldedAlbumTitle}` }
-  })
+  const albumWords = listFoldedWords(albumTitle)
+  return Object.values(tracksById)
+    .map(({ id, albumId, title }) => ({ ...buildEntry('track', id, title), albumId, albumWords }))
 })
 
 function buildPersonEntries (albums, userId) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { SIZES, SPACING } from '#styles/index.js'
 import { Icon, IconButton, Text, Touchable } from '#views/components/index.js'
-import { useNavigation } from '#views/navigation/index.js'
+import { useNavigation, useParentPath } from '#views/navigation/index.js'
 
 // Aligns the 24 pt icon of a 44 pt button with the page margin.
 const EDGE_PADDING = 6
@@ -26,17 +26,20 @@ function BackButton ({ parentLabel, onPress }) {
 /**
  * Leads with Back and the parent page's `backLabel`, or with Close when given a `closeIcon`
  * ('close' or 'chevron-down'). `onBack` replaces going back. `children` fill the middle.
+ * A page with several parents passes `backPath`, the path of the one that `backLabel` names.
  */
-export function PageHeader ({ backLabel, closeIcon, onBack, actions, children }) {
+export function PageHeader ({ backLabel, backPath, closeIcon, onBack, actions, children }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const parentPath = useParentPath()
+  const parentLabel = !backPath || backPath === parentPath ? backLabel : null
   const handleBack = onBack ?? navigation.goBack
 
   return (
     <View style={styles.header}>
       {closeIcon
         ? <IconButton icon={closeIcon} label={t('common.close')} onPress={handleBack} />
-        : <BackButton parentLabel={backLabel} onPress={handleBack} />}
+        : <BackButton parentLabel={parentLabel} onPress={handleBack} />}
       <View style={styles.middle}>{children}</View>
       <View style={styles.actions}>{actions}</View>
     </View>

@@ -1,3 +1,5 @@
-export { useBackInterceptor, useIsFocused, useNavigation } from './navigation-context.js'
+export {
+  useBackInterceptor, useIsFocused, useNavigation, useParentPath
+} from './navigation-context.js'
 export { StackNavigator } from './page-stack.jsx'
 export { SwipeDownRegion } from './swipe-down-region.jsx'

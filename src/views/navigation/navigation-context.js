@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useLayoutEffect, useRef } from 'r
 
 export const NavigationContext = createContext(null)
 export const FocusContext = createContext(true)
+export const ParentPathContext = createContext(null)
 export const BackInterceptorContext = createContext(null)
 export const PageSwipeContext = createContext(null)
 
@@ -13,6 +14,11 @@ export function useNavigation () {
 /** Returns whether the caller's page is on top of the stack. It is true outside any page. */
 export function useIsFocused () {
   return useContext(FocusContext)
+}
+
+/** Returns the path of the page below the caller's, which going back reveals. */
+export function useParentPath () {
+  return useContext(ParentPathContext)
 }
 
 /**

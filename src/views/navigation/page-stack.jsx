@@ -1,7 +1,7 @@
 import { useMemo, useReducer } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { matchRoutes } from 'react-router-native'
-import { NavigationContext } from './navigation-context.js'
+import { NavigationContext, ParentPathContext } from './navigation-context.js'
 import { StackPage } from './stack-page.jsx'
 import { createStack, getActiveEntries, reduceStack } from './stack-reducer.js'
 
@@ -10,6 +10,11 @@ function matchRoute (routes, path) {
   if (!matches) throw new Error(`No route matches path ${path}`)
   const { route, params } = matches[0]
   return { route, params, path }
+}
+
+/** Keys increase upward, so this also holds for an `entry` that is sliding out. */
+function getParentPath (activeEntries, entry) {
+  return activeEntries.findLast(({ key }) => key < entry.key)?.path
 }
 
 function createNavigation (dispatch) {
@@ -42,16 +47,17 @@ export function StackNavigator ({ routes, initialPaths = ['/'], renderOverlay })
     <NavigationContext value={navigation}>
       <View style={styles.stack}>
         {stack.entries.map((entry, index) => (
-          <StackPage
-            key={entry.key}
-            entry={entry}
-            routes={routes}
-            isModal={matchRoute(routes, entry.path).route.presentation === 'modal'}
-            isRoot={entry === activeEntries[0]}
-            isFocused={entry === topEntry}
-            isHidden={index < firstVisibleIndex}
-            dispatch={dispatch}
-          />
+          <ParentPathContext key={entry.key} value={getParentPath(activeEntries, entry)}>
+            <StackPage
+              entry={entry}
+              routes={routes}
+              isModal={matchRoute(routes, entry.path).route.presentation === 'modal'}
+              isRoot={entry === activeEntries[0]}
+              isFocused={entry === topEntry}
+              isHidden={index < firstVisibleIndex}
+              dispatch={dispatch}
+            />
+          </ParentPathContext>
         ))}
         {renderOverlay?.(matchRoute(routes, topEntry.path))}
       </View>

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { useState } from 'react'
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native'
+import { BackHandler, Platform } from 'react-native'
 import { useParams } from 'react-router-native'
 import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
+import { requestSystemBack } from '#test/helpers/jest/system-back.js'
 import { SearchField, Text } from '#views/components/index.js'
 import { PageHeader } from '#views/layouts/index.js'
 import { StackNavigator, useBackInterceptor, useNavigation } from '#views/navigation/index.js'
@@ -50,12 +51,6 @@ function renderStack (initialPaths) {
 async function runTransition (startTransition) {
   await act(async () => startTransition())
   await finishAnimations()
-}
-
-/** Presses Android's back button, or makes VoiceOver's escape gesture. */
-function requestSystemBack () {
-  if (Platform.OS === 'android') DeviceEventEmitter.emit('hardwareBackPress')
-  else fireEvent(screen.getByTestId('focused-page'), 'accessibilityEscape')
 }
 
 test('a covered page is hidden from screen readers', async () => {

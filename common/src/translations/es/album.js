@@ -49,7 +49,7 @@ export default {
   leaveAlbum: 'Salir del álbum',
   leaveTitle: '¿Salir de «{{title}}»?',
   leaveMessage: 'Necesitarás un enlace nuevo para volver. Tus tomas se quedan en el álbum y ' +
-    'ocupan tu espacio hasta que las elimines en Almacenamiento y plan.',
+    'ocupan tu espacio hasta que las elimines en Espacio y plan.',
   left: 'Saliste de «{{title}}»',
 
   revokeLinks: 'Anular enlaces',

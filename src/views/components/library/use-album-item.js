@@ -26,6 +26,7 @@ export function useAlbumItem (albumId) {
     ...totals,
     album,
     isShared,
+    newCount: summary.newCount,
     pendingText,
     spokenLabel: spokenParts.filter(Boolean).join(', '),
     handlePress: () => pushPage(getAlbumPath(albumId))

@@ -11,6 +11,7 @@ import { Text } from '../text/text.jsx'
  */
 export function ListRow ({
   title,
+  titleLineCount = 1,
   detail,
   leading,
   titleAccessory,
@@ -39,7 +40,7 @@ export function ListRow ({
           <Text
             variant='bodyBold'
             colour={isActive ? 'accentText' : restingColour}
-            numberOfLines={1}
+            numberOfLines={titleLineCount}
             style={styles.title}
           >
             {title}

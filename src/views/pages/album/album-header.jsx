@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectAlbumDownload } from '#core/albums/index.js'
 import { playAlbum } from '#core/player/index.js'
 import {
-  BORDER_WIDTH, getHitSlop, OPACITY, PAGE_MARGIN, SPACING, useStyles
+  BORDER_WIDTH, countColumns, countWrappedLines, getHitSlop, OPACITY, PAGE_MARGIN, SPACING,
+  TEXT_STYLES, useStyles
 } from '#styles/index.js'
 import { Button, ButtonRow, Icon, ItemHeading, Text, Touchable } from '#views/components/index.js'
 import { AlbumCover } from '#views/components/library/album-cover.jsx'
@@ -20,6 +21,14 @@ import { useCoverSize } from './use-cover-size.js'
 
 const AVATAR_SIZE = 28
 const MAX_AVATAR_COUNT = 5
+const MAX_LINE_COUNT_BESIDE_COVER = 3
+
+function fitsBesideCover (title, coverSize, { width, fontScale }) {
+  const textWidth = width - 2 * PAGE_MARGIN - coverSize - SPACING.lg
+  const columnCount = countColumns(textWidth, TEXT_STYLES.title, fontScale)
+  return title.split(' ').every(word => word.length <= columnCount) &&
+    countWrappedLines(title, columnCount) <= MAX_LINE_COUNT_BESIDE_COVER
+}
 
 function AlbumTotals ({ album, summary }) {
   const { t } = useTranslation()
@@ -79,15 +88,18 @@ export function AlbumHeader ({ album, summary, onOpenSheet }) {
   const styles = useStyles(createStyles)
   const coverSize = useCoverSize()
   const pendingText = usePendingText(album.id)
+  const isTitleBesideCover = fitsBesideCover(album.title, coverSize, useWindowDimensions())
+  const heading = <ItemHeading>{album.title}</ItemHeading>
 
   return (
     <View style={styles.header}>
+      {!isTitleBesideCover && heading}
       <View style={styles.overview}>
         <View>
           <AlbumCover album={album} size={coverSize} style={pendingText && styles.pending} />
         </View>
         <View style={styles.text}>
-          <ItemHeading>{album.title}</ItemHeading>
+          {isTitleBesideCover && heading}
           <AlbumTotals album={album} summary={summary} />
           {pendingText && <Text variant='detail' colour='textMuted'>{pendingText}</Text>}
           <Touchable

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
 import { selectAlbum, selectAlbumSummary } from '#core/library/index.js'
+import { LIBRARY_PATH } from '#core/navigation/index.js'
 import { IconButton } from '#views/components/index.js'
 import { StatusBanner } from '#views/components/sync/status-banner.jsx'
 import { useRetainedSelector } from '#views/hooks/use-retained-selector.js'
@@ -30,11 +31,10 @@ const SHEETS_BY_NAME = {
 
 function AlbumLayout ({ actions, children }) {
   const { t } = useTranslation()
-  return (
-    <PageLayout header={<PageHeader backLabel={t('library.title')} actions={actions} />}>
-      {children}
-    </PageLayout>
+  const header = (
+    <PageHeader backLabel={t('library.title')} backPath={LIBRARY_PATH} actions={actions} />
   )
+  return <PageLayout header={header}>{children}</PageLayout>
 }
 
 function AlbumContent ({ album, summary }) {

@@ -1,8 +1,9 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectAlbums } from '#core/library/index.js'
+import { selectSearchIndex } from '#core/search/index.js'
 import { PasteLinkSheet } from '#views/components/links/paste-link-sheet.jsx'
 import { StatusBanner } from '#views/components/sync/status-banner.jsx'
 import { PageLayout } from '#views/layouts/index.js'
@@ -21,8 +22,11 @@ export function LibraryPage () {
   // Null outside search.
   const [query, setQuery] = useState(null)
   const isSearching = query !== null
+  // Built when the field gets the focus, so that the first keystroke only has to match.
+  const searchIndex = useSelector(state => isSearching ? selectSearchIndex(state) : null)
   const closeSheet = () => setSheetName(null)
   const openNewAlbumSheet = () => setSheetName('newAlbum')
+  const openPasteLinkSheet = useCallback(() => setSheetName('pasteLink'), [])
 
   function closeSearch () {
     Keyboard.dismiss()
@@ -32,14 +36,9 @@ export function LibraryPage () {
   useBackInterceptor(isSearching ? closeSearch : null)
 
   function renderContent () {
-    if (query?.trim()) return <SearchResults query={query} />
-    if (hasAlbums) return <AlbumList />
-    return (
-      <LibraryPlaceholder
-        onNewAlbum={openNewAlbumSheet}
-        onPasteLink={() => setSheetName('pasteLink')}
-      />
-    )
+    if (query?.trim()) return <SearchResults searchIndex={searchIndex} query={query} />
+    if (hasAlbums) return <AlbumList onPasteLink={openPasteLinkSheet} />
+    return <LibraryPlaceholder onNewAlbum={openNewAlbumSheet} onPasteLink={openPasteLinkSheet} />
   }
 
   return (

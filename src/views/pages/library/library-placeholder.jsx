@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { pickImportFiles } from '#core/imports/index.js'
@@ -9,10 +10,14 @@ import { SyncErrorState } from '#views/components/library/sync-error-state.jsx'
 
 import { LibrarySkeleton } from './library-skeleton.jsx'
 
+// In a shorter window, the record button would cover the last button of the full-size state.
+const MIN_FULL_SIZE_HEIGHT = 700
+
 /** Shows why no album is listed: the library is loading, failed to load, or is empty. */
 export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const { height } = useWindowDimensions()
   const hasSynced = useSelector(selectHasSynced)
   const errorCode = useSelector(selectSyncErrorCode)
 
@@ -30,7 +35,11 @@ export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
 
   return (
     <PlaceholderScrollView>
-      <EmptyState title={t('library.emptyTitle')} message={t('library.emptyMessage')}>
+      <EmptyState
+        isCompact={height < MIN_FULL_SIZE_HEIGHT}
+        title={t('library.emptyTitle')}
+        message={t('library.emptyMessage')}
+      >
         <Button variant='accent' icon='plus' label={t('library.newAlbum')} onPress={onNewAlbum} />
         <Button
           icon='tray-arrow-down'

@@ -1,9 +1,8 @@
 import { truncateText } from '@takesheet/common/text.js'
 import { useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 
-import { parseQuery, searchLibrary, selectSearchIndex } from '#core/search/index.js'
+import { listFoldedWords, searchLibrary } from '#core/search/index.js'
 import { EmptyState, List, SectionHeader } from '#views/components/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
@@ -35,11 +34,10 @@ function NoResults ({ query }) {
   )
 }
 
-export function SearchResults ({ query }) {
+export function SearchResults ({ searchIndex, query }) {
   const { t } = useTranslation()
   const listRef = useRef(null)
-  const searchIndex = useSelector(selectSearchIndex)
-  const words = useMemo(() => parseQuery(query), [query])
+  const words = useMemo(() => listFoldedWords(query), [query])
   const items = useMemo(() => buildItems(searchLibrary(searchIndex, words)), [searchIndex, words])
 
   useEffect(() => {

@@ -14,6 +14,8 @@ import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
 import { useNavigation } from '#views/navigation/index.js'
 
 const LEADING_SIZE = 44
+// A match near the end of a long title would be cut off from a single line.
+const MAX_TITLE_LINE_COUNT = 4
 
 function HighlightedText ({ text, words }) {
   return splitByMatches(text, words).map((segment, index) => segment.isMatch
@@ -29,6 +31,7 @@ function ResultRow ({ entry, words, details, path, ...rowProps }) {
       hasChevron
       aria-label={[entry.title, ...details].join(', ')}
       title={<HighlightedText text={entry.title} words={words} />}
+      titleLineCount={MAX_TITLE_LINE_COUNT}
       onPress={() => pushPage(path)}
       {...rowProps}
     >
