@@ -18,7 +18,9 @@ const BOX_HEADER_BYTE_COUNT = 8
 /** ffprobe lists the same, but flushes after every packet, which takes several times as long. */
 async function listPackets (m4aPath, signal) {
   const output = streamFfmpegOutput([
-    '-copyts', '-i', m4aPath, '-c', 'copy', '-flush_packets', '0', '-f', 'framecrc', 'pipe:1'
+    // The edit list ends on a whole millisecond, which can hide a last packet with few samples.
+    '-advanced_editlist', '0', '-copyts', '-i', m4aPath,
+    '-c', 'copy', '-flush_packets', '0', '-f', 'framecrc', 'pipe:1'
   ], { signal })
   const packetSizes = []
   let firstPacketPts

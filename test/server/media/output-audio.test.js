@@ -112,3 +112,11 @@ test('keeps the level of float audio within full scale', async () => {
 
   assert.deepEqual(measureChannelLevels(channels, 0), [0.25, 0])
 })
+
+for (const sampleCount of [3072, 3100]) {
+  test(`converts ${sampleCount} samples, which end at the start of a packet`, async () => {
+    const { packetIndex } = await convertBytes(buildWav({ durationMs: sampleCount / 48 }))
+
+    assert.equal(packetIndex.sampleCount, sampleCount)
+  })
+}
