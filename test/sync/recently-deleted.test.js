@@ -1,24 +1,27 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { getLimitMs } from '@takesheet/common/plans.js'
+
 import { deleteAlbumWithUndo } from '#core/albums/index.js'
 import { selectRecordsNeedingDestination } from '#core/destination/index.js'
 import { selectAlbum, selectTake, selectTrack } from '#core/library/index.js'
 import { selectMutations } from '#core/queue/index.js'
-import { deleteTakeWithUndo, eraseDeletedTake } from '#core/takes/index.js'
+import { deleteTakeWithUndo, eraseDeletedTake, exportTake } from '#core/takes/index.js'
 import { dismissToast, selectToast } from '#core/toasts/index.js'
 import { deleteTrackWithUndo } from '#core/tracks/index.js'
 import { refreshDeletedItems, restoreDeletedItem, selectDeletedItems } from '#core/trash/index.js'
 import { selectUploadPrompt } from '#core/uploads/index.js'
 import { keepTake, startAppSuite, waitForTakeStatus } from '#test/helpers/app/index.js'
-import { createTake, createUploadingTake } from '#test/helpers/server/index.js'
+import { buildWav } from '#test/helpers/audio-files/index.js'
+import {
+  createMember, createReadyTake, createTake, createUserWithTrack, uploadTake
+} from '#test/helpers/server/index.js'
 
 const { testServer, startApp } = await startAppSuite()
 
-const TWENTY_MINUTES_MS = 1_200_000
-
-async function startOwnerApp (takeFields) {
-  const owner = await createUploadingTake(testServer, takeFields)
+async function startOwnerApp () {
+  const owner = await createReadyTake(testServer, { durationMs: 200 })
   return { ...owner, app: await startApp(owner) }
 }
 
@@ -34,10 +37,21 @@ function deleteUnsentTake (app, track) {
   return record
 }
 
+function runOperation (app, action) {
+  return new Promise(resolve => app.dispatch({ ...action, meta: { onSettled: resolve } }))
+}
+
 function refreshItems (app) {
-  return new Promise(resolve => {
-    app.dispatch({ ...refreshDeletedItems(), meta: { onSettled: resolve } })
-  })
+  return runOperation(app, refreshDeletedItems())
+}
+
+/** Deletes `track` under a waiting take, and returns that take's id once its upload is refused. */
+async function deleteDestination (app, track) {
+  app.setConnected(false)
+  keepTake(app, track)
+  app.dispatch(deleteTrackWithUndo(track.id))
+  app.setConnected(true)
+  return (await app.waitForState(selectUploadPrompt, 'not_found')).id
 }
 
 function listTitles (app) {
@@ -59,7 +73,7 @@ test("lists a deleted unsent take before the server's older items", async () => 
 })
 
 test('describes a queued delete as the server will', async () => {
-  const { app, take } = await startOwnerApp({ durationMs: 5000 })
+  const { app, take } = await startOwnerApp()
   const readItem = () => ({ ...app.selectState(selectDeletedItems)[0], deletedAt: null })
 
   deleteTake(app, take)
@@ -107,9 +121,9 @@ test('a restored album leaves the list without another fetch', async () => {
 })
 
 test('a take stays listed when there is no room to restore it', async () => {
-  const { app, client, track, take } = await startOwnerApp({ durationMs: TWENTY_MINUTES_MS })
+  const { app, client, track, take } = await startOwnerApp()
   await client.delete(`/takes/${take.id}`)
-  await createTake(client, { trackId: track.id, durationMs: TWENTY_MINUTES_MS })
+  await createTake(client, { trackId: track.id, durationMs: getLimitMs('free') })
   await refreshItems(app)
 
   restoreItem(app, take.id)
@@ -139,17 +153,43 @@ test('erasing an unsent take deletes its file', async () => {
   assert.equal(await app.services.fileSystem.statFile(filePath), null)
 })
 
+test('exports the original of an own take whose album someone else deleted', async () => {
+  const owner = await createUserWithTrack(testServer)
+  const member = await createMember(testServer, owner)
+  const bytes = buildWav({ durationMs: 200 })
+  await uploadTake(member.client, { trackId: owner.track.id, bytes })
+  await owner.client.delete(`/albums/${owner.album.id}`)
+  const app = await startApp(member)
+  await refreshItems(app)
+  const [{ id, title: name, sourceExtension }] = app.selectState(selectDeletedItems)
+
+  await runOperation(app, exportTake({ take: { id, name, sourceExtension }, format: 'original' }))
+
+  const [file] = app.services.device.sharedFiles
+  assert.deepEqual([file.fileName, file.bytes], ['Take 1.wav', bytes])
+})
+
 test("asks for another destination only after the Undo of the user's own delete", async () => {
   const { app, track } = await startOwnerApp()
-  app.setConnected(false)
-  keepTake(app, track)
-  app.dispatch(deleteTrackWithUndo(track.id))
-  app.setConnected(true)
-  await app.waitForState(selectUploadPrompt, 'not_found')
+  await deleteDestination(app, track)
 
   const recordsDuringUndo = app.selectState(selectRecordsNeedingDestination)
   app.dispatch(dismissToast(app.selectState(selectToast).id))
 
   assert.equal(recordsDuringUndo.length, 0)
   assert.equal(app.selectState(selectRecordsNeedingDestination).length, 1)
+})
+
+test('never asks for another destination when the delete is undone', async () => {
+  const { app, track } = await startOwnerApp()
+  const takeId = await deleteDestination(app, track)
+  const toast = app.selectState(selectToast)
+  const askedRecords = []
+  app.store.subscribe(() => askedRecords.push(...app.selectState(selectRecordsNeedingDestination)))
+
+  app.dispatch(toast.button.action)
+  app.dispatch(dismissToast(toast.id))
+  await waitForTakeStatus(app, takeId, 'ready')
+
+  assert.deepEqual(askedRecords, [])
 })

@@ -173,7 +173,7 @@ export async function captureRecentlyDeleted ({ harness, t, openPhone, captureSc
   const demos = await createAlbum(client)
   const intro = await createTrack(client, { albumId: demos.id })
   const outro = await createTrack(client, { albumId: demos.id, title: 'Outro idea' })
-  const take = await createTake(client, { trackId: intro.id, durationMs: 222_000 })
+  const take = await uploadTake(client, { trackId: intro.id, durationMs: 8000 })
   await createTake(client, { trackId: track.id })
   await client.delete(`/albums/${album.id}`)
   const deletions = harness.server.database('deletions').where({ deletedBy: user.id })

@@ -1,3 +1,4 @@
+import { findTake, findTrack, selectConfirmedAlbums } from '#core/library/index.js'
 import { selectMutations } from '#core/queue/index.js'
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
 import { selectToast } from '#core/toasts/index.js'
@@ -5,21 +6,30 @@ import {
   selectUnsentRecords, selectUploadFailure, selectUploadPrompt, selectUploadRecord
 } from '#core/uploads/index.js'
 
-const RESTORE_MUTATION_TYPES = ['restoreAlbum', 'restoreTrack']
+const RESTORE_TYPES = ['restoreAlbum', 'restoreTrack']
 
 /** True from the user's own delete until its Undo has expired or taken effect. */
 function selectMayDestinationReturn (state) {
-  return Boolean(selectToast(state)?.button) ||
-    selectMutations(state).some(({ type }) => RESTORE_MUTATION_TYPES.includes(type))
+  const hasUndo = Boolean(selectToast(state)?.button)
+  const isRestoring = selectMutations(state).some(({ type }) => RESTORE_TYPES.includes(type))
+  return hasUndo || isRestoring
+}
+
+/** A take that the server may hold has to return itself; for any other, its track is enough. */
+export function selectIsDestinationRestored (state, { id, trackId, isCreateSent }) {
+  const albumsById = selectConfirmedAlbums(state)
+  return Boolean(findTake(albumsById, id) || (!isCreateSent && findTrack(albumsById, trackId)))
 }
 
 /** The unsent takes of one deleted track, or none while asking would interrupt the user. */
 export function selectRecordsNeedingDestination (state) {
   const failure = selectUploadPrompt(state, 'not_found')
-  if (!failure || selectMayDestinationReturn(state) || selectIsRecorderBusy(state)) return []
+  if (!failure || selectIsRecorderBusy(state) || selectMayDestinationReturn(state)) return []
 
   const trackId = selectUploadRecord(state, failure.id)?.trackId
   return selectUnsentRecords(state).filter(record =>
-    record.trackId === trackId && selectUploadFailure(state, record.id)?.errorCode === 'not_found'
+    record.trackId === trackId &&
+    selectUploadFailure(state, record.id)?.errorCode === 'not_found' &&
+    !selectIsDestinationRestored(state, record)
   )
 }

@@ -1,9 +1,22 @@
-import { call, getContext, select } from 'redux-saga/effects'
+import { call, getContext, put, race, select, take as takeAction } from 'redux-saga/effects'
 
 import { downloadFile } from '#core/api/sagas.js'
 import { selectIsTakeCached } from '#core/downloads/index.js'
 import { selectTrack } from '#core/library/index.js'
+import { dismissToast, showToast } from '#core/toasts/index.js'
 import { selectUploadRecord } from '#core/uploads/index.js'
+
+import { exportTake } from './actions.js'
+
+function * downloadWithToast (download) {
+  const toastAction = showToast({ messageKey: 'track.preparingExport', isPersistent: true })
+  yield put(toastAction)
+  try {
+    yield call(downloadFile, download)
+  } finally {
+    yield put(dismissToast(toastAction.payload.id))
+  }
+}
 
 /** Returns `{ path, extension }`, preferring a file that is already on the device. */
 function * getExportFile (take, format) {
@@ -17,11 +30,11 @@ function * getExportFile (take, format) {
   }
 
   const filePath = storage.paths.exportPath
-  yield call(downloadFile, { path: `/takes/${take.id}/export?format=${format}`, filePath })
+  yield call(downloadWithToast, { path: `/takes/${take.id}/export?format=${format}`, filePath })
   return { path: filePath, extension: format === 'aac' ? 'm4a' : take.sourceExtension ?? 'bin' }
 }
 
-export function * shareTakeFile ({ take, format }) {
+function * shareTakeFile ({ take, format }) {
   const { fileSystem, shareSheet } = yield getContext('services')
   const storage = yield getContext('storage')
   const track = yield select(selectTrack, take.trackId)
@@ -29,4 +42,9 @@ export function * shareTakeFile ({ take, format }) {
   const baseName = track ? `${track.title} - ${take.name}` : take.name
   yield call(shareSheet.shareFile, { path, fileName: `${baseName}.${extension}` })
   yield call(fileSystem.removePath, storage.paths.exportPath)
+}
+
+/** Exports share one temporary file, so a newer export cancels this one. */
+export function * runExport (payload) {
+  yield race([call(shareTakeFile, payload), takeAction(exportTake.match)])
 }

@@ -11,7 +11,7 @@ import { takeOperation } from '#core/utils/operations.js'
 import {
   deleteTakeWithUndo, eraseDeletedTake, exportTake, moveTakeToTrack, restoreDeletedTake, splitTake
 } from './actions.js'
-import { shareTakeFile } from './export-saga.js'
+import { runExport } from './export-saga.js'
 import { deleteTake, eraseTake, moveTake, restoreTake } from './mutations.js'
 
 function * enqueueMove ({ payload: { takeId, trackId } }) {
@@ -48,7 +48,8 @@ function * enqueueTakeDeletion ({ payload }) {
   }
 
   if (record.isCreateSent) yield put(deleteTake(payload))
-  yield put(updateUploadRecord({ id: takeId, changes: { deletedAt: new Date().toISOString() } }))
+  const changes = { name: title, deletedAt: new Date().toISOString() }
+  yield put(updateUploadRecord({ id: takeId, changes }))
   yield put(clearUploadFailure(takeId))
   yield call(showDeletionToast, title, restoreDeletedTake({ ...payload, take }))
 }
@@ -72,6 +73,6 @@ export function * watchTakes () {
     takeEvery(deleteTakeWithUndo.match, enqueueTakeDeletion),
     takeEvery(restoreDeletedTake.match, enqueueTakeRestoration),
     takeEvery(eraseDeletedTake.match, enqueueTakeErasure),
-    takeOperation(exportTake, shareTakeFile)
+    takeOperation(exportTake, runExport)
   ])
 }

@@ -4,7 +4,7 @@ export const toastsSlice = createSlice({
   name: 'toasts',
   initialState: { toast: null },
   reducers: {
-    /** Payload: `{ messageKey, values, button: { labelKey, action } }`. */
+    /** Payload: `{ messageKey, values, button: { labelKey, action }, isPersistent }`. */
     showToast: {
       prepare: toast => ({ payload: { ...toast, id: nanoid() } }),
       reducer (state, { payload: toast }) {

@@ -3,12 +3,13 @@ import { createSelector } from '@reduxjs/toolkit'
 import { getRemainingMs } from '@takesheet/common/plans.js'
 import { all, call, put, select, takeEvery } from 'redux-saga/effects'
 
+import { selectIsDestinationRestored } from '#core/destination/index.js'
 import { retryRequests, selectIsCellular } from '#core/device/index.js'
 import {
   requestDownloads, selectCachedByteCounts, selectIsTakeCached
 } from '#core/downloads/index.js'
 import {
-  findTake, findTrack, selectConfirmedAlbums, selectIsLibraryCurrent, selectTake
+  findTake, selectConfirmedAlbums, selectIsLibraryCurrent, selectTake
 } from '#core/library/index.js'
 import { selectConfirmedUser } from '#core/session/index.js'
 import { selectOpenTakeId } from '#core/take-data/index.js'
@@ -50,11 +51,10 @@ function * reconcileReadyRecord ({ id }, take) {
 }
 
 /** Resumes an upload whose deleted destination has been restored. */
-function * reconcileKeptRecord ({ id, trackId, isCreateSent }, take) {
-  const failure = yield select(selectUploadFailure, id)
+function * reconcileKeptRecord (record) {
+  const failure = yield select(selectUploadFailure, record.id)
   if (failure?.errorCode !== 'not_found') return
-  const track = findTrack(yield select(selectConfirmedAlbums), trackId)
-  if (take || (track && !isCreateSent)) yield put(clearUploadFailure(id))
+  if (yield select(selectIsDestinationRestored, record)) yield put(clearUploadFailure(record.id))
 }
 
 const RECONCILE_SAGA_BY_STAGE = {

@@ -51,6 +51,5 @@ export default {
   exportOriginal: 'Original',
   exportOriginalDetail: 'The file you recorded or imported',
   preparingExport: 'Preparing the file…',
-  exportBusy: 'Another export is still being prepared.',
   deleteTake: 'Delete take'
 }

@@ -51,6 +51,5 @@ export default {
   exportOriginal: 'Original',
   exportOriginalDetail: 'El archivo que grabaste o importaste',
   preparingExport: 'Preparando el archivo…',
-  exportBusy: 'Todavía se está preparando otra exportación.',
   deleteTake: 'Eliminar toma'
 }

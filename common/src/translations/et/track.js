@@ -51,6 +51,5 @@ export default {
   exportOriginal: 'Originaal',
   exportOriginalDetail: 'Fail, mille salvestasid või importisid',
   preparingExport: 'Faili valmistatakse ette…',
-  exportBusy: 'Eelmine eksport on veel pooleli.',
   deleteTake: 'Kustuta võte'
 }

@@ -10,7 +10,7 @@ export function ToastHost ({ hasRecordButton, isAtTop }) {
   const toast = useSelector(selectToast)
   if (!toast) return null
 
-  const { id, messageKey, values, button } = toast
+  const { id, messageKey, values, button, isPersistent } = toast
   return (
     <Toast
       key={id}
@@ -19,7 +19,7 @@ export function ToastHost ({ hasRecordButton, isAtTop }) {
       hasRecordButton={hasRecordButton}
       isAtTop={isAtTop}
       onAction={() => dispatch(button.action)}
-      onDismiss={() => dispatch(dismissToast(id))}
+      onDismiss={isPersistent ? undefined : () => dispatch(dismissToast(id))}
     />
   )
 }

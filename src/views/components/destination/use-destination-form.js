@@ -16,14 +16,21 @@ import { useDefaultTakeName } from './use-default-take-name.js'
 const NO_ALBUMS = []
 
 /** Keeps the values across a dismissal. They start over after a submit or for another `formKey`. */
-function useFormValues ({ isVisible, formKey }, buildInitialValues) {
-  const [values, setValues] = useState(() => ({ ...buildInitialValues(), formKey }))
+function useFormValues ({ isVisible, formKey, albumId, trackId }, albums) {
+  // The album is fixed on opening, so activity elsewhere cannot change who will hear the take.
+  function buildInitialValues () {
+    const album = findSuggestedAlbum(albums, { albumId, trackId })
+    return { formKey, albumId: album?.id, trackId, albumTitle: '', trackTitle: '' }
+  }
+
+  const [values, setValues] = useState(buildInitialValues)
   const [wasVisible, setWasVisible] = useState(false)
-  const isOpening = isVisible && !wasVisible
+  const hasLibraryLoadedSince = !values.isEdited && !values.albumId && albums.length > 0
+  const isReopened = !wasVisible && (values.isSubmitted || !values.isEdited)
 
   if (isVisible !== wasVisible) setWasVisible(isVisible)
-  if ((isOpening && !values.isEdited) || (isVisible && values.formKey !== formKey)) {
-    setValues({ ...buildInitialValues(), formKey })
+  if (isVisible && (isReopened || hasLibraryLoadedSince || values.formKey !== formKey)) {
+    setValues(buildInitialValues())
   }
 
   function changeValues (changes) {
@@ -35,14 +42,11 @@ function useFormValues ({ isVisible, formKey }, buildInitialValues) {
 
 /** Holds the state of a ChooseTrackSheet. `album` and `track` are undefined for a new one. */
 export function useDestinationForm (options) {
-  const { isVisible, trackId, initialName, takeCount, movedTake } = options
+  const { isVisible, initialName, takeCount, movedTake } = options
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const albums = useSelector(state => isVisible ? selectAlbums(state) : NO_ALBUMS)
-  // The album is fixed on opening, so activity elsewhere cannot change who will hear the take.
-  const [values, changeValues] = useFormValues(options, () => ({
-    albumId: findSuggestedAlbum(albums, options)?.id, trackId, albumTitle: '', trackTitle: ''
-  }))
+  const [values, changeValues] = useFormValues(options, albums)
   const album = albums.find(({ id }) => id === values.albumId)
   const albumSummary = useSelector(state => selectAlbumSummary(state, album?.id))
   const trackSummary = albumSummary?.trackSummariesById[values.trackId]
@@ -83,7 +87,7 @@ export function useDestinationForm (options) {
 
   function submitForm (onSubmit) {
     if (values.isSubmitted) return
-    changeValues({ isSubmitted: true, isEdited: false })
+    changeValues({ isSubmitted: true })
     const ids = { albumId: album?.id ?? createId(), trackId: track?.id ?? createId() }
     if (!album) dispatch(addAlbum({ albumId: ids.albumId, title: getFieldText(fields.albumTitle) }))
     if (!track) dispatch(createTrack({ ...ids, title: trackTitle }))

@@ -1,25 +1,25 @@
 import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
 
+import { exportTake } from '#core/takes/index.js'
 import { ActionSheet } from '#views/components/index.js'
-
-import { useTakeExport } from './use-take-export.js'
 
 /** Lets a take's uploader choose between its AAC copy and its source. */
 export function ExportSheet ({ take, ...sheetProps }) {
   const { t } = useTranslation()
-  const startExport = useTakeExport()
+  const dispatch = useDispatch()
   const actions = [
     {
       icon: 'file-music-outline',
       label: t('track.exportAac'),
       detail: t('track.exportAacDetail'),
-      onPress: () => startExport(take, 'aac')
+      onPress: () => dispatch(exportTake({ take, format: 'aac' }))
     },
     {
       icon: 'waveform',
       label: t('track.exportOriginal'),
       detail: t('track.exportOriginalDetail'),
-      onPress: () => startExport(take, 'original')
+      onPress: () => dispatch(exportTake({ take, format: 'original' }))
     }
   ]
 

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectTrack } from '#core/library/index.js'
 import { selectUserId } from '#core/session/index.js'
 import {
-  deleteTakeWithUndo, selectTakeProgress, splitTake, updateTake
+  deleteTakeWithUndo, exportTake, selectTakeProgress, splitTake, updateTake
 } from '#core/takes/index.js'
 import { setMainTake } from '#core/tracks/index.js'
 import { retryUpload } from '#core/uploads/index.js'
@@ -14,14 +14,12 @@ import { ActionSheet, ColourPicker } from '#views/components/index.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
 import { showTrackToast } from './show-track-toast.js'
-import { useTakeExport } from './use-take-export.js'
 
 export function TakeMenu ({ take, extraActions, onOpenSheet, ...sheetProps }) {
   const { id: takeId, albumId, trackId, name } = take
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
   const dispatch = useDispatch()
-  const startExport = useTakeExport()
   const isUploader = useSelector(selectUserId) === take.uploaderId
   const isStarred = useSelector(state => selectTrack(state, trackId)?.mainTakeId === takeId)
   const progressState = useSelector(state => selectTakeProgress(state, take).state)
@@ -36,7 +34,7 @@ export function TakeMenu ({ take, extraActions, onOpenSheet, ...sheetProps }) {
 
   function handleExport () {
     if (isReady && hasOriginal) onOpenSheet('export')
-    else startExport(take, isReady ? 'aac' : 'original')
+    else dispatch(exportTake({ take, format: isReady ? 'aac' : 'original' }))
   }
 
   const actions = [

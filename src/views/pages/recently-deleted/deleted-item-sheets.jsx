@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { eraseDeletedTake } from '#core/takes/index.js'
+import { eraseDeletedTake, exportTake } from '#core/takes/index.js'
 import { restoreDeletedItem } from '#core/trash/index.js'
 import { ActionSheet, ConfirmSheet, Text } from '#views/components/index.js'
-import { useTakeExport } from '#views/components/takes/use-take-export.js'
 
 import { describeItemLocation, describeItemSize } from './describe-item.js'
 
@@ -13,7 +12,7 @@ export function DeletedItemSheets ({ item, sheetName, onChangeSheet }) {
   const { id, title, sourceExtension } = item
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const startExport = useTakeExport()
+  const take = { id, name: title, sourceExtension }
   const closeSheet = () => onChangeSheet(null)
 
   function handleErase () {
@@ -28,7 +27,7 @@ export function DeletedItemSheets ({ item, sheetName, onChangeSheet }) {
     item.canErase && {
       icon: 'export-variant',
       label: t('track.export'),
-      onPress: () => startExport({ id, name: title, sourceExtension }, 'original')
+      onPress: () => dispatch(exportTake({ take, format: 'original' }))
     },
     item.canErase && {
       icon: 'delete-forever-outline',
