@@ -1,8 +1,9 @@
 import {
-  all, call, getContext, put, race, select, setContext, spawn, take as takeAction
+  all, call, fork, getContext, put, race, select, setContext, take as takeAction
 } from 'redux-saga/effects'
 
 import { sendHttpRequest } from '#core/api/client.js'
+import { isRefusal } from '#core/api/index.js'
 import { retryUntilSettled } from '#core/api/sagas.js'
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
 import { createAccountStorage, decodeStoredValue, encodeStoredValue } from '#core/storage/index.js'
@@ -39,7 +40,8 @@ function * revokeToken (token) {
   try {
     yield call(sendHttpRequest, { serverUrl, token }, request)
   } catch (error) {
-    if (error.code !== 'unauthorized') throw error
+    if (isRefusal(error)) console.warn(`revoking the session token failed: ${error.message}`)
+    else if (error.code !== 'unauthorized') throw error
   }
 }
 
@@ -53,7 +55,6 @@ function * endSession (action) {
   const keychain = yield call(getService, 'keychain')
   const storage = yield getContext('storage')
   const { email } = yield select(selectConfirmedUser)
-  if (signOut.match(action)) yield spawn(retryUntilSettled, revokeToken, yield select(selectToken))
 
   yield call(keychain.removeSecret)
   try {
@@ -80,6 +81,9 @@ export function * runSessions ({ loadAccountData, accountSagas }) {
       call(waitForSessionEnd),
       all([...sagaEffects, put(activateSession())])
     ])
+    if (signOut.match(endAction)) {
+      yield fork(retryUntilSettled, revokeToken, yield select(selectToken))
+    }
     yield call(endSession, endAction)
   }
 }
