@@ -6,20 +6,17 @@ import { buildAppLink } from '@takesheet/common/links.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import { buildBextChunk } from '#test/helpers/audio-files/metadata.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
+import { getPageButton, getSheetButton, getTrackRow } from '#test/helpers/e2e/library.js'
 import {
   createReadyTake, createUserWithTrack, getSnapshot, uploadTake, waitUntil
 } from '#test/helpers/server/index.js'
 
 const harness = await setUpHarness()
 
-function getButton ({ page }, name) {
-  return page.getByRole('button', { name, exact: true })
-}
-
 async function openTrack ({ user, track }) {
   const phone = await harness.openDevice({ user })
   await phone.openLink(buildAppLink('tracks', track.id))
-  await getButton(phone, 'Record take').waitFor()
+  await getPageButton(phone, 'Record take').waitFor()
   return phone
 }
 
@@ -35,12 +32,12 @@ test('10. Split take', async () => {
   const take = await uploadTake(owner.client, { trackId: owner.track.id, name: 'Bridge idea' })
   const phone = await openTrack(owner)
 
-  await getButton(phone, 'Actions for Bridge idea').tap()
-  await getButton(phone, 'Split into new track').tap()
-  await getButton(phone, 'Back to Demos').tap()
+  await getPageButton(phone, 'Actions for Bridge idea').tap()
+  await getSheetButton(phone, 'Split into new track').tap()
+  await getPageButton(phone, 'Back to Demos').tap()
 
-  await getButton(phone, /^Intro,.* 1 take\b/).waitFor()
-  await getButton(phone, /^Bridge idea,.* 1 take\b/).waitFor()
+  await getTrackRow(phone, 'Intro').getByText('1 take').waitFor()
+  await getTrackRow(phone, 'Bridge idea').getByText('1 take').waitFor()
   const { tracks, takes } = await waitForSnapshot(
     owner, snapshot => snapshot.takes.some(({ trackId }) => trackId !== owner.track.id)
   )
@@ -55,9 +52,9 @@ test('11. Import', async () => {
 
   await phone.shareFiles([{ fileName: 'ZOOM0042.WAV', bytes, createdAt: '2026-01-01T00:00:00Z' }])
   await phone.page.getByRole('radio', { name: 'Intro' }).tap()
-  await getButton(phone, 'Save to Intro').tap()
+  await getSheetButton(phone, 'Save to Intro').tap()
 
-  await getButton(phone, /^ZOOM0042,.* 9 Mar 2024, 18:22/).waitFor()
+  await getPageButton(phone, /^ZOOM0042,.* 9 Mar 2024, 18:22/).waitFor()
   const { takes } = await getSnapshot(owner.client, owner.album.id)
   assert.deepEqual(takes.map(take => take.recordedAt), ['2024-03-09T18:22:07.000Z'])
 })
@@ -65,13 +62,13 @@ test('11. Import', async () => {
 test('Undo restores a take that was deleted with a swipe', async () => {
   const owner = await createReadyTake(harness.server)
   const phone = await openTrack(owner)
-  await phone.swipeElement(getButton(phone, /^Take 1,/), { deltaX: -160 })
-  await getButton(phone, 'Delete').tap()
+  await phone.swipeElement(getPageButton(phone, /^Take 1,/), { deltaX: -160 })
+  await getPageButton(phone, 'Delete').tap()
   await waitForSnapshot(owner, ({ takes }) => takes.length === 0)
 
-  await getButton(phone, 'Undo').tap()
+  await phone.page.getByRole('button', { name: 'Undo' }).tap()
 
-  await getButton(phone, /^Take 1,/).waitFor()
+  await getPageButton(phone, /^Take 1,/).waitFor()
   const { takes } = await waitForSnapshot(owner, snapshot => snapshot.takes.length > 0)
   assert.equal(takes[0].id, owner.take.id)
 })
@@ -80,13 +77,14 @@ test('a take whose track was deleted while it waited goes to another track', asy
   const owner = await createUserWithTrack(harness.server)
   const phone = await openTrack(owner)
   await phone.goOffline()
-  await phone.pickFiles(getButton(phone, 'Import'), [{ fileName: 'Riff.wav', bytes: buildWav() }])
-  await getButton(phone, 'Save to Intro').tap()
+  const file = { fileName: 'Riff.wav', bytes: buildWav() }
+  await phone.pickFiles(getPageButton(phone, 'Import'), [file])
+  await getSheetButton(phone, 'Save to Intro').tap()
   await owner.client.delete(`/tracks/${owner.track.id}`)
 
   await phone.goOnline()
   await phone.page.getByRole('textbox', { name: 'Track title' }).fill('Outro')
-  await getButton(phone, 'Save to Outro').tap()
+  await getSheetButton(phone, 'Save to Outro').tap()
 
   const { tracks, takes } = await waitForSnapshot(
     owner, snapshot => snapshot.takes[0]?.status === 'ready'

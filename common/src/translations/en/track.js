@@ -5,6 +5,7 @@ export default {
   sortTakes: 'Sort takes',
   sortOrders: { newest: 'Newest first', name: 'By name', duration: 'Longest first' },
   trackActions: 'Track actions',
+  deleteTrack: 'Delete track',
 
   emptyTitle: 'No takes yet',
   emptyMessage: 'Record the first one, or import audio you already have.',
@@ -12,7 +13,6 @@ export default {
   deletedMessage: 'It was deleted. Whoever deleted it can restore it for 30 days.',
   lostMessage: 'It was deleted, or you are no longer in its album.',
   openAlbum: 'Back to the album',
-  openLibrary: 'Back to the library',
 
   new: 'New',
   mainTake: 'Main take',
@@ -21,7 +21,6 @@ export default {
   playTake: 'Play {{name}}',
   pauseTake: 'Pause {{name}}',
   takeActions: 'Actions for {{name}}',
-  pendingEdit: 'Not synced yet',
   uploadingOnOtherPhone: 'Uploading from another phone',
   progress: {
     waiting: 'Waiting to upload',

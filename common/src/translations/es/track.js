@@ -5,6 +5,7 @@ export default {
   sortTakes: 'Ordenar tomas',
   sortOrders: { newest: 'Más recientes', name: 'Por nombre', duration: 'Más largas' },
   trackActions: 'Acciones de la canción',
+  deleteTrack: 'Eliminar canción',
 
   emptyTitle: 'Aún no hay tomas',
   emptyMessage: 'Graba la primera o importa audio que ya tengas.',
@@ -12,7 +13,6 @@ export default {
   deletedMessage: 'Se eliminó. Quien la eliminó puede restaurarla durante 30 días.',
   lostMessage: 'Se eliminó o ya no estás en su álbum.',
   openAlbum: 'Volver al álbum',
-  openLibrary: 'Volver a la biblioteca',
 
   new: 'Nueva',
   mainTake: 'Toma principal',
@@ -21,7 +21,6 @@ export default {
   playTake: 'Reproducir {{name}}',
   pauseTake: 'Pausar {{name}}',
   takeActions: 'Acciones de {{name}}',
-  pendingEdit: 'Sin sincronizar',
   uploadingOnOtherPhone: 'Subiendo desde otro teléfono',
   progress: {
     waiting: 'Pendiente de subir',

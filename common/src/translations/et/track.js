@@ -5,6 +5,7 @@ export default {
   sortTakes: 'Järjesta võtted',
   sortOrders: { newest: 'Uuemad enne', name: 'Nime järgi', duration: 'Pikemad enne' },
   trackActions: 'Loo toimingud',
+  deleteTrack: 'Kustuta lugu',
 
   emptyTitle: 'Võtteid veel pole',
   emptyMessage: 'Salvesta esimene või impordi olemasolev helifail.',
@@ -12,7 +13,6 @@ export default {
   deletedMessage: 'See kustutati. Kustutaja saab selle 30 päeva jooksul taastada.',
   lostMessage: 'See kustutati või sa pole enam selle albumi liige.',
   openAlbum: 'Tagasi albumisse',
-  openLibrary: 'Tagasi kogusse',
 
   new: 'Uus',
   mainTake: 'Põhivõte',
@@ -21,7 +21,6 @@ export default {
   playTake: 'Esita {{name}}',
   pauseTake: 'Peata {{name}}',
   takeActions: 'Toimingud: {{name}}',
-  pendingEdit: 'Sünkroonimata',
   uploadingOnOtherPhone: 'Laaditakse üles teisest telefonist',
   progress: {
     waiting: 'Ootab üleslaadimist',

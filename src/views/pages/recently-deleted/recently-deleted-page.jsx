@@ -4,12 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsOnline } from '#core/device/index.js'
-import { refreshLibrary } from '#core/library/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import {
   Banner, Divider, EmptyState, ErrorState, List, PageHeading, Skeleton, SkeletonRows, Text
 } from '#views/components/index.js'
-import { useOperation } from '#views/hooks/use-operation.js'
+import { usePullToRefresh } from '#views/components/library/use-pull-to-refresh.js'
 import { PageHeader, PageLayout, useBottomInset } from '#views/layouts/index.js'
 
 import { DeletedItemRow } from './deleted-item-row.jsx'
@@ -56,7 +55,7 @@ function IncompleteListBanner ({ errorMessage, refetchItems }) {
 export function RecentlyDeletedPage () {
   const { t } = useTranslation()
   const { items, ...query } = useDeletedItems()
-  const refresh = useOperation(refreshLibrary)
+  const refreshProps = usePullToRefresh()
   const paddingBottom = useBottomInset()
   const [menuItem, setMenuItem] = useState(null)
   const [sheetName, setSheetName] = useState(null)
@@ -89,8 +88,7 @@ export function RecentlyDeletedPage () {
           data={items}
           renderItem={renderItem}
           ListHeaderComponent={listHeader}
-          isRefreshing={refresh.isPending}
-          onRefresh={() => refresh.runOperation()}
+          {...refreshProps}
         />
       )}
       {items.length === 0 && (

@@ -2,21 +2,24 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHasSynced } from '#core/library/index.js'
+import { selectIsLibraryCurrent, selectSyncErrorCode } from '#core/library/index.js'
 import { getAlbumPath, LIBRARY_PATH } from '#core/navigation/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import {
   Button, EmptyState, Skeleton, SkeletonBlock, SkeletonRows
 } from '#views/components/index.js'
+import { SyncErrorState } from '#views/components/library/sync-error-state.jsx'
 import { useNavigation } from '#views/navigation/index.js'
 
 /** Stands in for a track that is not in the library. Without `albumId`, its album is gone too. */
-export function MissingTrack ({ albumId }) {
+export function MissingTrack ({ wasLoaded, albumId }) {
   const { t } = useTranslation()
   const { resetStack } = useNavigation()
-  const hasSynced = useSelector(selectHasSynced)
+  const isGone = useSelector(selectIsLibraryCurrent) || wasLoaded
+  const errorCode = useSelector(selectSyncErrorCode)
 
-  if (!hasSynced) {
+  if (!isGone && errorCode) return <SyncErrorState errorCode={errorCode} />
+  if (!isGone) {
     return (
       <Skeleton style={styles.skeleton}>
         <SkeletonBlock width='55%' height={SPACING.xxl} style={styles.block} />
@@ -35,7 +38,7 @@ export function MissingTrack ({ albumId }) {
     >
       <Button
         variant='solid'
-        label={albumId ? t('track.openAlbum') : t('track.openLibrary')}
+        label={albumId ? t('track.openAlbum') : t('library.openLibrary')}
         onPress={() => resetStack(parentPaths)}
       />
     </EmptyState>

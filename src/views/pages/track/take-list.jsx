@@ -2,12 +2,11 @@ import { useCallback, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { refreshLibrary } from '#core/library/index.js'
 import { selectPreference, setPreferences } from '#core/preferences/index.js'
 import { sortTakes, TAKE_SORT_ORDERS } from '#core/takes/index.js'
 import { ChoiceSheet, EmptyState, List } from '#views/components/index.js'
+import { usePullToRefresh } from '#views/components/library/use-pull-to-refresh.js'
 import { TakeActionSheets } from '#views/components/takes/take-action-sheets.jsx'
-import { useOperation } from '#views/hooks/use-operation.js'
 
 import { TakeRow } from './take-row.jsx'
 import { TrackHeader } from './track-header.jsx'
@@ -17,7 +16,7 @@ export function TakeList ({ summary }) {
   const { t, i18n: { language } } = useTranslation()
   const dispatch = useDispatch()
   const sheetsRef = useRef(null)
-  const refresh = useOperation(refreshLibrary)
+  const refreshProps = usePullToRefresh()
   const sortOrder = useSelector(state => selectPreference(state, 'takeSortOrder'))
   const [isSortVisible, setIsSortVisible] = useState(false)
   const mainTakeId = summary.mainTake?.id
@@ -42,8 +41,7 @@ export function TakeList ({ summary }) {
         renderItem={renderTake}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        isRefreshing={refresh.isPending}
-        onRefresh={() => refresh.runOperation()}
+        {...refreshProps}
       />
       <ChoiceSheet
         isVisible={isSortVisible}

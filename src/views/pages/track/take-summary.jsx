@@ -8,6 +8,7 @@ import { isTakeNew, selectAlbum } from '#core/library/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Badge, ColourMark, Icon, Text, Touchable } from '#views/components/index.js'
+import { CommentCount } from '#views/components/library/comment-count.jsx'
 import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
@@ -23,15 +24,6 @@ function selectTakeMarks (state, take) {
   }
 }
 
-function CommentCount ({ count }) {
-  return (
-    <View style={styles.line}>
-      <Icon name='comment-outline' size={16} colour='textMuted' />
-      <Text variant='detail' colour='textMuted'>{count}</Text>
-    </View>
-  )
-}
-
 /** The part of a take's row that opens the Player. Other props go to Touchable. */
 export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProps }) {
   const { t } = useTranslation()
@@ -44,13 +36,13 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
   const restingColour = status.blocker || status.state === 'waiting' ? 'textMuted' : 'textPrimary'
   const spokenParts = [
     take.name,
-    isNew && t('track.new'),
-    detail,
-    take.openCommentCount > 0 && t('common.openCommentCount', { count: take.openCommentCount }),
-    status.isLabelInTimeline && status.label,
-    take.durationMs > 0 && formatDuration(take.durationMs),
     isMain && t('track.mainTake'),
     take.colour !== 'none' && t(`common.colours.${take.colour}`),
+    isNew && t('track.new'),
+    date,
+    status.label,
+    take.openCommentCount > 0 && t('common.openCommentCount', { count: take.openCommentCount }),
+    take.durationMs > 0 && formatDuration(take.durationMs),
     t('track.addedBy', { name: take.uploaderName }),
     isDownloaded && t('track.downloaded')
   ]
@@ -82,7 +74,7 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
             {isDownloaded && <Icon name='arrow-down-circle' size={14} colour='textMuted' />}
           </View>
         </View>
-        {take.openCommentCount > 0 && <CommentCount count={take.openCommentCount} />}
+        <CommentCount count={take.openCommentCount} />
         <MemberAvatar member={uploader ?? formerMember} size={20} />
       </View>
       <TakeTimeline take={take} status={status} isCurrent={isCurrent} />

@@ -1,10 +1,10 @@
-import { MAX_TRACK_TITLE_LENGTH } from '@takesheet/common/limits.js'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { deleteTrackWithUndo, updateTrack } from '#core/tracks/index.js'
-import { ActionSheet, ColourPicker, IconButton, PromptSheet } from '#views/components/index.js'
+import { ActionSheet, ColourPicker, IconButton } from '#views/components/index.js'
+import { RenameTrackSheet } from '#views/components/library/rename-track-sheet.jsx'
 import { useNavigation } from '#views/navigation/index.js'
 
 export function TrackMenu ({ track }) {
@@ -14,13 +14,8 @@ export function TrackMenu ({ track }) {
   const [sheetName, setSheetName] = useState(null)
   const closeSheet = () => setSheetName(null)
 
-  function changeTrack (changes) {
-    dispatch(updateTrack({ albumId: track.albumId, trackId: track.id, changes }))
-  }
-
-  function handleRename (title) {
-    closeSheet()
-    if (title !== track.title) changeTrack({ title })
+  function handleColourChange (colour) {
+    dispatch(updateTrack({ albumId: track.albumId, trackId: track.id, changes: { colour } }))
   }
 
   function handleDelete () {
@@ -30,7 +25,12 @@ export function TrackMenu ({ track }) {
 
   const actions = [
     { icon: 'pencil-outline', label: t('common.rename'), onPress: () => setSheetName('rename') },
-    { icon: 'trash-can-outline', label: t('common.delete'), isDanger: true, onPress: handleDelete }
+    {
+      icon: 'trash-can-outline',
+      label: t('track.deleteTrack'),
+      isDanger: true,
+      onPress: handleDelete
+    }
   ]
 
   return (
@@ -46,17 +46,9 @@ export function TrackMenu ({ track }) {
         actions={actions}
         onClose={closeSheet}
       >
-        <ColourPicker value={track.colour} onChange={colour => changeTrack({ colour })} />
+        <ColourPicker value={track.colour} onChange={handleColourChange} />
       </ActionSheet>
-      <PromptSheet
-        isVisible={sheetName === 'rename'}
-        title={t('common.rename')}
-        label={t('chooseTrack.trackTitle')}
-        initialValue={track.title}
-        maxLength={MAX_TRACK_TITLE_LENGTH}
-        onSubmit={handleRename}
-        onClose={closeSheet}
-      />
+      <RenameTrackSheet track={track} isVisible={sheetName === 'rename'} onClose={closeSheet} />
     </>
   )
 }

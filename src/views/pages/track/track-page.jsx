@@ -1,9 +1,9 @@
-import { useState } from 'react'
 import { useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
-import { selectAlbum, selectTrackSummary } from '#core/library/index.js'
+import { selectAlbum, selectTrack, selectTrackSummary } from '#core/library/index.js'
 import { StatusBanner } from '#views/components/sync/status-banner.jsx'
+import { useRetainedSelector } from '#views/hooks/use-retained-selector.js'
 import { PageHeader, PageLayout } from '#views/layouts/index.js'
 import { useIsFocused } from '#views/navigation/index.js'
 
@@ -14,17 +14,15 @@ import { TrackMenu } from './track-menu.jsx'
 export function TrackPage () {
   const { trackId } = useParams()
   const isFocused = useIsFocused()
-  const currentSummary = useSelector(state => selectTrackSummary(state, trackId))
-  // Outlasts the track, so the page keeps its content while it slides out after a delete.
-  const [summary, setSummary] = useState(currentSummary)
+  const isInLibrary = useSelector(state => Boolean(selectTrack(state, trackId)))
+  const summary = useRetainedSelector(state => selectTrackSummary(state, trackId))
   const albumId = summary?.track.albumId
   const albumTitle = useSelector(state => selectAlbum(state, albumId)?.title)
-  if (currentSummary && currentSummary !== summary) setSummary(currentSummary)
 
-  if (!summary || (!currentSummary && isFocused)) {
+  if (!summary || (!isInLibrary && isFocused)) {
     return (
       <PageLayout isScrollable header={<PageHeader backLabel={albumTitle} />}>
-        <MissingTrack albumId={albumTitle && albumId} />
+        <MissingTrack wasLoaded={Boolean(summary)} albumId={albumTitle && albumId} />
       </PageLayout>
     )
   }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { selectIsOnline } from '#core/device/index.js'
 import { selectPlaybackBlocker } from '#core/player/index.js'
-import { selectIsEntityPending } from '#core/queue/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { selectTakeProgress } from '#core/takes/index.js'
+import { usePendingText } from '#views/components/library/use-pending-text.js'
 
 const ICON_BY_STATE = {
   waiting: 'clock-outline',
@@ -19,13 +18,11 @@ function selectTakeStatus (state, take) {
   return {
     ...selectTakeProgress(state, take),
     blocker: selectPlaybackBlocker(state, take),
-    isUploader: take.uploaderId === selectUserId(state),
-    // Online, an edit is confirmed too soon for a label to be read.
-    hasWaitingEdit: !selectIsOnline(state) && selectIsEntityPending(state, take.id)
+    isUploader: take.uploaderId === selectUserId(state)
   }
 }
 
-function describeStatus (t, { state, fraction = 0, blocker, isUploader, hasWaitingEdit }, take) {
+function describeStatus (t, { state, fraction = 0, blocker, isUploader }, take) {
   const icon = ICON_BY_STATE[state]
   if (state === 'uploadingElsewhere' && isUploader) {
     return { icon, label: t('track.uploadingOnOtherPhone') }
@@ -37,7 +34,7 @@ function describeStatus (t, { state, fraction = 0, blocker, isUploader, hasWaiti
   if (blocker === 'offline') {
     return { icon: 'cloud-off-outline', label: t('player.blockers.offline') }
   }
-  return hasWaitingEdit ? { icon: ICON_BY_STATE.waiting, label: t('track.pendingEdit') } : {}
+  return {}
 }
 
 /**
@@ -47,7 +44,8 @@ function describeStatus (t, { state, fraction = 0, blocker, isUploader, hasWaiti
 export function useTakeStatus (take, isCurrent) {
   const { t } = useTranslation()
   const status = useSelector(state => selectTakeStatus(state, take), shallowEqual)
-  const { icon, label } = describeStatus(t, status, take)
+  const pendingText = usePendingText(take.id)
+  const { icon, label = pendingText } = describeStatus(t, status, take)
   const hasPlayhead = isCurrent && !status.blocker
   return { ...status, icon, label, isLabelInTimeline: Boolean(icon) && !hasPlayhead }
 }
