@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native'
 import { createInstance } from 'i18next'
 import { I18nextProvider } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { I18N_OPTIONS } from '@takesheet/common/i18n.js'
 import { createFakeServices } from '#test/helpers/services/index.js'
 import { ServicesProvider } from '#views/hooks/use-services.js'
@@ -12,7 +12,8 @@ const SETTLE_DURATION_MS = 1000
 
 /** Renders a presentational `element` in English, with fake services and no store. */
 export function renderView (element) {
-  const services = { ...createFakeServices({}), components: { LinearGradient: View } }
+  const services = createFakeServices({ platform: Platform.OS })
+  services.components = { ...services.components, LinearGradient: View }
   const i18n = createInstance({ ...I18N_OPTIONS, lng: 'en' })
   i18n.init()
 

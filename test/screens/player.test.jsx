@@ -1,0 +1,206 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import { Provider } from 'react-redux'
+
+import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
+
+import { receiveComment, receiveComments, selectReturnedComment } from '#core/comments/index.js'
+import { selectOpenCommentDraft, showCommentDraft } from '#core/composer/index.js'
+import { setOnline } from '#core/device/index.js'
+import { loadAlbums, removeAlbum } from '#core/library/index.js'
+import {
+  reportPosition, selectLoop, setCurrentTake, setLoop, startPlayback, startScrub, toggleClick
+} from '#core/player/index.js'
+import { rejectMutation, selectMutations } from '#core/queue/index.js'
+import { startSession } from '#core/session/index.js'
+import { createAppStore } from '#core/store.js'
+import { receiveTakeDetails } from '#core/take-data/index.js'
+import { selectToast } from '#core/toasts/index.js'
+import { buildLocalTake } from '#core/uploads/index.js'
+import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
+import { ReturnedCommentSheet } from '#views/components/comments/returned-comment-sheet.jsx'
+import { StackNavigator } from '#views/navigation/index.js'
+import { PlayerPage } from '#views/pages/player/player-page.jsx'
+
+jest.useFakeTimers()
+
+// Each render of a comment row formats its age once.
+const mockFormatAge = jest.fn(() => '2 h')
+jest.mock('#views/hooks/use-formatters.js', () => {
+  const { useFormatters } = jest.requireActual('#views/hooks/use-formatters.js')
+  return { useFormatters: () => ({ ...useFormatters(), formatAge: mockFormatAge }) }
+})
+
+const ROUTES = [{ path: '/', Component: PlayerPage }]
+const USER = { id: 'mara', displayName: 'Mara', plan: 'free', usedMs: 0 }
+const TAKE_FIELDS = {
+  id: 'take',
+  albumId: 'album',
+  trackId: 'track',
+  uploaderId: USER.id,
+  name: 'Take 4',
+  recordedAt: '2026-01-05T20:14:00.000Z',
+  durationMs: 222_000
+}
+const ALBUM = {
+  id: 'album',
+  title: 'Spring EP',
+  members: [USER],
+  tracksById: { track: { id: 'track', albumId: 'album', title: 'Night Bus' } },
+  takesById: { take: { ...buildLocalTake(TAKE_FIELDS), status: 'ready' } }
+}
+const takeId = TAKE_FIELDS.id
+
+function buildComment (body, fields) {
+  return { id: body, takeId, body, atMs: 83_000, authorName: 'Javi', done: false, ...fields }
+}
+
+/** Renders the Player on the real reducers, without sagas, after dispatching `actions`. */
+async function renderPlayer (...actions) {
+  const { store } = createAppStore({})
+  const setupActions = [
+    startSession({ token: 'token', user: USER }),
+    loadAlbums({ album: ALBUM }),
+    setCurrentTake({ takeId, isPlaying: false })
+  ]
+  for (const action of [...setupActions, ...actions]) store.dispatch(action)
+  renderView(
+    <Provider store={store}>
+      <StackNavigator routes={ROUTES} />
+      <ReturnedCommentSheet />
+    </Provider>
+  )
+  await finishAnimations()
+  return store
+}
+
+function renderComments (...comments) {
+  return renderPlayer(receiveComments({ takeId, comments }))
+}
+
+async function pressByRole (role, name) {
+  fireEvent.press(screen.getByRole(role, { name }))
+  await finishAnimations()
+}
+
+describe('the panel', () => {
+  test('a screen reader moves a loop handle', async () => {
+    const store = await renderPlayer(setLoop({ startMs: 1000, endMs: 5000 }))
+
+    const event = { nativeEvent: { actionName: 'increment' } }
+    fireEvent(screen.getByLabelText('Loop end'), 'accessibilityAction', event)
+
+    expect(selectLoop(store.getState())).toEqual({ startMs: 1000, endMs: 5500 })
+  })
+
+  test('only Android lists the cast settings', async () => {
+    await renderPlayer()
+
+    await pressByRole('button', 'More actions')
+
+    expect(Boolean(screen.queryByText('Cast settings'))).toBe(Platform.OS === 'android')
+  })
+
+  test('the click settings change the take to double time', async () => {
+    const details = receiveTakeDetails({ takeId, peaks: [1], beats: [0, 500, 1000] })
+    const store = await renderPlayer(details, toggleClick())
+    await pressByRole('button', 'More actions')
+    await pressByRole('button', 'Click settings')
+
+    await pressByRole('radio', 'Double time')
+
+    expect(selectMutations(store.getState())[0].payload.changes.beatRateMultiplier).toBe(2)
+  })
+
+  test('an uncached take is available when online', async () => {
+    await renderPlayer(setOnline(false))
+
+    expect(screen.getByText('Available when online')).toBeOnTheScreen()
+  })
+
+  test('says so when the album is lost', async () => {
+    const store = await renderPlayer()
+
+    await act(async () => store.dispatch(removeAlbum(ALBUM.id)))
+
+    expect(screen.getByText('This take is no longer here')).toBeOnTheScreen()
+  })
+})
+
+describe('comments', () => {
+  test('done comments can be hidden', async () => {
+    await renderComments(buildComment('late snare'), buildComment('flat', { done: true }))
+
+    await pressByRole('button', /1\sopen/)
+    await pressByRole('radio', 'Hide done comments')
+
+    expect(screen.queryByText('flat')).toBeNull()
+    expect(screen.getByText('late snare')).toBeOnTheScreen()
+  })
+
+  test("only the user's own comment can be edited", async () => {
+    await renderComments(buildComment('late snare'), buildComment('mine', { authorId: USER.id }))
+
+    expect(screen.getAllByLabelText('Edit or delete your comment')).toHaveLength(1)
+  })
+
+  test('a reply outlasts its deleted parent', async () => {
+    const parent = buildComment('', { id: 'parent', isDeleted: true })
+
+    await renderComments(parent, buildComment('Heard it', { parentId: parent.id }))
+
+    expect(screen.getByText('This comment was deleted.')).toBeOnTheScreen()
+    expect(screen.getByText('Heard it')).toBeOnTheScreen()
+  })
+
+  test('playing, looping and scrubbing render no row', async () => {
+    const store = await renderComments(buildComment('late snare'))
+    const loop = { startMs: 80_000, endMs: 90_000 }
+    mockFormatAge.mockClear()
+
+    for (const action of [startPlayback(), reportPosition(82_800), setLoop(loop), startScrub()]) {
+      await act(async () => store.dispatch(action))
+      await finishAnimations()
+    }
+
+    expect(mockFormatAge).not.toHaveBeenCalled()
+  })
+
+  test('an incoming comment renders only its own row', async () => {
+    const store = await renderComments(buildComment('late snare'), buildComment('flat'))
+    mockFormatAge.mockClear()
+
+    await act(async () => store.dispatch(receiveComment(buildComment('new', { atMs: 90_000 }))))
+
+    expect(mockFormatAge).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('the composer', () => {
+  test('a nudge stops at the start of the take', async () => {
+    const store = await renderPlayer(showCommentDraft({ takeId, atMs: 400, body: '' }))
+
+    await pressByRole('button', 'One second earlier')
+
+    expect(selectOpenCommentDraft(store.getState()).atMs).toBe(0)
+  })
+
+  test('a comment over the limit cannot be posted', async () => {
+    await renderPlayer(showCommentDraft({ takeId, atMs: 0, body: '' }))
+
+    fireEvent.changeText(screen.getByLabelText('Your comment'), 'a'.repeat(MAX_COMMENT_LENGTH + 1))
+
+    expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled()
+    expect(screen.getByText('Use 2000 characters or fewer.')).toBeOnTheScreen()
+  })
+
+  test('discarding a returned comment can be undone', async () => {
+    const mutation = { id: 'mutation', payload: { body: 'late snare' } }
+    const store = await renderPlayer(rejectMutation({ mutation, errorCode: 'not_found' }))
+    await pressByRole('button', 'Discard')
+
+    await act(async () => store.dispatch(selectToast(store.getState()).button.action))
+
+    expect(selectReturnedComment(store.getState()).body).toBe('late snare')
+  })
+})
