@@ -136,7 +136,7 @@ export async function captureSettings ({ t, openPhone, captureScreen }) {
     await phone.page.getByRole('dialog').waitFor({ state: 'hidden' })
   }
 
-  await getButton('settings.title').tap()
+  await getButton('library.settings').tap()
   await getRow('settings.storage').waitFor()
   await captureScreen(phone, 'settings')
 
@@ -172,7 +172,7 @@ export async function captureSettingsNotices ({ harness, t, openPhone, captureSc
   await waitUntil('the download', async () => (await phone.listFilePaths()).some(isAacPath))
   await phone.updateSettings({ deniesNotifications: true, isOffline: true })
   await phone.restartApp()
-  await getButton('settings.title').tap()
+  await getButton('library.settings').tap()
   await getControl('switch', 'settings.newTakes').tap()
   await captureScreen(phone, 'settings-notifications-denied')
 

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { parseLink } from '@takesheet/common/links.js'
+import { truncateText } from '@takesheet/common/text.js'
 import {
   all, call, put, race, take as takeAction, takeEvery, takeLatest
 } from 'redux-saga/effects'
@@ -19,6 +20,10 @@ import {
 } from '#core/utils/saga-effects.js'
 
 import { receivePushMessage, setPushPermissionStatus } from './slice.js'
+
+// In code points. A longer message would make the toast cover a small screen.
+const MAX_TOAST_TITLE_LENGTH = 40
+const MAX_TOAST_BODY_LENGTH = 100
 
 const selectHasSharedAlbum = createSelector(
   [selectAlbums],
@@ -40,7 +45,7 @@ function * requestPermissionAfterSharing () {
   yield put(setPushPermissionStatus(yield call(push.requestPermission)))
 }
 
-/** A token needs no permission, so allowing notifications in the system's settings just works. */
+/** A token needs no permission, so allowing notifications in the system's settings suffices. */
 function * sendDeviceToken (locale) {
   const push = yield call(getService, 'push')
   const deviceToken = yield call(push.getDeviceToken)
@@ -71,12 +76,21 @@ function selectCanShowMessage (state) {
   return !selectIsRecorderBusy(state) && selectToast(state)?.button?.labelKey !== 'common.undo'
 }
 
+function formatExcerpt (text, maxLength) {
+  const line = text.replace(/\s+/g, ' ')
+  const excerpt = truncateText(line, maxLength)
+  return excerpt === line ? line : `${excerpt}…`
+}
+
 function * showMessageToast ({ payload: { title, body, url } }) {
   yield call(waitForState, selectCanShowMessage)
   const link = parseLink(url ?? '')
   yield put(showToast({
     messageKey: 'notifications.toast',
-    values: { title, body },
+    values: {
+      title: formatExcerpt(title, MAX_TOAST_TITLE_LENGTH),
+      body: formatExcerpt(body, MAX_TOAST_BODY_LENGTH)
+    },
     button: link && { labelKey: 'notifications.open', action: openLink(link) }
   }))
 }

@@ -24,10 +24,10 @@ export default {
 
   sessionExpired: 'Seanss lõppes. Logi uuesti sisse; saatmata asjad on selles telefonis alles.',
   waiting: {
-    invite: 'Sind ootab kutse albumisse. Selle nägemiseks logi sisse.',
-    seat: 'Õpetaja pakub sulle kohta. Selle saamiseks logi sisse.',
-    files_one: '{{count}} fail on ootel. Importimiseks logi sisse.',
-    files_other: '{{count}} faili on ootel. Importimiseks logi sisse.'
+    invite: 'Sind ootab kutse albumisse.\nSelle nägemiseks logi sisse.',
+    seat: 'Õpetaja pakub sulle kohta.\nSelle saamiseks logi sisse.',
+    files_one: '{{count}} fail on ootel.\nImportimiseks logi sisse.',
+    files_other: '{{count}} faili on ootel.\nImportimiseks logi sisse.'
   },
 
   nameTitle: 'Kuidas bänd sind kutsub?',

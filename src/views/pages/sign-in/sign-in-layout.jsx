@@ -12,7 +12,7 @@ import { HeroArtwork } from './hero-artwork.jsx'
 const MARGIN = SPACING.xl
 const TAGLINE_LINE_HEIGHT = 36
 const TAGLINE_HEIGHT = 2 * TAGLINE_LINE_HEIGHT + MARGIN
-const MIN_ARTWORK_HEIGHT = 96
+const MIN_ARTWORK_HEIGHT = 84
 const MAX_ARTWORK_HEIGHT = 200
 // With the top margin, the field's label and one line of error text.
 const FIELD_AND_BUTTON_HEIGHT = 184

@@ -1,0 +1,148 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Button, Platform, View } from 'react-native'
+
+import { sendHttpRequest } from '#core/api/client.js'
+import { ApiError } from '#core/api/index.js'
+import { encodeStoredValue } from '#core/storage/index.js'
+import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
+import { createFakeServices } from '#test/helpers/services/index.js'
+import { App } from '#views/app.jsx'
+
+jest.useFakeTimers()
+jest.mock('#core/api/client.js')
+jest.mock('socket.io-client', () => ({ io: () => ({ active: true, on () {}, disconnect () {} }) }))
+
+const TOKEN = 'abcdefghijklmnopqrstuv'
+const USER = {
+  id: 'mara',
+  displayName: 'Mara',
+  email: 'mara@example.com',
+  plan: 'free',
+  usedMs: 0,
+  notifiesOnTake: true
+}
+const COMPONENTS = {
+  LinearGradient: View,
+  StreamPlayerHost: View,
+  PlatformSignInButton: ({ label, onPress }) => <Button title={label} onPress={onPress} />
+}
+
+/** `responsesByPath` holds bodies or ApiErrors. Any other path is unreachable. */
+async function launchApp ({ user, responsesByPath = {}, deviceState } = {}) {
+  sendHttpRequest.mockImplementation(async (connection, { path }) => {
+    const response = responsesByPath[path] ?? new ApiError({ code: 'offline' })
+    if (response instanceof ApiError) throw response
+    return response
+  })
+  const services = createFakeServices({ serverUrl: 'https://server.test', platform: Platform.OS })
+  const secret = user ? encodeStoredValue({ token: 'token', user }) : null
+  Object.assign(services.device, { secret }, deviceState)
+  render(<App services={{ ...services, components: COMPONENTS }} />)
+  await finishAnimations()
+  return services
+}
+
+async function pressControl (name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }))
+  await finishAnimations()
+}
+
+async function submitEmail (text) {
+  fireEvent.changeText(screen.getByLabelText('Email'), text)
+  await pressControl('Email me a sign-in link')
+}
+
+test('shows the error beside an incomplete address, and sends nothing', async () => {
+  await launchApp()
+
+  await submitEmail('mara@example')
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter an address like you@example.com.')
+  expect(sendHttpRequest).not.toHaveBeenCalled()
+})
+
+test('offers Retry while the server is unreachable', async () => {
+  const responsesByPath = {}
+  await launchApp({ responsesByPath })
+  await submitEmail(USER.email)
+
+  responsesByPath['/auth/magic-links'] = {}
+  await pressControl('Retry')
+
+  expect(screen.getByText('Check your email')).toBeOnTheScreen()
+})
+
+test('keeps the typed address for a correction', async () => {
+  await launchApp({ responsesByPath: { '/auth/magic-links': {} } })
+  await submitEmail('mraa@example.com')
+
+  await pressControl('Change address')
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('mraa@example.com')
+})
+
+test('accepts an invite link in the email field', async () => {
+  await launchApp()
+
+  await submitEmail(`Join us: https://server.test/invite/${TOKEN}`)
+
+  expect(screen.getByText(/An album invite is waiting/)).toBeOnTheScreen()
+})
+
+test('offers the sign-in of this platform', async () => {
+  await launchApp()
+
+  const name = Platform.select({ ios: 'Sign in with Apple', android: 'Sign in with Google' })
+  expect(screen.getByRole('button', { name: new RegExp(name, 'i') })).toBeOnTheScreen()
+})
+
+test('fills in the address after the session has expired', async () => {
+  const unauthorizedError = new ApiError({ code: 'unauthorized', status: 401 })
+
+  await launchApp({ user: USER, responsesByPath: { '/me': unauthorizedError } })
+
+  expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen()
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(USER.email)
+})
+
+test('shows the expiry message when the invite expires before Join', async () => {
+  const album = { id: 'ep', title: 'Spring EP', trackCount: 1, takeCount: 1, durationMs: 1000 }
+  const responsesByPath = {
+    [`/invites/${TOKEN}`]: { album, members: [USER], expiresAt: new Date().toISOString() },
+    [`/invites/${TOKEN}/join`]: new ApiError({ code: 'invite_expired', status: 410 })
+  }
+  const { controls } = await launchApp({ user: USER, responsesByPath })
+  act(() => controls.emitLink(`takesheet://invite/${TOKEN}`))
+  await finishAnimations()
+
+  await pressControl('Join album')
+
+  expect(screen.getByText('This link has expired, ask for a new one')).toBeOnTheScreen()
+})
+
+test('links to the system settings while notifications are denied', async () => {
+  const { device } = await launchApp({ user: USER, deviceState: { pushPermission: 'denied' } })
+  await pressControl('Settings')
+
+  await pressControl('Open Settings')
+
+  expect(device.openedSystemScreens).toEqual(['settings'])
+})
+
+test('warns about unsent edits before signing out', async () => {
+  await launchApp({ user: USER })
+  await pressControl('Settings')
+  await pressControl('New takes', 'switch')
+
+  await pressControl('Sign out')
+
+  expect(screen.getByText('Not sent yet: 1 edit')).toBeOnTheScreen()
+})
+
+test('shows the profile of an account without an email address', async () => {
+  await launchApp({ user: { ...USER, email: null } })
+
+  await pressControl('Settings')
+
+  expect(screen.getByText('No email address')).toBeOnTheScreen()
+})
