@@ -42,8 +42,8 @@ function * checkFreeSpace () {
 function * followProgress (capture) {
   const { recordId, meter } = capture
   const record = yield select(selectUploadRecord, recordId)
-  const hasTakeStarted = record.durationMs === 0 && meter.hasPassedDownbeat()
-  if (hasTakeStarted || record.trimStartMs !== meter.getTrimStartMs()) {
+  const isFirstTakeReport = record.durationMs === 0 && meter.hasPassedDownbeat()
+  if (isFirstTakeReport || record.trimStartMs !== meter.getTrimStartMs()) {
     yield call(storeMeasurements, capture)
   }
   if (meter.hasPassedDownbeat() && (yield select(selectRecorderPhase)) === 'countIn') {

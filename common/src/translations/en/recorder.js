@@ -54,7 +54,7 @@ export default {
   leftUnkept: 'Not kept yet. Your take is safe on this phone.',
 
   notices: {
-    unkept: 'This take is not kept yet.\n{{date}}',
+    unkept: 'Take not kept yet\n{{date}}',
     interrupted: 'A call or another app stopped the recording. Your take is safe.',
     diskFull: 'Recording stopped because this phone is almost full. Your take is safe.',
     stalled: 'The microphone stopped responding. What it recorded is safe.',

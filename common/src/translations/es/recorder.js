@@ -15,15 +15,15 @@ export default {
   faster: 'Más rápido',
   tapTempo: 'Marcar el tempo',
   click: 'Clic',
-  countIn: 'Cuenta previa',
+  countIn: 'Compases de cuenta previa',
   countInOff: 'No',
-  barCount_one: '{{count}} compás',
-  barCount_other: '{{count}} compases',
+  barCount_one: '{{count}}',
+  barCount_other: '{{count}}',
   headphoneWarnings: {
     silent: 'Sin auriculares. Tras la cuenta previa, el clic solo parpadea y no entra en tu toma.',
     aloud: 'Sin auriculares. El clic suena por el altavoz y se oirá en tu toma.'
   },
-  playAloud: 'Hacer que suene',
+  playAloud: 'Que suene',
   keepSilent: 'Silenciarlo',
 
   countInBar: 'Cuenta previa · compás {{barNumber}} de {{barCount}}',

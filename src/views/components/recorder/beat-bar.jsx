@@ -16,7 +16,7 @@ function BeatSegment ({ beatNumber, beatState }) {
 
   return (
     <View style={styles.segment}>
-      <Animated.View testID={`beat-${beatNumber}`} style={[styles.highlight, highlightStyle]} />
+      <Animated.View testID='beat-highlight' style={[styles.highlight, highlightStyle]} />
     </View>
   )
 }

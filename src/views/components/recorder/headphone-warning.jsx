@@ -6,6 +6,7 @@ import { selectClickMode, setClickAloud } from '#core/recorder/index.js'
 import { SIZES, SPACING } from '#styles/index.js'
 import { Icon, Text, Touchable } from '#views/components/index.js'
 
+const NO_BREAK_SPACE = '\u00a0'
 const ICON_BY_CLICK_MODE = { silent: 'headphones', aloud: 'volume-high' }
 
 /** Says what the click does without headphones. The whole warning is its link's touch target. */
@@ -30,7 +31,9 @@ export function HeadphoneWarning () {
       <Icon name={icon} size={22} colour={colour} />
       <Text variant='detail' colour={colour} style={styles.message}>
         {message}{' '}
-        <Text variant='detailBold' colour='accentText' style={styles.link}>{actionLabel}</Text>
+        <Text variant='detailBold' colour='accentText' style={styles.link}>
+          {actionLabel.replaceAll(' ', NO_BREAK_SPACE)}
+        </Text>
       </Text>
     </Touchable>
   )

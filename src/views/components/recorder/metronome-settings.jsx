@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   settings: { gap: SPACING.md, paddingTop: SPACING.xxl },
   compactSettings: { paddingTop: SPACING.xs },
   clickRow: { marginHorizontal: -PAGE_MARGIN },
-  countIn: { gap: SPACING.xs, paddingBottom: SPACING.sm }
+  countIn: { gap: SPACING.xs, paddingBottom: SPACING.md }
 })
