@@ -1,3 +1,4 @@
+import { setTimeout as waitForRealTimeout } from 'node:timers/promises'
 import { act, render } from '@testing-library/react-native'
 import { createInstance } from 'i18next'
 import { I18nextProvider } from 'react-i18next'
@@ -9,6 +10,9 @@ import { RootLayout } from '#views/layouts/index.js'
 
 const TIME_STEP_MS = 50
 const SETTLE_DURATION_MS = 1000
+
+// On import, Reanimated prepares its frame callbacks on a real timer, which fake timers never run.
+beforeAll(() => waitForRealTimeout(0))
 
 /** Renders a presentational `element` in English, with fake services and no store. */
 export function renderView (element) {
