@@ -3,6 +3,7 @@ import { PAGE_MARGIN, SIZES, SPACING, useTheme } from '#styles/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useIsFocused } from '#views/navigation/navigation-context.js'
 import { TextLink } from '../buttons/text-link.jsx'
+import { Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
 import { Text } from '../text/text.jsx'
 
@@ -12,22 +13,29 @@ const TOKENS_BY_TONE = {
   neutral: { text: 'textPrimary', fill: 'divider' }
 }
 
-/** A full-width notice with an optional action. `tone` is a key of TOKENS_BY_TONE. */
+/**
+ * A full-width notice. `tone` is a key of TOKENS_BY_TONE. `onAction` belongs to the link
+ * `actionLabel`, or without that label to the whole banner.
+ */
 export function Banner ({ message, icon, tone = 'warning', actionLabel, onAction, style }) {
   const { colours } = useTheme()
   const isFocused = useIsFocused()
   const { text, fill } = TOKENS_BY_TONE[tone]
+  const isPressable = Boolean(onAction) && !actionLabel
   useAnnouncement(isFocused ? message : null)
 
-  return (
+  const banner = (
     <View role='status' style={[styles.banner, { backgroundColor: colours[fill] }, style]}>
       {icon && <Icon name={icon} size={18} colour={text} />}
       <Text variant='detail' colour={text} style={styles.message}>{message}</Text>
       {Boolean(actionLabel) && (
         <TextLink label={actionLabel} variant='detailBold' colour={text} onPress={onAction} />
       )}
+      {isPressable && <Icon name='chevron-right' size={18} colour={text} />}
     </View>
   )
+  if (!isPressable) return banner
+  return <Touchable aria-label={message} onPress={onAction}>{banner}</Touchable>
 }
 
 const styles = StyleSheet.create({

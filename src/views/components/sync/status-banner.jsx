@@ -1,3 +1,37 @@
+import { useTranslation } from 'react-i18next'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
+
+import { PENDING_PATH, STORAGE_PATH, pushPage } from '#core/navigation/index.js'
+import { selectBannerStatus } from '#core/pending/index.js'
+import { Banner } from '#views/components/index.js'
+
+const OFFLINE_BANNER = { icon: 'cloud-off-outline', path: PENDING_PATH }
+const STUCK_BANNER = { icon: 'alert-circle-outline', path: PENDING_PATH }
+
+const BANNER_BY_KIND = {
+  offline: OFFLINE_BANNER,
+  offlineWithEdits: OFFLINE_BANNER,
+  offlineWithTakes: OFFLINE_BANNER,
+  overQuota: { icon: 'pause-circle-outline', path: STORAGE_PATH, actionKey: 'offline.fix' },
+  stuckEdits: STUCK_BANNER,
+  stuckTakes: STUCK_BANNER,
+  takesNeedSpace: { icon: 'pause-circle-outline', path: PENDING_PATH }
+}
+
+/** The one banner for being over the limit, offline or unable to send. It leads to the remedy. */
 export function StatusBanner () {
-  return null
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const status = useSelector(selectBannerStatus, shallowEqual)
+  if (!status) return null
+
+  const { icon, path, actionKey } = BANNER_BY_KIND[status.kind]
+  return (
+    <Banner
+      icon={icon}
+      message={t(`offline.banner.${status.kind}`, { count: status.count })}
+      actionLabel={actionKey && t(actionKey)}
+      onAction={() => dispatch(pushPage(path))}
+    />
+  )
 }

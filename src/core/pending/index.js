@@ -1,0 +1,2 @@
+export { getEditKind, getEditSubject } from './edits.js'
+export * from './selectors.js'
