@@ -151,6 +151,18 @@ test('Undo restores a track that a swipe deleted', async () => {
   await waitForOrder(() => fetchTracks(client, album), ['Intro', 'Outro'])
 })
 
+test('Undo restores a deleted album to the library', async () => {
+  const { phone, client } = await openAlbumWithTracks(['Intro'])
+  await getPageButton(phone, 'Album actions').tap()
+  await getSheetButton(phone, 'Delete album').tap()
+  await getFocusedPage(phone).getByText('Create an album or record a take').waitFor()
+
+  await phone.page.getByRole('button', { name: 'Undo' }).tap()
+
+  assert.match(await getAlbumItem(phone, 'Demos').innerText(), /\b1 track/)
+  await waitForOrder(() => fetchAlbums(client), ['Demos'])
+})
+
 test('search highlights a track and a person while offline', async () => {
   const { phone } = await openSharedLibrary()
   await phone.goOffline()

@@ -36,7 +36,7 @@ export default {
   downloadedMessage: 'Every take of this album plays offline.',
 
   members: 'Members',
-  membersDetail: 'Everyone here can listen, comment and add takes.',
+  membersDetail: 'Everyone can listen, comment and add takes.',
   you: 'You',
   creator: 'Created the album',
   unnamedMember: 'New member',

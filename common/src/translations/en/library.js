@@ -12,7 +12,7 @@ export default {
   sortAlbums: 'Sort albums',
   sortOrders: { manual: 'Manual', name: 'Name', recent: 'Recent' },
   sortDetails: {
-    manual: 'Hold an album, then drag it',
+    manual: 'Hold and drag an album',
     name: 'In alphabetical order',
     recent: 'Latest activity first'
   },

@@ -10,13 +10,17 @@ import { SHARE_ICON, useAlbumSharing } from './use-album-sharing.js'
 const TILE_SIZE = 32
 
 /** With `isOnCover`, the icon is on a light tile, which shows against any picture. */
-export function ShareAlbumButton ({ album, isOnCover = false, style }) {
+export function ShareAlbumButton ({
+  album,
+  isOnCover = false,
+  colour = isOnCover ? 'textOnPaper' : 'textMuted',
+  style
+}) {
   const { t } = useTranslation()
   const { colours } = useTheme()
   const styles = useStyles(createStyles)
   const { isSharing, startSharing } = useAlbumSharing(album.id)
   const hasSpinner = useDelayedFlag(isSharing)
-  const colour = isOnCover ? 'textOnPaper' : 'textMuted'
 
   return (
     <Touchable

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
 import { selectAlbumDownload } from '#core/albums/index.js'
-import { playAlbum } from '#core/player/index.js'
 import {
   BORDER_WIDTH, countColumns, countWrappedLines, getHitSlop, OPACITY, PAGE_MARGIN, SPACING,
   TEXT_STYLES, useStyles
 } from '#styles/index.js'
-import { Button, ButtonRow, Icon, ItemHeading, Text, Touchable } from '#views/components/index.js'
+import { Icon, ItemHeading, Text, Touchable } from '#views/components/index.js'
 import { AlbumCover } from '#views/components/library/album-cover.jsx'
 import { formatAlbumTotals } from '#views/components/library/album-texts.js'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { MemberAvatarRow } from '#views/components/library/member-avatar.jsx'
-import { SHARE_ICON, useAlbumSharing } from '#views/components/library/use-album-sharing.js'
 import { usePendingText } from '#views/components/library/use-pending-text.js'
 
+import { AlbumButtons } from './album-buttons.jsx'
 import { DownloadProgress } from './download-progress.jsx'
 import { useCoverSize } from './use-cover-size.js'
 
@@ -49,37 +48,6 @@ function AlbumTotals ({ album, summary }) {
         )}
       </View>
     </View>
-  )
-}
-
-function AlbumButtons ({ albumId, hasTakes, onNewTrack }) {
-  const { t } = useTranslation()
-  const dispatch = useDispatch()
-  const { isSharing, startSharing } = useAlbumSharing(albumId)
-
-  return (
-    <ButtonRow>
-      <Button
-        variant='solid'
-        icon='play'
-        label={t('album.play')}
-        aria-label={t('album.playAlbum')}
-        isDisabled={!hasTakes}
-        onPress={() => dispatch(playAlbum({ albumId }))}
-      />
-      <Button
-        icon={SHARE_ICON}
-        label={t('common.share')}
-        isBusy={isSharing}
-        onPress={startSharing}
-      />
-      <Button
-        icon='plus'
-        label={t('album.track')}
-        aria-label={t('album.newTrack')}
-        onPress={onNewTrack}
-      />
-    </ButtonRow>
   )
 }
 
@@ -117,7 +85,7 @@ export function AlbumHeader ({ album, summary, onOpenSheet }) {
         </View>
       </View>
       <AlbumButtons
-        albumId={album.id}
+        album={album}
         hasTakes={summary.takeCount > 0}
         onNewTrack={() => onOpenSheet('newTrack')}
       />

@@ -60,5 +60,5 @@ export const AlbumList = memo(function AlbumList ({ onPasteLink }) {
 })
 
 const styles = StyleSheet.create({
-  footer: { alignSelf: 'center', marginTop: SPACING.md }
+  footer: { alignSelf: 'center', gap: SPACING.sm, marginTop: SPACING.md }
 })

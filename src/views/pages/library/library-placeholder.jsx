@@ -17,7 +17,7 @@ const MIN_FULL_SIZE_HEIGHT = 700
 export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { height } = useWindowDimensions()
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT
   const hasSynced = useSelector(selectHasSynced)
   const errorCode = useSelector(selectSyncErrorCode)
 
@@ -26,7 +26,7 @@ export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
   if (!hasSynced) {
     return (
       <PlaceholderScrollView>
-        <SyncErrorState errorCode={errorCode} title={t('library.errorTitle')}>
+        <SyncErrorState isCompact={isCompact} errorCode={errorCode} title={t('library.errorTitle')}>
           <Button icon='plus' label={t('library.newAlbum')} onPress={onNewAlbum} />
         </SyncErrorState>
       </PlaceholderScrollView>
@@ -36,7 +36,7 @@ export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
   return (
     <PlaceholderScrollView>
       <EmptyState
-        isCompact={height < MIN_FULL_SIZE_HEIGHT}
+        isCompact={isCompact}
         title={t('library.emptyTitle')}
         message={t('library.emptyMessage')}
       >

@@ -1,8 +1,10 @@
 import { truncateText } from '@takesheet/common/text.js'
 import { useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { listFoldedWords, searchLibrary } from '#core/search/index.js'
+import { SPACING } from '#styles/index.js'
 import { EmptyState, List, SectionHeader } from '#views/components/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
@@ -30,6 +32,7 @@ function NoResults ({ query }) {
       icon='magnify'
       title={t('library.noResultsTitle')}
       message={t('library.noResultsMessage', { query: quotedQuery })}
+      style={styles.noResults}
     />
   )
 }
@@ -62,3 +65,7 @@ export function SearchResults ({ searchIndex, query }) {
     />
   )
 }
+
+const styles = StyleSheet.create({
+  noResults: { marginTop: SPACING.xl }
+})
