@@ -9,7 +9,6 @@ import { selectCurrentTake } from '#core/player/index.js'
 import { selectPreference, setPreferences } from '#core/preferences/index.js'
 import { openRecorder } from '#core/recorder/index.js'
 import { PAGE_MARGIN, SIZES, useStyles } from '#styles/index.js'
-import { PressLock } from '#views/components/buttons/touchable.jsx'
 import { Icon, Touchable } from '#views/components/index.js'
 import { useBottomInset } from '#views/layouts/index.js'
 
@@ -30,26 +29,29 @@ export function FloatingRecordButton ({ route, params }) {
   const oppositeSide = OPPOSITE_SIDES[side]
 
   const moveToSide = recordButtonSide => dispatch(setPreferences({ recordButtonSide }))
-  const { gesture, dragStyle, isDragging } = useSideDrag(side, moveToSide)
+  const { gesture, dragStyle, isSettling } = useSideDrag(side, moveToSide)
   const moveAction = {
     label: t(`recorder.moveButton.${oppositeSide}`),
     onPress: () => moveToSide(oppositeSide)
   }
 
+  /** The button follows the finger, so the end of a drag can also arrive as a press. */
+  function handlePress () {
+    if (!isSettling()) dispatch(openRecorder({ albumId, trackId }))
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View style={[styles.frame, { bottom }, dragStyle]}>
-        <PressLock isLocked={isDragging}>
-          <Touchable
-            aria-label={take ? t('recorder.recordNextTake') : t('recorder.recordTake')}
-            testID='floating-record-button'
-            screenReaderActions={[moveAction]}
-            onPress={() => dispatch(openRecorder({ albumId, trackId }))}
-            style={styles.button}
-          >
-            <Icon name='microphone' size={ICON_SIZE} colour='textOnAccent' />
-          </Touchable>
-        </PressLock>
+        <Touchable
+          aria-label={take ? t('recorder.recordNextTake') : t('recorder.recordTake')}
+          testID='floating-record-button'
+          screenReaderActions={[moveAction]}
+          onPress={handlePress}
+          style={styles.button}
+        >
+          <Icon name='microphone' size={ICON_SIZE} colour='textOnAccent' />
+        </Touchable>
       </Animated.View>
     </GestureDetector>
   )

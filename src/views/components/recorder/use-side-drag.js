@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { usePanGesture } from 'react-native-gesture-handler'
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { MOVE_TIMING, PAGE_MARGIN, SIZES } from '#styles/index.js'
+import { MOVE_DURATION_MS, MOVE_TIMING, PAGE_MARGIN, SIZES } from '#styles/index.js'
 
 const ACTIVATION_DISTANCE = 10
 /** A release counts as if the finger had kept its velocity for this long. */
@@ -17,7 +17,7 @@ export function useSideDrag (side, onSideChange) {
   const restingX = side === 'left' ? 0 : maxX
   const x = useSharedValue(restingX)
   const y = useSharedValue(0)
-  const [isDragging, setIsDragging] = useState(false)
+  const releaseTimeMs = useSharedValue(0)
 
   useEffect(() => {
     x.set(withTiming(restingX, MOVE_TIMING))
@@ -25,15 +25,15 @@ export function useSideDrag (side, onSideChange) {
 
   const gesture = usePanGesture({
     minDistance: ACTIVATION_DISTANCE,
-    onActivate: () => scheduleOnRN(setIsDragging, true),
     onUpdate: event => {
       x.set(restingX + event.translationX)
       y.set(event.translationY)
     },
     onDeactivate: event => {
       const isLeft = x.get() + event.velocityX * PROJECTION_SECONDS < maxX / 2
+      releaseTimeMs.set(Date.now())
       scheduleOnRN(onSideChange, isLeft ? 'left' : 'right')
-      x.set(withTiming(isLeft ? 0 : maxX, MOVE_TIMING, () => scheduleOnRN(setIsDragging, false)))
+      x.set(withTiming(isLeft ? 0 : maxX, MOVE_TIMING))
       y.set(withTiming(0, MOVE_TIMING))
     }
   })
@@ -41,5 +41,7 @@ export function useSideDrag (side, onSideChange) {
     transform: [{ translateX: x.get() }, { translateY: y.get() }]
   }))
 
-  return { gesture, dragStyle, isDragging }
+  const isSettling = () => Date.now() - releaseTimeMs.get() < MOVE_DURATION_MS
+
+  return { gesture, dragStyle, isSettling }
 }
