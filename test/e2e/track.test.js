@@ -62,7 +62,7 @@ test('11. Import', async () => {
 test('Undo restores a take that was deleted with a swipe', async () => {
   const owner = await createReadyTake(harness.server)
   const phone = await openTrack(owner)
-  await phone.swipeElement(getPageButton(phone, /^Take 1,/), { deltaX: -160 })
+  await phone.dragElement(getPageButton(phone, /^Take 1,/), { deltaX: -160 })
   await getPageButton(phone, 'Delete').tap()
   await waitForSnapshot(owner, ({ takes }) => takes.length === 0)
 

@@ -48,7 +48,7 @@ export async function captureTakes (context) {
   await captureScreen(phone, 'takes')
 
   await phone.goOffline()
-  await phone.swipeElement(phone.page.getByRole('button', { name: /^Take 4,/ }), { deltaX: -140 })
+  await phone.dragElement(phone.page.getByRole('button', { name: /^Take 4,/ }), { deltaX: -140 })
   await captureScreen(phone, 'offline-swipe')
 
   await tapButton(phone, t('track.sortTakes'))

@@ -20,6 +20,7 @@ export default {
   moreOptions_other: '{{count}} more. Search to find them.',
   noMatches: 'Nothing has that name.',
 
+  someone: 'Someone',
   onlyYou: 'Only you can hear it',
   audience_one: '{{names}} can hear it',
   audience_other: '{{names}} can hear it',

@@ -20,6 +20,7 @@ export default {
   moreOptions_other: 'Hay {{count}} más. Usa la búsqueda.',
   noMatches: 'No hay nada con ese nombre.',
 
+  someone: 'Alguien',
   onlyYou: 'Solo tú puedes oírla',
   audience_one: '{{names}} puede oírla',
   audience_other: '{{names}} pueden oírla',

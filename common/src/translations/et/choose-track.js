@@ -20,6 +20,7 @@ export default {
   moreOptions_other: 'Veel {{count}}. Kasuta otsingut.',
   noMatches: 'Sellise nimega pole midagi.',
 
+  someone: 'Keegi',
   onlyYou: 'Seda kuuled ainult sina',
   audience_one: 'Seda kuuleb {{names}}',
   audience_other: 'Seda kuulevad {{names}}',

@@ -11,7 +11,9 @@ export function AccessWarning ({ sourceAlbum, targetAlbum }) {
   const members = listMembersGainingAccess(sourceAlbum, targetAlbum)
   if (members.length === 0) return null
 
-  const names = formatNameList(members.map(member => member.displayName))
+  const names = formatNameList(
+    members.map(member => member.displayName ?? t('chooseTrack.someone'))
+  )
   return (
     <Banner
       icon='account-multiple-plus-outline'

@@ -1,3 +1,4 @@
+import { getFirstName } from '@takesheet/common/names.js'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
@@ -12,6 +13,8 @@ export function useAudienceText (album) {
   const otherMembers = album?.members.filter(member => member.id !== userId) ?? []
 
   if (otherMembers.length === 0) return t('chooseTrack.onlyYou')
-  const names = formatNameList(otherMembers.map(member => member.displayName))
+  const names = formatNameList(
+    otherMembers.map(member => getFirstName(member.displayName ?? t('chooseTrack.someone')))
+  )
   return t('chooseTrack.audience', { names, count: otherMembers.length })
 }

@@ -8,7 +8,7 @@ import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { IconTile } from '#views/components/artwork/icon-tile.jsx'
 import { Cover, Divider, IconButton, Text, Touchable } from '#views/components/index.js'
 
-import { describeItemLocation, describeItemSize } from './describe-item.js'
+import { describeItem } from './describe-item.js'
 
 const ICON_BY_TYPE = { track: 'music-note-outline', take: 'waveform' }
 const MAX_URGENT_DAY_COUNT = 3
@@ -19,14 +19,13 @@ export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu }
   const dayCount = countDaysLeft(item.deletedAt, Date.now())
   const daysLeft = t('trash.daysLeft', { count: dayCount })
   const daysLeftColour = dayCount <= MAX_URGENT_DAY_COUNT ? 'danger' : 'textMuted'
-  const location = describeItemLocation(t, item)
-  const size = describeItemSize(t, item)
+  const description = describeItem(t, item)
 
   return (
     <>
       <View style={styles.row}>
         <Touchable
-          aria-label={[item.title, location, size, daysLeft].filter(Boolean).join(', ')}
+          aria-label={[item.title, description, daysLeft].join(', ')}
           feedback='highlight'
           onPress={() => onOpenMenu(item)}
           style={styles.body}
@@ -36,11 +35,8 @@ export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu }
             : <IconTile icon={ICON_BY_TYPE[item.type]} size={SIZES.control} />}
           <View style={styles.text}>
             <Text variant='bodyBold' numberOfLines={1}>{item.title}</Text>
-            <Text variant='detail' colour='textMuted' numberOfLines={1}>{location}</Text>
-            <Text variant='detail' colour='textMuted'>
-              {size && `${size} · `}
-              <Text variant='detail' colour={daysLeftColour}>{daysLeft}</Text>
-            </Text>
+            <Text variant='detail' colour='textMuted' numberOfLines={2}>{description}</Text>
+            <Text variant='detail' colour={daysLeftColour}>{daysLeft}</Text>
           </View>
         </Touchable>
         {item.canRestore && (

@@ -5,7 +5,7 @@ import { eraseDeletedTake, exportTake } from '#core/takes/index.js'
 import { restoreDeletedItem } from '#core/trash/index.js'
 import { ActionSheet, ConfirmSheet, Text } from '#views/components/index.js'
 
-import { describeItemLocation, describeItemSize } from './describe-item.js'
+import { describeItem } from './describe-item.js'
 
 /** Shows the sheet of `item` that `sheetName` names: 'menu', 'erase', or none for null. */
 export function DeletedItemSheets ({ item, sheetName, onChangeSheet }) {
@@ -36,14 +36,13 @@ export function DeletedItemSheets ({ item, sheetName, onChangeSheet }) {
       onPress: () => onChangeSheet('erase')
     }
   ]
-  const details = [describeItemLocation(t, item), describeItemSize(t, item)]
 
   return (
     <>
       <ActionSheet
         isVisible={sheetName === 'menu'}
         title={title}
-        detail={details.filter(Boolean).join(' · ')}
+        detail={describeItem(t, item)}
         actions={actions}
         onClose={closeSheet}
       >

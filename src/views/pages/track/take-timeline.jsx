@@ -22,8 +22,11 @@ function StatusLabel ({ icon, label }) {
 
 function TimelineContent ({ take, status, isCurrent }) {
   if (status.isLabelInTimeline) return <StatusLabel icon={status.icon} label={status.label} />
-  if (status.state === 'uploading' || status.state === 'processing') {
-    return <ProgressBar fraction={status.fraction ?? 1} label={status.label} style={styles.fill} />
+  if (status.state === 'uploading') {
+    return <ProgressBar fraction={status.fraction} label={status.label} style={styles.fill} />
+  }
+  if (status.state === 'processing') {
+    return <ProgressBar fraction={1} colour='border' label={status.label} style={styles.fill} />
   }
 
   const waveformProps = { peaks: take.thumbnailPeaks, height: WAVEFORM_HEIGHT, style: styles.fill }
