@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit'
 
+import { billingSlice } from './billing/index.js'
 import { commentsSlice } from './comments/index.js'
 import { composerSlice } from './composer/index.js'
 import { deviceSlice } from './device/index.js'
@@ -12,7 +13,9 @@ import { notificationsSlice } from './notifications/index.js'
 import { playerSlice } from './player/index.js'
 import { preferencesSlice } from './preferences/index.js'
 import { queueSlice } from './queue/index.js'
+import { quotaSlice } from './quota/index.js'
 import { recorderSlice } from './recorder/index.js'
+import { seatsSlice } from './seats/index.js'
 import { clearSession, sessionSlice } from './session/index.js'
 import { signInSlice } from './sign-in/index.js'
 import { takeDataSlice } from './take-data/index.js'
@@ -21,9 +24,10 @@ import { trashSlice } from './trash/index.js'
 import { uploadsSlice } from './uploads/index.js'
 
 const reduceSlices = combineSlices(
-  commentsSlice, composerSlice, deviceSlice, downloadsSlice, imagesSlice, importsSlice,
-  librarySlice, navigationSlice, notificationsSlice, playerSlice, preferencesSlice, queueSlice,
-  recorderSlice, sessionSlice, signInSlice, takeDataSlice, toastsSlice, trashSlice, uploadsSlice
+  billingSlice, commentsSlice, composerSlice, deviceSlice, downloadsSlice, imagesSlice,
+  importsSlice, librarySlice, navigationSlice, notificationsSlice, playerSlice, preferencesSlice,
+  queueSlice, quotaSlice, recorderSlice, seatsSlice, sessionSlice, signInSlice, takeDataSlice,
+  toastsSlice, trashSlice, uploadsSlice
 )
 
 /** Only the device's own state outlasts a session, so the next account sees nothing of it. */

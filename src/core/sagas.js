@@ -17,6 +17,7 @@ import { watchPlayer } from './player/sagas.js'
 import { loadPreferences, watchPreferences } from './preferences/sagas.js'
 import { watchProfile } from './profile/sagas.js'
 import { loadQueue, watchQueue } from './queue/sagas.js'
+import { watchQuota } from './quota/sagas.js'
 import { watchRealtime } from './realtime/sagas.js'
 import { watchRecorder } from './recorder/sagas.js'
 import { watchSeats } from './seats/sagas.js'
@@ -36,8 +37,8 @@ import { superviseSaga } from './utils/saga-effects.js'
 const accountSagas = [
   watchAccount, watchAlbums, watchBilling, watchComments, watchComposer, watchDownloads,
   watchImages, watchImports, watchInvites, watchLibrary, watchNotifications, watchOpenTake,
-  watchPlayer, watchProfile, watchQueue, watchRealtime, watchRecorder, watchSeats, watchStoredState,
-  watchTakes, watchTracks, watchTrash, watchUploads
+  watchPlayer, watchProfile, watchQueue, watchQuota, watchRealtime, watchRecorder, watchSeats,
+  watchStoredState, watchTakes, watchTracks, watchTrash, watchUploads
 ]
 
 function * loadAccountData () {

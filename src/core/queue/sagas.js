@@ -95,6 +95,14 @@ export function * waitForQueue () {
   yield call(waitForState, selectIsQueueSettled)
 }
 
+/** Reads `path`, and again if an edit is confirmed meanwhile, which the response could predate. */
+export function * fetchCurrentResource (path) {
+  while (true) {
+    const [response] = yield race([call(sendRequest, { path }), takeAction(confirmMutation.match)])
+    if (response) return response
+  }
+}
+
 export function * showDeletionToast (title, undoAction) {
   yield put(showUndoToast({ messageKey: 'edits.deleted', values: { title }, undoAction }))
 }

@@ -29,3 +29,8 @@ export function waitForStorage () {
 export function fetchSnapshot (client, albumId) {
   return getResponseData(client.get(`/albums/${albumId}`))
 }
+
+/** Dispatches the action of an operation, and returns its `{ result }` or `{ errorCode }`. */
+export function runOperation (app, action) {
+  return new Promise(resolve => app.dispatch({ ...action, meta: { onSettled: resolve } }))
+}

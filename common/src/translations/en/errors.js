@@ -2,6 +2,7 @@ export default {
   offline: "Can't reach Takesheet. Check your connection and try again.",
   unexpected: 'Something went wrong. Try again.',
   phone_storage_full: 'This phone is out of space. Free some up and try again.',
+  purchase_failed: "The purchase didn't go through. Try again.",
   download_failed: 'The download failed. Try again.',
   already_signed_in: "You're already signed in. Sign out first to use another account.",
   invalid_request: "That couldn't be saved. Check what you typed and try again.",

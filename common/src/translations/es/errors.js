@@ -2,6 +2,7 @@ export default {
   offline: 'No se puede conectar con Takesheet. Revisa tu conexión y vuelve a intentarlo.',
   unexpected: 'Algo ha fallado. Vuelve a intentarlo.',
   phone_storage_full: 'Este teléfono no tiene espacio. Libera un poco y vuelve a intentarlo.',
+  purchase_failed: 'La compra no se ha completado. Vuelve a intentarlo.',
   download_failed: 'La descarga ha fallado. Vuelve a intentarlo.',
   already_signed_in: 'Ya has iniciado sesión. Ciérrala para usar otra cuenta.',
   invalid_request: 'No se ha podido guardar. Revisa lo que has escrito y vuelve a intentarlo.',

@@ -2,6 +2,7 @@ export default {
   offline: 'Takesheetiga ei saa ühendust. Kontrolli ühendust ja proovi uuesti.',
   unexpected: 'Midagi läks valesti. Proovi uuesti.',
   phone_storage_full: 'Telefonis pole ruumi. Vabasta ruumi ja proovi uuesti.',
+  purchase_failed: 'Ost ei õnnestunud. Proovi uuesti.',
   download_failed: 'Allalaadimine ebaõnnestus. Proovi uuesti.',
   already_signed_in: 'Oled juba sisse logitud. Teise konto kasutamiseks logi enne välja.',
   invalid_request: 'Seda ei saanud salvestada. Kontrolli sisestatut ja proovi uuesti.',

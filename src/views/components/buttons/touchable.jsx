@@ -2,7 +2,7 @@ import { createContext, useContext, useRef } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import { OPACITY, useStyles } from '#styles/index.js'
 
-const DOUBLE_PRESS_INTERVAL_MS = 500
+export const DOUBLE_PRESS_INTERVAL_MS = 500
 
 const PressLockContext = createContext(false)
 

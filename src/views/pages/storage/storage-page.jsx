@@ -1,3 +1,116 @@
+import { useCallback, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { manageSubscriptions } from '#core/billing/index.js'
+import { SETTINGS_PATH, getSeatCodePath, pushPage } from '#core/navigation/index.js'
+import { selectLargestOwnTakes } from '#core/quota/index.js'
+import { deleteTakeWithUndo } from '#core/takes/index.js'
+import { DOUBLE_PRESS_INTERVAL_MS } from '#views/components/buttons/touchable.jsx'
+import { ActionSheet, EmptyState, IconButton, List } from '#views/components/index.js'
+import { usePullToRefresh } from '#views/components/library/use-pull-to-refresh.js'
+import { PageHeader, PageLayout } from '#views/layouts/index.js'
+
+import { OwnTakeRow, OwnTakeSheets } from './own-take.jsx'
+import { StorageHeader } from './storage-header.jsx'
+
+function NoTakesState () {
+  const { t } = useTranslation()
+  return (
+    <EmptyState
+      isCompact
+      icon='waveform'
+      title={t('plan.noTakesTitle')}
+      message={t('plan.noTakesMessage')}
+    />
+  )
+}
+
+/** A user whose renewal failed has the free plan, and still needs the store's settings. */
+function StorageMenu () {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [isVisible, setIsVisible] = useState(false)
+  const actions = [
+    {
+      icon: 'open-in-new',
+      label: t('plan.manage'),
+      onPress: () => dispatch(manageSubscriptions())
+    },
+    {
+      icon: 'ticket-confirmation-outline',
+      label: t('settings.enterSeatCode'),
+      onPress: () => dispatch(pushPage(getSeatCodePath('')))
+    }
+  ]
+
+  return (
+    <>
+      <IconButton
+        icon='dots-horizontal'
+        label={t('common.moreActions')}
+        onPress={() => setIsVisible(true)}
+      />
+      <ActionSheet
+        isVisible={isVisible}
+        title={t('settings.storage')}
+        actions={actions}
+        onClose={() => setIsVisible(false)}
+      />
+    </>
+  )
+}
+
+/** The next row moves under the finger, so a double press would delete that take too. */
+function useTakeDeletion () {
+  const dispatch = useDispatch()
+  const lastDeletionMsRef = useRef(-Infinity)
+
+  return useCallback(({ id, albumId, name }) => {
+    if (performance.now() - lastDeletionMsRef.current < DOUBLE_PRESS_INTERVAL_MS) return
+    lastDeletionMsRef.current = performance.now()
+    dispatch(deleteTakeWithUndo({ albumId, takeId: id, title: name }))
+  }, [dispatch])
+}
+
 export function StoragePage () {
-  return null
+  const { t } = useTranslation()
+  const takes = useSelector(selectLargestOwnTakes)
+  const refreshProps = usePullToRefresh()
+  const deleteTake = useTakeDeletion()
+  const [sheet, setSheet] = useState({})
+
+  const openMenu = useCallback(take => setSheet({ take, name: 'menu' }), [])
+  const renderItem = useCallback(
+    ({ item }) => <OwnTakeRow take={item} onOpenMenu={openMenu} onDelete={deleteTake} />,
+    [deleteTake, openMenu]
+  )
+
+  const header = (
+    <PageHeader
+      backLabel={t('settings.title')}
+      backPath={SETTINGS_PATH}
+      actions={<StorageMenu />}
+    />
+  )
+
+  return (
+    <PageLayout header={header}>
+      <List
+        data={takes}
+        renderItem={renderItem}
+        ListHeaderComponent={StorageHeader}
+        ListEmptyComponent={NoTakesState}
+        {...refreshProps}
+      />
+      {sheet.take && (
+        <OwnTakeSheets
+          take={sheet.take}
+          sheetName={sheet.name}
+          onChangeSheet={name => setSheet({ take: sheet.take, name })}
+          onDelete={deleteTake}
+        />
+      )}
+    </PageLayout>
+  )
 }

@@ -1,0 +1,2 @@
+export { parseSeatCode } from './parse-seat-code.js'
+export * from './slice.js'
