@@ -16,6 +16,7 @@ import { startPreviewServer } from './server/preview-server.js'
 import { createPushRelay } from './server/push-relay.js'
 import { createSignedInClient, createTestSession } from './server/test-sessions.js'
 import { registerViteFiles } from './server/vite-files.js'
+import { describeStartError } from './start-error.js'
 
 const ALL_INTERFACES = '0.0.0.0'
 
@@ -79,12 +80,6 @@ Takesheet is running. Ctrl+C stops it.
   Preview  ${preview.url}
   API      ${context.config.publicUrl}
 `)
-}
-
-function describeStartError (error) {
-  if (error.code !== 'EADDRINUSE') return error.stack
-  const variableName = error.port === Number(PORT) ? 'PORT' : 'PREVIEW_PORT'
-  return `Port ${error.port} is in use. Stop what uses it, or set ${variableName} to another.`
 }
 
 await requirePrerequisites([checkPostgresql, checkFfmpeg])
