@@ -110,6 +110,17 @@ test('closing the Recorder stops the recording, and offers it on the next openin
   assertDraftIsOffered(app, record)
 })
 
+test('reminds of a draft that was left, until the Recorder opens again', async () => {
+  const app = await startApp(owner)
+  await recordDraft(app)
+  app.dispatch(closeRecorder())
+  assert.equal(app.selectState(selectToast).messageKey, 'recorder.leftUnkept')
+
+  app.dispatch(openRecorder())
+
+  assert.equal(app.selectState(selectToast), null)
+})
+
 test('a postponed draft is offered on the next opening', async () => {
   const app = await startApp(owner)
   const record = await recordDraft(app)

@@ -4,12 +4,12 @@ import { call, put, race, select, take as takeAction } from 'redux-saga/effects'
 import { selectTrack } from '#core/library/index.js'
 import { RECORDER_PATH, getTrackStack, pushPage, resetStack } from '#core/navigation/index.js'
 import { closeDraft, openDraft, selectLoadedDurationMs } from '#core/player/index.js'
-import { selectToast, showToast, showUndoToast } from '#core/toasts/index.js'
+import { dismissToast, selectToast, showToast, showUndoToast } from '#core/toasts/index.js'
 import { selectUploadRecord, updateUploadRecord } from '#core/uploads/index.js'
 import { deleteUploadRecord } from '#core/uploads/record-sagas.js'
 import { waitForChange, waitForState } from '#core/utils/saga-effects.js'
 
-import { undoDiscard } from './actions.js'
+import { openRecorder, undoDiscard } from './actions.js'
 import { attemptTask } from './device-sagas.js'
 import { selectNextDraft, selectRecorderRecord } from './selectors.js'
 import {
@@ -40,6 +40,18 @@ export function * loadDraft (id) {
 export function * offerNextDraft () {
   const draft = yield select(selectNextDraft)
   yield put(draft ? enterReviewPhase({ recordId: draft.id, notice: 'unkept' }) : enterReadyPhase())
+}
+
+/** Tells a user who has left the Recorder that its take still awaits keep or discard. */
+export function * showDraftReminder () {
+  const record = yield select(selectRecorderRecord)
+  if (record?.stage !== 'draft' || (yield select(selectRecorderPhase)) === 'countIn') return
+  const { payload: toast } = yield put(showToast({
+    messageKey: 'recorder.leftUnkept',
+    button: { labelKey: 'recorder.review', action: openRecorder() }
+  }))
+  yield call(waitForState, selectIsRecorderOpen)
+  yield put(dismissToast(toast.id))
 }
 
 export function * leaveReview ({ payload: { albumId, trackId, name, shouldRecordAnother } }) {

@@ -14,11 +14,12 @@ import { recordTake } from './capture-sagas.js'
 import { playPreview, selectIsPreviewAudible } from './click-sagas.js'
 import { attemptTask, followDevice } from './device-sagas.js'
 import {
-  discardReviewedDraft, leaveReview, loadDraft, offerNextDraft, selectReviewedDraftId
+  discardReviewedDraft, leaveReview, loadDraft, offerNextDraft, selectReviewedDraftId,
+  showDraftReminder
 } from './review-sagas.js'
 import { selectNextDraft } from './selectors.js'
 import {
-  selectIsCapturing, selectIsRecorderOpen, setRecorderDestination, showRecorder
+  closeRecorder, selectIsCapturing, selectIsRecorderOpen, setRecorderDestination, showRecorder
 } from './slice.js'
 
 function * activateRecorder () {
@@ -39,6 +40,8 @@ function * handleOpen ({ payload: { albumId, trackId, shouldStart } = {} }) {
 }
 
 function * offerDraftsAtLaunch () {
+  // A restart after an uncaught error has stopped the recorder, but not changed the phase.
+  if (yield select(selectIsCapturing)) return yield call(offerNextDraft)
   const draft = yield select(selectNextDraft)
   if (!draft) return
   yield call(waitForState, state => selectUser(state).displayName)
@@ -58,6 +61,7 @@ export function * watchRecorder () {
   yield all([
     takeLatest(openRecorder.match, handleOpen),
     takeEvery(focusRecorder.match, activateRecorder),
+    takeLatest(closeRecorder.match, showDraftReminder),
     takeLeading(startRecording.match, recordTake),
     takeEvery(finishReview.match, leaveReview),
     takeEvery(discardDraft.match, discardReviewedDraft),

@@ -48,7 +48,7 @@ export default {
   keepHint: 'Enne seda ei laadita midagi üles.',
   later: 'Hiljem',
   review: 'Ava',
-  saved: '{{name}} on salvestatud loosse {{title}}',
+  saved: '{{name}} lisati loosse {{title}}',
   discarded: 'Võte on ära visatud',
   leftUnkept: 'Võte ootab selles telefonis sinu otsust.',
 

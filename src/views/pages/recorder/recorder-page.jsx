@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import {
-  closeRecorder, discardDraft, focusRecorder, openRecorder, selectIsCapturing,
-  selectIsMicrophoneDenied, selectRecorderPhase, selectRecorderRecord, startRecording,
-  stopRecording
+  closeRecorder, discardDraft, focusRecorder, selectIsCapturing, selectIsMicrophoneDenied,
+  selectRecorderPhase, selectRecorderRecord, startRecording, stopRecording
 } from '#core/recorder/index.js'
-import { showToast } from '#core/toasts/index.js'
 import { DarkSurface } from '#views/components/index.js'
 import { ListenBack } from '#views/components/recorder/listen-back.jsx'
 import { LiveRecording } from '#views/components/recorder/live-recording.jsx'
@@ -21,11 +19,6 @@ import { KeepSheet } from './keep-sheet.jsx'
 import { MicrophoneDenied } from './microphone-denied.jsx'
 import { RecorderHeader } from './recorder-header.jsx'
 import { ReviewButtons } from './review-buttons.jsx'
-
-const UNKEPT_TOAST = {
-  messageKey: 'recorder.leftUnkept',
-  button: { labelKey: 'recorder.review', action: openRecorder() }
-}
 
 function selectReviewedRecord (state) {
   return selectRecorderPhase(state) === 'review' ? selectRecorderRecord(state) : undefined
@@ -56,13 +49,12 @@ export function RecorderPage () {
   if (isSheetOpen && !record) setIsSheetOpen(false)
 
   function handleClose () {
-    if (isCapturing) return dispatch(stopRecording())
-    if (record?.stage === 'draft') dispatch(showToast(UNKEPT_TOAST))
-    goBack()
+    if (isCapturing) dispatch(stopRecording())
+    else goBack()
   }
 
   useOpenState()
-  useBackInterceptor(isReady ? null : handleClose)
+  useBackInterceptor(isCapturing ? handleClose : null)
 
   const recordButton = !isDenied && (
     <RecordButton
