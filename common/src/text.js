@@ -26,6 +26,12 @@ export function truncateText (text, maxLength) {
   return [...text].slice(0, maxLength).join('')
 }
 
+/** Like `truncateText`, and appends an ellipsis to text that it shortens. */
+export function buildExcerpt (text, maxLength) {
+  const excerpt = truncateText(text, maxLength)
+  return excerpt === text ? text : `${excerpt}…`
+}
+
 /** Orders two strings by code unit. That is chronological for ISO 8601 timestamps in UTC. */
 export function compareStrings (first, second) {
   if (first === second) return 0

@@ -122,6 +122,19 @@ test('a chosen language applies at once and is saved to the account', async () =
   await waitUntil('the locale', async () => (await client.get('/me')).data.locale === 'et')
 })
 
+test('an account from platform sign-in can be deleted in Settings', async () => {
+  const phone = await openPhone()
+  await phone.getButton('signIn.providers.apple').tap()
+  await phone.page.getByRole('button', { name: 'Continue' }).tap()
+  await phone.getButton('library.settings').tap()
+  await phone.getRow('settings.deleteAccount').tap()
+
+  await phone.getSheetButton('settings.confirmDeletion').tap()
+
+  await phone.getField('signIn.email').tap()
+  assert.deepEqual(await server.database('identities'), [])
+})
+
 test('tapping a notification opens the take at the time of the comment', async () => {
   const owner = await createReadyTake(server, { durationMs: 5000 })
   const { user } = await createMember(server, owner)

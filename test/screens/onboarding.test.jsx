@@ -86,7 +86,7 @@ test('accepts an invite link in the email field', async () => {
 
   await submitEmail(`Join us: https://server.test/invite/${TOKEN}`)
 
-  expect(screen.getByText(/An album invite is waiting/)).toBeOnTheScreen()
+  expect(screen.getByText(/An invite is waiting/)).toBeOnTheScreen()
 })
 
 test('offers the sign-in of this platform', async () => {

@@ -7,9 +7,9 @@ import { shareAlbum } from '#core/albums/index.js'
 import { openLink } from '#core/links/index.js'
 import { selectIsPushDenied } from '#core/notifications/index.js'
 import { updateProfile } from '#core/profile/index.js'
-import { openRecorder, selectIsRecorderBusy } from '#core/recorder/index.js'
 import { signOut } from '#core/session/index.js'
 import { dismissToast, selectToast, showUndoToast } from '#core/toasts/index.js'
+import { startTake } from '#test/helpers/app/app-recorder.js'
 import { failRequests, startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import { waitForPushToken } from '#test/helpers/e2e/onboarding.js'
 import {
@@ -152,8 +152,7 @@ test('holds a message while a toast offers Undo', async () => {
 
 test('shows no message during a recording', async () => {
   const app = await startApp(await createTestUser(testServer))
-  app.dispatch(openRecorder({ shouldStart: true }))
-  await app.waitForState(selectIsRecorderBusy)
+  await startTake(app)
 
   app.services.controls.emitPushMessage(MESSAGE)
 

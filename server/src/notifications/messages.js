@@ -1,17 +1,12 @@
 // A job names an event, `{ commentId }` or `{ takeIds }`. Its text is read when it is sent, so
 // nothing that was deleted in the meantime is announced.
 import { buildAppLink } from '@takesheet/common/links.js'
-import { truncateText } from '@takesheet/common/text.js'
+import { buildExcerpt } from '@takesheet/common/text.js'
 import { formatDuration } from '@takesheet/common/time.js'
 import { findCommentDetails, listTakeDetails } from './queries.js'
 
 // Keeps a message within the 4,096-byte payload of APNs and FCM, at any bytes per character.
 const MAX_EXCERPT_LENGTH = 200
-
-function buildExcerpt (text) {
-  const excerpt = truncateText(text, MAX_EXCERPT_LENGTH)
-  return excerpt === text ? text : `${excerpt}…`
-}
 
 function buildTitle ({ trackTitle, albumTitle }) {
   return `${trackTitle} · ${albumTitle}`
@@ -27,7 +22,7 @@ function renderCommentMessage (t, comment) {
     body: t(comment.parentId ? 'notifications.reply' : 'notifications.comment', {
       name: getAuthorName(t, comment),
       time: formatDuration(comment.atMs),
-      text: buildExcerpt(comment.body)
+      text: buildExcerpt(comment.body, MAX_EXCERPT_LENGTH)
     }),
     url: buildAppLink('takes', comment.takeId, { atMs: comment.atMs }),
     channel: 'comments',

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { parseLink } from '@takesheet/common/links.js'
-import { truncateText } from '@takesheet/common/text.js'
+import { buildExcerpt } from '@takesheet/common/text.js'
 import {
   all, call, put, race, take as takeAction, takeEvery, takeLatest
 } from 'redux-saga/effects'
@@ -76,20 +76,14 @@ function selectCanShowMessage (state) {
   return !selectIsRecorderBusy(state) && selectToast(state)?.button?.labelKey !== 'common.undo'
 }
 
-function formatExcerpt (text, maxLength) {
-  const line = text.replace(/\s+/g, ' ')
-  const excerpt = truncateText(line, maxLength)
-  return excerpt === line ? line : `${excerpt}…`
-}
-
 function * showMessageToast ({ payload: { title, body, url } }) {
   yield call(waitForState, selectCanShowMessage)
   const link = parseLink(url ?? '')
   yield put(showToast({
     messageKey: 'notifications.toast',
     values: {
-      title: formatExcerpt(title, MAX_TOAST_TITLE_LENGTH),
-      body: formatExcerpt(body, MAX_TOAST_BODY_LENGTH)
+      title: buildExcerpt(title, MAX_TOAST_TITLE_LENGTH),
+      body: buildExcerpt(body.replace(/\s+/g, ' '), MAX_TOAST_BODY_LENGTH)
     },
     button: link && { labelKey: 'notifications.open', action: openLink(link) }
   }))

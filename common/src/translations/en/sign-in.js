@@ -24,8 +24,8 @@ export default {
 
   sessionExpired: 'Your session has ended. Sign in again; anything unsent is safe on this phone.',
   waiting: {
-    invite: 'An album invite is waiting.\nSign in to see it.',
-    seat: 'A seat from your teacher is waiting.\nSign in to take it.',
+    invite: 'An invite is waiting.\nSign in to see it.',
+    seat: 'A seat is waiting.\nSign in to take it.',
     files_one: '{{count}} file is waiting.\nSign in to import it.',
     files_other: '{{count}} files are waiting.\nSign in to import them.'
   },

@@ -24,7 +24,7 @@ export default {
 
   sessionExpired: 'Tu sesión ha terminado. Vuelve a entrar; lo no enviado sigue en este teléfono.',
   waiting: {
-    invite: 'Tienes una invitación a un álbum.\nInicia sesión para verla.',
+    invite: 'Tienes una invitación.\nInicia sesión para verla.',
     seat: 'Tu profe te ofrece una plaza.\nInicia sesión para ocuparla.',
     files_one: 'Hay {{count}} archivo en espera.\nInicia sesión para importarlo.',
     files_other: 'Hay {{count}} archivos en espera.\nInicia sesión para importarlos.'

@@ -9,11 +9,12 @@ import { Avatar, Text, Waveform } from '#views/components/index.js'
 const COMMENT = { authorId: 'artwork', authorName: 'Javi', atMs: 83_000 }
 const PLAYED_FRACTION = 0.4
 const PIN_SIZE = 28
+const MIN_HEIGHT_FOR_PIN = 96
 const PLAYHEAD_WIDTH = 2
 const PEAK_COUNT = 130
 const PHRASE_COUNT = 4
 
-/** Draws phrases that swell and fade, with a ripple that repeats in none of them. */
+/** A sine envelope for each phrase, modulated by an aperiodic ripple. */
 const PEAKS = Array.from({ length: PEAK_COUNT }, (_, index) => {
   const envelope = Math.abs(Math.sin(Math.PI * PHRASE_COUNT * index / PEAK_COUNT))
   const ripple = Math.sin(index ** 2)
@@ -35,10 +36,14 @@ function CommentPin () {
   )
 }
 
-/** A drawing of a take with one pinned comment. */
+/** A drawing of a take with one pinned comment, or only its waveform at a small `height`. */
 export function HeroArtwork ({ height }) {
   const styles = useStyles(createStyles)
   const progress = useSharedValue(PLAYED_FRACTION)
+
+  if (height < MIN_HEIGHT_FOR_PIN) {
+    return <Waveform peaks={PEAKS} height={height} progress={progress} />
+  }
 
   return (
     <View aria-hidden style={[styles.artwork, { height }]}>
