@@ -7,7 +7,7 @@ export {
 export { createBufferPlayer } from './buffer-player.js'
 export { createTrimEstimator } from './downbeat-alignment.js'
 export {
-  advancePosition, countLoopBars, createDefaultLoop, createDraggedLoop, createFullLoop, isFullLoop,
+  advancePosition, countLoopBars, createDefaultLoop, createDraggedLoop, createFullLoop,
   isInsideLoop, MIN_LOOP_DURATION_MS, moveLoopEdge
 } from './loop-rules.js'
 export { createMetronome } from './metronome.js'

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import fc from 'fast-check'
 import {
-  advancePosition, countLoopBars, createDefaultLoop, createDraggedLoop, createFullLoop, isFullLoop,
+  advancePosition, countLoopBars, createDefaultLoop, createDraggedLoop, createFullLoop,
   MIN_LOOP_DURATION_MS, moveLoopEdge
 } from '#audio/index.js'
 import { buildTestGrid, listSteadyBeats } from '#test/helpers/audio/beats.js'
@@ -80,14 +80,16 @@ describe('the default loop', () => {
   })
 
   test('is the whole of a shorter take', () => {
-    assert.deepEqual(createDefaultLoop({ positionMs: 50, durationMs: 100 }), createFullLoop(100))
+    assert.deepEqual(createDefaultLoop({ positionMs: 50, durationMs: 100 }), { startMs: 0, endMs: 100 })
   })
 })
 
-test('isFullLoop holds only for the whole take', () => {
-  const loops = [createFullLoop(durationMs), { startMs: 0, endMs: 59_999 }, null]
+test('moving an edge turns a full loop into a region', () => {
+  const loop = createFullLoop(durationMs)
 
-  assert.deepEqual(loops.map(value => isFullLoop(value, durationMs)), [true, false, false])
+  const movedLoop = moveLoopEdge({ loop, edge: 'start', timeMs: 1000, durationMs })
+
+  assert.deepEqual([loop.isFull, movedLoop.isFull], [true, undefined])
 })
 
 test('countLoopBars counts only whole bars from beat to beat', () => {

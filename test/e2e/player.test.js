@@ -97,6 +97,17 @@ test('a tap on the waveform seeks', async () => {
   assert.equal(await waitForSlider(player.waveform, 1), 40_000)
 })
 
+test('a tap on a pin seeks, and scrolls to its comment', async () => {
+  const { player } = await openTake({ viewport: VIEWPORTS.small })
+  const row = player.page.getByTestId('comment-row').filter({ hasText: 'Too busy?' })
+  const listBox = await player.page.getByTestId('comment-list').boundingBox()
+
+  await player.page.getByRole('button', { name: /^Comment at 1:00/ }).tap()
+
+  await waitUntil('the row at the top', async () => (await row.boundingBox()).y <= listBox.y + 1)
+  assert.equal(await readSlider(player.waveform), 60_000)
+})
+
 test('hold and drag makes a loop, with a haptic tick', async () => {
   const { phone, player } = await openTake()
 

@@ -31,7 +31,7 @@ function * handleToggleLoop () {
 }
 
 function * handleToggleFullLoop () {
-  const fullLoop = { ...createFullLoop(yield select(selectDurationMs)), isFull: true }
+  const fullLoop = createFullLoop(yield select(selectDurationMs))
   yield put(setLoop((yield select(selectLoopMode)) === 'full' ? null : fullLoop))
 }
 

@@ -28,7 +28,7 @@ function getLoop (state) {
   return state.loopsByTakeId[state.takeId] ?? null
 }
 
-/** Returns 'off', 'region' or 'full'. In a short take, a region can also span the whole take. */
+/** Returns 'off', 'region' or 'full'. */
 function getLoopMode (state) {
   const loop = getLoop(state)
   if (!loop) return 'off'

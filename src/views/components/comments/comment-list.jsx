@@ -11,7 +11,7 @@ import { CommentsPlaceholder } from './comments-placeholder.jsx'
 import { OwnCommentSheets } from './own-comment-sheets.jsx'
 
 /** Scroll events within this time of `scrollToComment` are its animation. */
-const AUTO_SCROLL_DURATION_MS = 1000
+const AUTO_SCROLL_DURATION_MS = 1500
 
 function getItemType ({ comment }) {
   return comment.parentId ? 'reply' : 'comment'
@@ -36,11 +36,14 @@ export const CommentList = memo(function CommentList ({
   const postedCommentId = useSelector(selectLastPostedCommentId)
   const revealedCommentIdRef = useRef(postedCommentId)
 
-  const scrollToComment = useCallback(commentId => {
+  const scrollToComment = useCallback(async commentId => {
     const index = items.findIndex(item => item.id === commentId)
     if (index === -1) return
     autoScrollEndMsRef.current = Date.now() + AUTO_SCROLL_DURATION_MS
-    listRef.current.scrollToIndex({ index, animated: true })
+    await listRef.current.scrollToIndex({ index, animated: true })
+    // FlashList stops short of the bottom padding, which leaves the last rows under the home bar.
+    const layout = listRef.current?.getLayout(index)
+    if (layout) listRef.current.scrollToOffset({ offset: layout.y, animated: true })
   }, [items])
 
   useImperativeHandle(ref, () => ({ scrollToComment }), [scrollToComment])

@@ -27,6 +27,17 @@ const PIN_HIT_SLOP = { top: 2 * PIN_SLOP - ROW_GAP, bottom: ROW_GAP, right: PIN_
 const MAX_SHOWN_COUNT = 99
 const ACTIVE_CHECK_INTERVAL_MS = 200
 
+function CountTile ({ count }) {
+  const styles = useStyles(createStyles)
+  return (
+    <View style={styles.tile}>
+      <Text variant='labelBold' colour='background' allowFontScaling={false} style={styles.count}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  )
+}
+
 function Pin ({ albumId, group, isCovered, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
@@ -48,14 +59,7 @@ function Pin ({ albumId, group, isCovered, onPress }) {
       style={[styles.pin, { left: group.left }, isDone && styles.done, isCovered && styles.covered]}
     >
       <View style={[styles.stem, { left: group.x - group.left }]} />
-      {count === 1 && <MemberAvatar member={author} size={PIN_SIZE} />}
-      {count > 1 && (
-        <View style={styles.tile}>
-          <Text variant='labelBold' colour='background' allowFontScaling={false}>
-            {Math.min(count, MAX_SHOWN_COUNT)}
-          </Text>
-        </View>
-      )}
+      {count > 1 ? <CountTile count={count} /> : <MemberAvatar member={author} size={PIN_SIZE} />}
     </Touchable>
   )
 }
@@ -147,6 +151,7 @@ const createStyles = ({ colours }) => StyleSheet.create({
   tile: {
     flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colours.textPrimary
   },
+  count: { letterSpacing: -0.4 },
   draft: { backgroundColor: colours.accent },
   caption: {
     position: 'absolute',

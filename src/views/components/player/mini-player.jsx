@@ -8,13 +8,13 @@ import { formatDuration } from '@takesheet/common/time.js'
 import { selectAlbum, selectTrack } from '#core/library/index.js'
 import { PLAYER_PATH } from '#core/navigation/index.js'
 import {
-  playNextTrack, selectCurrentTake, selectDraftId, selectDurationMs, selectHasNextTrack,
-  selectIsBuffering, selectIsPlaying, togglePlayback
+  selectCurrentTake, selectDraftId, selectDurationMs, selectIsBuffering, selectIsPlaying,
+  togglePlayback
 } from '#core/player/index.js'
 import {
   PAGE_MARGIN, SIZES, SPACING, TEXT_STYLES, ThemeProvider, countColumns, useStyles, useTheme
 } from '#styles/index.js'
-import { Icon, IconButton, Text, Touchable } from '#views/components/index.js'
+import { Icon, Text, Touchable } from '#views/components/index.js'
 import { AlbumCover } from '#views/components/library/album-cover.jsx'
 import { useDelayedFlag } from '#views/hooks/use-delayed-flag.js'
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
@@ -23,6 +23,8 @@ import {
 } from '#views/hooks/use-playback-progress.js'
 import { BottomBar } from '#views/layouts/index.js'
 import { useNavigation } from '#views/navigation/index.js'
+
+import { NextTrackButton } from './transport-controls.jsx'
 
 const COVER_SIZE = 42
 const MIN_NAME_COLUMN_COUNT = 7
@@ -83,11 +85,9 @@ function ToggleButton () {
 function MiniPlayerBar ({ take, isRaised }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const dispatch = useDispatch()
   const { pushPage } = useNavigation()
   const album = useSelector(state => selectAlbum(state, take.albumId))
   const track = useSelector(state => selectTrack(state, take.trackId))
-  const hasNextTrack = useSelector(selectHasNextTrack)
 
   return (
     <BottomBar style={isRaised ? styles.raisedBar : styles.bar}>
@@ -105,13 +105,7 @@ function MiniPlayerBar ({ take, isRaised }) {
           </View>
         </Touchable>
         <ToggleButton />
-        <IconButton
-          isRepeatable
-          icon='skip-next'
-          label={t('player.nextTrack')}
-          isDisabled={!hasNextTrack}
-          onPress={() => dispatch(playNextTrack())}
-        />
+        <NextTrackButton />
       </View>
     </BottomBar>
   )

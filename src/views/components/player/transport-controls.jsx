@@ -29,10 +29,24 @@ export function PlaybackButton ({ size }) {
   )
 }
 
-export const TransportControls = memo(function TransportControls ({ playButtonSize }) {
+export function NextTrackButton () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const hasNextTrack = useSelector(selectHasNextTrack)
+  return (
+    <IconButton
+      isRepeatable
+      icon='skip-next'
+      label={t('player.nextTrack')}
+      isDisabled={!hasNextTrack}
+      onPress={() => dispatch(playNextTrack())}
+    />
+  )
+}
+
+export const TransportControls = memo(function TransportControls ({ playButtonSize }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
 
   return (
     <View style={styles.row}>
@@ -57,13 +71,7 @@ export const TransportControls = memo(function TransportControls ({ playButtonSi
         label={t('player.skipForward')}
         onPress={() => dispatch(seekBy(SKIP_DISTANCE_MS))}
       />
-      <IconButton
-        isRepeatable
-        icon='skip-next'
-        label={t('player.nextTrack')}
-        isDisabled={!hasNextTrack}
-        onPress={() => dispatch(playNextTrack())}
-      />
+      <NextTrackButton />
     </View>
   )
 })
