@@ -4,7 +4,7 @@ import { MAX_ALBUM_TITLE_LENGTH, WRONG_SEAT_CODE_RATE_LIMIT } from '@takesheet/c
 import { isSeatCode } from '@takesheet/common/seat-codes.js'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import {
-  buySeats, createStudent, createTeacher, getPlan, getPool, postSeatCode
+  buySeats, createStudent, createTeacher, endSubscription, getPlan, getPool, postSeatCode
 } from '#test/helpers/billing/fixtures.js'
 import {
   assertApiError, assertFields, connectSocket, createAlbum, createTake, createTestUser,
@@ -25,11 +25,6 @@ async function createStudents (teacher, count) {
   const students = []
   while (students.length < count) students.push(await createStudent(testServer, teacher))
   return students
-}
-
-async function endSubscription ({ client, purchase }) {
-  receiptVerifier.expireReceipt(purchase.receipt)
-  await getResponseData(client.post('/billing/verify', purchase))
 }
 
 function releaseSeat (teacher, student) {
@@ -130,7 +125,7 @@ describe('redeeming a code', () => {
 
   test('refuses the code of an ended subscription', async () => {
     const teacher = await createTeacher(testServer)
-    await endSubscription(teacher)
+    await endSubscription(testServer, teacher)
 
     const response = await postSeatCode(await createTestUser(testServer), teacher.code)
 
@@ -244,7 +239,7 @@ describe('a downgrade from 10 seats to 3', () => {
     const teacher = await createTeacher(testServer, { seatCount: 10 })
     const students = await createStudents(teacher, 5)
     await buySeats(teacher, 3)
-    await endSubscription(teacher)
+    await endSubscription(testServer, teacher)
     return { teacher, students }
   }
 
@@ -279,7 +274,7 @@ describe('the end of the subscription', () => {
     const student = await createStudent(testServer, teacher)
     const { waitForEvent } = await connectSocket(testServer.baseUrl, student.token)
 
-    await endSubscription(teacher)
+    await endSubscription(testServer, teacher)
 
     await waitForEvent('user:changed')
     assert.equal(await getPlan(student), 'free')
@@ -288,7 +283,7 @@ describe('the end of the subscription', () => {
   test('keeps the claims for a new subscription', async () => {
     const teacher = await createTeacher(testServer)
     const student = await createStudent(testServer, teacher)
-    await endSubscription(teacher)
+    await endSubscription(testServer, teacher)
 
     await buySeats(teacher, 3)
 

@@ -10,6 +10,8 @@ const definitionsByType = Object.fromEntries(
     .map(({ definition }) => [definition.type, definition])
 )
 
+export const MUTATION_TYPES = Object.keys(definitionsByType)
+
 export function getDefinition (mutation) {
   return definitionsByType[mutation.type]
 }

@@ -1,5 +1,5 @@
 // The purchases here need a test server that has the fake receipt verifier.
-import { createTestUser, getResponseData } from '#test/helpers/server/index.js'
+import { createTestUser, getResponseData, insertTakes } from '#test/helpers/server/index.js'
 import { buildFakePurchase } from './fake-billing-service.js'
 
 export async function getPlan ({ client }) {
@@ -32,4 +32,15 @@ export async function createTeacher (testServer, { seatCount = 3, ...columns } =
 export async function createStudent (testServer, teacher, columns) {
   const account = await createTestUser(testServer, columns)
   return { ...account, ...await getResponseData(postSeatCode(account, teacher.code)) }
+}
+
+export async function endSubscription ({ context }, { client, purchase }) {
+  context.receiptVerifier.expireReceipt(purchase.receipt)
+  await getResponseData(client.post('/billing/verify', purchase))
+}
+
+/** Uses `durationMs` of the owner's plan with a `ready` take that has no audio. Returns its id. */
+export async function insertUsage ({ database }, owner, durationMs, name = 'Rehearsal') {
+  const [takeId] = await insertTakes(database, owner, 1, { name, durationMs, status: 'ready' })
+  return takeId
 }

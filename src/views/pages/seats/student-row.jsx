@@ -49,7 +49,7 @@ export const StudentRow = memo(function StudentRow ({ student, onOpenMenu }) {
 
   return (
     <ListRow
-      aria-label={[name, usage, status].filter(Boolean).join(', ')}
+      aria-label={[name, status, usage].filter(Boolean).join(', ')}
       title={name}
       detail={usage}
       isPending={student.isSuspended}

@@ -1,0 +1,78 @@
+import { buildAppLink } from '@takesheet/common/links.js'
+
+import { buildWav } from '#test/helpers/audio-files/index.js'
+import { addPlanSteps } from '#test/helpers/e2e/plans.js'
+import { createUserWithTrack } from '#test/helpers/server/index.js'
+
+import { LONG_TITLE } from '../sample-data.js'
+
+const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: 'simulated' } }
+// The first file needs two chunks.
+const WAV_FILES = [
+  { fileName: 'Basement jam.wav', bytes: buildWav({ durationMs: 8400 }) },
+  { fileName: `${LONG_TITLE}.wav`, bytes: buildWav() }
+]
+
+async function openOfflinePhone ({ harness, t, openPhone }) {
+  const owner = await createUserWithTrack(harness.server)
+  const phone = addPlanSteps(await openPhone(owner.user), t)
+  await phone.focusedPage.getByText(owner.album.title).waitFor()
+  await phone.goOffline()
+  return { ...owner, phone }
+}
+
+async function importFiles (phone, track) {
+  await phone.shareFiles(WAV_FILES)
+  await phone.page.getByRole('radio', { name: track.title }).tap()
+  await phone.getButton('chooseTrack.saveTo', { title: track.title }).tap()
+  await phone.getPageButton('track.recordTake').waitFor()
+  await phone.openLink(buildAppLink('library'))
+}
+
+export async function captureWaitingList (context) {
+  const { captureScreen } = context
+  const { phone, track } = await openOfflinePhone(context)
+  await importFiles(phone, track)
+  await phone.getButton('library.newAlbum').tap()
+  await phone.page.getByRole('dialog').getByRole('textbox').fill('Wedding set')
+  await phone.getSheetButton('library.create').tap()
+  await phone.openLink(buildAppLink('library'))
+  await captureScreen(phone, 'offline-banner')
+
+  await phone.getPageButton('offline.banner.offlineWithTakes', { count: 2 }).tap()
+  await captureScreen(phone, 'offline')
+
+  await phone.page.route(/\/(albums|source)$/, route => {
+    const request = route.request()
+    if (request.method() === 'POST') return route.fulfill(SERVER_ERROR)
+    const isLaterChunk = /^bytes [1-9]/.test(request.headers()['content-range'])
+    if (!isLaterChunk) return route.continue()
+  })
+  await phone.goOnline()
+  await phone.getText('track.progress.uploading', { percentage: 62 }).waitFor()
+  await captureScreen(phone, 'stuck')
+
+  await phone.getButton('common.discard').tap()
+  await captureScreen(phone, 'discard')
+}
+
+export async function captureLostDestination (context) {
+  const { captureScreen } = context
+  const { phone, client, album, track } = await openOfflinePhone(context)
+  await importFiles(phone, track)
+  await client.delete(`/albums/${album.id}`)
+  await phone.goOnline()
+  await phone.getText('chooseTrack.goneDetail', { count: 2 }).waitFor()
+  await phone.getSheetButton('common.notNow').tap()
+  await phone.getPageButton('offline.banner.stuckTakes', { count: 2 }).tap()
+  await captureScreen(phone, 'needs-track')
+
+  await phone.getButton('track.takeActions', { name: 'Basement jam' }).tap()
+  await captureScreen(phone, 'take-menu')
+}
+
+export async function captureAllSent (context) {
+  const { phone } = await openOfflinePhone(context)
+  await phone.getPageButton('offline.banner.offline').tap()
+  await context.captureScreen(phone, 'all-sent')
+}
