@@ -182,7 +182,8 @@ test("a chosen cover picture shows in another member's library", async () => {
   await openAlbum(phone, 'Demos')
 
   await getPageButton(phone, 'Album actions').tap()
-  await phone.pickFiles(getSheetButton(phone, 'Choose cover'), [{ fileName: 'cover.jpg', bytes }])
+  const coverButton = getSheetButton(phone, 'Choose cover picture')
+  await phone.pickFiles(coverButton, [{ fileName: 'cover.jpg', bytes }])
 
   const image = getAlbumItem(memberPhone, 'Demos').locator('img')
   await waitUntil('the decoded cover', () => image.evaluate(element => element.naturalWidth > 0))

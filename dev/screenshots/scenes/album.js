@@ -78,6 +78,6 @@ export async function captureMembers (scene) {
   await openAlbum(phone, 'Riffs')
   await captureScreen(phone, 'empty')
   await getPageButton(phone, t('album.newTrack')).tap()
-  await getSheetButton(phone, t('library.create')).last().tap()
+  await getSheetButton(phone, t('library.create')).tap()
   await captureScreen(phone, 'new-track-error')
 }

@@ -17,9 +17,11 @@ export function getPageButton (phone, name) {
   return getFocusedPage(phone).getByRole('button', { name, exact: true })
 }
 
-/** Matches a part of the button's name, because a menu row's name also holds its detail. */
-export function getSheetButton (phone, name) {
-  return phone.page.getByRole('dialog').getByRole('button', { name })
+/** Also matches a menu row, whose name is `label`, a comma and its detail. */
+export function getSheetButton (phone, label) {
+  const sheet = phone.page.getByRole('dialog')
+  return sheet.getByRole('button', { name: label, exact: true })
+    .or(sheet.getByRole('button', { name: `${label},` }))
 }
 
 /** Opens an album from the Library, and returns once its page takes touches. */

@@ -29,7 +29,7 @@ export default {
   download: 'Descargar álbum',
   startsWhenOnline: 'Empezará con conexión',
   downloading: 'Descargando: {{cachedCount}} de {{takeCount}}',
-  downloadWaiting: 'Se descargará con conexión: {{cachedCount}} de {{takeCount}}',
+  downloadWaiting: 'Descarga en espera: {{cachedCount}} de {{takeCount}}',
   stop: 'Detener',
   stopDownload: 'Detener la descarga',
   downloaded: 'Descargado',

@@ -97,6 +97,7 @@ export function AlbumHeader ({ album, summary, onOpenSheet }) {
 const createStyles = ({ colours }) => StyleSheet.create({
   header: {
     gap: SPACING.lg,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.lg,
     paddingHorizontal: PAGE_MARGIN,
     borderBottomWidth: BORDER_WIDTH,

@@ -21,7 +21,7 @@ function NoTracks ({ albumId }) {
   return (
     <EmptyState isCompact title={t('album.emptyTitle')} message={t('album.emptyMessage')}>
       <Button
-        variant='accent'
+        variant='solid'
         icon='microphone'
         label={t('track.recordTake')}
         onPress={() => dispatch(openRecorder({ albumId }))}
