@@ -80,6 +80,7 @@ export function createAudioSession (sessionEvents) {
       await RecordingNotificationManager.show({
         title,
         contentText: text,
+        smallIconResourceName: 'ic_notification',
         usesChronometer: true,
         dismissible: false,
         showStopAction: Boolean(stopLabel),

@@ -2,7 +2,7 @@ import { copyFile, moveFile, stat } from '@dr.pogodin/react-native-fs'
 import { errorCodes, pick, releaseSecureAccess, types } from '@react-native-documents/picker'
 import { launchImageLibrary } from 'react-native-image-picker'
 
-import { importFile } from './import-file.js'
+import { importContent, importFile, isContentUri } from './import-file.js'
 import { convertUriToPath } from './paths.js'
 
 const MAX_IMAGE_SIDE_PX = 2048
@@ -21,12 +21,13 @@ async function readCreationDate (sourcePath) {
   try {
     return (await stat(sourcePath)).ctime.toISOString()
   } catch {
-    // An Android content provider need not expose a file that has a date.
+    // The copy of an unreadable file fails too, and importFile reports that.
     return null
   }
 }
 
 async function importDocument ({ uri, name }, directory) {
+  if (isContentUri(uri)) return importContent(uri, directory)
   const sourcePath = convertUriToPath(uri)
   return importFile({
     directory,

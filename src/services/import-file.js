@@ -1,3 +1,5 @@
+import { copyFile } from '@dr.pogodin/react-native-fs'
+import { NativeModules } from 'react-native'
 import uuid from 'react-native-uuid'
 
 import { prepareTargetPath, removeIfPresent, resolvePath } from './paths.js'
@@ -19,4 +21,19 @@ export async function importFile ({ directory, fileName, createdAt = null, trans
     await removeIfPresent(resolvePath(path))
     return { path: null, fileName, createdAt }
   }
+}
+
+export function isContentUri (uri) {
+  return uri.startsWith('content://')
+}
+
+/** Android only. `stat` fails for most content URIs, so the provider supplies the date. */
+export async function importContent (uri, directory) {
+  const { fileName, modifiedAtMs } = await NativeModules.SharedContent.describeContent(uri)
+  return importFile({
+    directory,
+    fileName,
+    createdAt: modifiedAtMs ? new Date(modifiedAtMs).toISOString() : null,
+    transferFile: targetPath => copyFile(uri, targetPath)
+  })
 }

@@ -1,8 +1,6 @@
-import { copyFile } from '@dr.pogodin/react-native-fs'
-import { NativeModules } from 'react-native'
 import ShareMenu from 'react-native-share-menu'
 
-import { importFile } from './import-file.js'
+import { importContent, isContentUri } from './import-file.js'
 
 // getInitialShare never calls back while the app has no activity.
 const SHARE_READ_TIMEOUT_MS = 10_000
@@ -18,21 +16,11 @@ function consumeShare () {
   })
 }
 
-async function importContent (uri, directory) {
-  const { fileName, modifiedAtMs } = await NativeModules.SharedContent.describeContent(uri)
-  return importFile({
-    directory,
-    fileName,
-    createdAt: modifiedAtMs ? new Date(modifiedAtMs).toISOString() : null,
-    transferFile: targetPath => copyFile(uri, targetPath)
-  })
-}
-
 /** Call it soon after a share, also when signed out: the next intent replaces an unread share. */
 async function collectFiles (directory) {
   const share = await consumeShare()
   // A file:// URI from another app could name one of our own private files.
-  const contentUris = [share?.data ?? []].flat().filter(uri => uri.startsWith('content://'))
+  const contentUris = [share?.data ?? []].flat().filter(isContentUri)
   return Promise.all(contentUris.map(uri => importContent(uri, directory)))
 }
 

@@ -27,6 +27,13 @@ export function createLockScreen (emitEvent) {
   PlaybackNotificationManager.addEventListener('playbackNotificationSeekTo', ({ value }) => {
     emitWhileShown({ type: 'remoteSeek', positionMs: value * SECOND_MS })
   })
+  // iOS always shows these two buttons.
+  PlaybackNotificationManager.addEventListener('playbackNotificationSkipForward', ({ value }) => {
+    emitWhileShown({ type: 'remoteSkip', distanceMs: value * SECOND_MS })
+  })
+  PlaybackNotificationManager.addEventListener('playbackNotificationSkipBackward', ({ value }) => {
+    emitWhileShown({ type: 'remoteSkip', distanceMs: -value * SECOND_MS })
+  })
 
   return {
     async showLockScreenControls (details) {

@@ -103,6 +103,8 @@ export function createStreamPlayer (sessionEvents) {
     },
 
     onEnd () {
+      // Until the next source replaces it, resuming a finished source makes it end again.
+      if (!playback.isLoaded) return
       // Otherwise the next seek would resume playback.
       setPlaying(false)
       events.emit({ type: 'ended' })

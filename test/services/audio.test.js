@@ -129,6 +129,18 @@ describe('audio session', () => {
     expect(events).toEqual([{ type: 'remoteSeek', positionMs: 1500 }])
   })
 
+  test.each([
+    ['playbackNotificationSkipForward', 15_000],
+    ['playbackNotificationSkipBackward', -15_000]
+  ])('reports %s as a signed distance', async (eventName, distanceMs) => {
+    const events = collectEvents(audioSession.subscribeToEvents)
+    await audioSession.showLockScreenControls(nowPlaying)
+
+    await emitLockScreenEvent(eventName, { value: 15 })
+
+    expect(events).toEqual([{ type: 'remoteSkip', distanceMs }])
+  })
+
   test('ignores lock-screen commands once its controls are hidden', async () => {
     const events = collectEvents(audioSession.subscribeToEvents)
     await audioSession.showLockScreenControls(nowPlaying)

@@ -58,7 +58,8 @@ describe('network', () => {
 })
 
 describe('app state', () => {
-  async function collectActivity (states) {
+  async function collectActivity (states, initialState = 'active') {
+    AppState.currentState = initialState
     const activity = collectEvents(createAppState().subscribeToActivity)
     for (const state of states) await emitNativeEvent(AppState.addEventListener, 'change', state)
     return activity
@@ -66,6 +67,10 @@ describe('app state', () => {
 
   test('reports leaving and returning once each', async () => {
     expect(await collectActivity(['inactive', 'background', 'active'])).toEqual([false, true])
+  })
+
+  test('reports a start in the background', async () => {
+    expect(await collectActivity([], 'background')).toEqual([false])
   })
 
   test('stays active under a system prompt', async () => {

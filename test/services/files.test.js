@@ -1,5 +1,6 @@
 import * as RNFS from '@dr.pogodin/react-native-fs'
 import { pick, releaseSecureAccess } from '@react-native-documents/picker'
+import { NativeModules } from 'react-native'
 import { launchImageLibrary } from 'react-native-image-picker'
 import Share from 'react-native-share'
 
@@ -154,6 +155,16 @@ describe('file picker', () => {
     const [file] = await filePicker.pickAudioFiles('imports')
 
     expect(file.createdAt).toBe(ctime.toISOString())
+  })
+
+  test("reports the provider's date for a content URI", async () => {
+    const createdAt = '2026-03-01T12:00:00.000Z'
+    pick.mockResolvedValueOnce([{ uri: 'content://documents/1', name: 'demo.wav' }])
+    RNFS.copyFile.mockResolvedValueOnce()
+    NativeModules.SharedContent.describeContent
+      .mockResolvedValueOnce({ fileName: 'demo.wav', modifiedAtMs: Date.parse(createdAt) })
+
+    expect(await filePicker.pickAudioFiles('imports')).toMatchObject([{ createdAt }])
   })
 
   test('keeps the other files when one cannot be copied', async () => {

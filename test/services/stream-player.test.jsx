@@ -108,6 +108,15 @@ test('pauses at the end, so that a later seek stays silent', () => {
   expect(mockVideoHandle.pause).toHaveBeenCalled()
 })
 
+test('ignores the end of the previous source while the next one loads', () => {
+  const { streamPlayer, video, events } = createPlayingPlayer()
+  streamPlayer.loadSource({ ...SOURCE, uri: 'file:///next-take.m4a' })
+
+  video.onEnd()
+
+  expect(events).toEqual([])
+})
+
 test.each([
   ['Android', { errorString: 'Source error' }],
   ['iOS', { localizedDescription: 'Source error' }]
