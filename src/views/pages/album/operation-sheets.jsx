@@ -1,50 +1,14 @@
 // Sheets whose action needs a connection. Each stays open until the server has accepted it.
 import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 
 import { leaveAlbum, removeMember, reportAlbum, revokeInvites } from '#core/albums/index.js'
-import { selectIsOnline } from '#core/device/index.js'
-import { Banner, ConfirmSheet, PromptSheet } from '#views/components/index.js'
+import { PromptSheet } from '#views/components/index.js'
+import { OfflineNotice, OperationSheet } from '#views/components/sync/operation-sheet.jsx'
 import { useOperation } from '#views/hooks/use-operation.js'
 
 const REASON_INPUT_PROPS = {
   minLineCount: 3, maxLineCount: 5, enterKeyHint: 'enter', onSubmitEditing: undefined
-}
-
-function OfflineNotice () {
-  const { t } = useTranslation()
-  const isOnline = useSelector(selectIsOnline)
-  return isOnline ? null : <Banner icon='cloud-off-outline' message={t('album.offlineNotice')} />
-}
-
-/** A ConfirmSheet that runs the action creator `operation` with `payload`. */
-function OperationSheet ({ operation, payload, onClose, ...sheetProps }) {
-  const { isPending, errorMessage, runOperation } = useOperation(operation)
-  // Keeps the error of an earlier opening from showing.
-  const [isSubmitted, setIsSubmitted] = useState(false)
-  const error = isSubmitted ? errorMessage : null
-
-  async function handleConfirm () {
-    setIsSubmitted(true)
-    const { errorCode } = await runOperation(payload)
-    if (!errorCode) onClose()
-  }
-
-  return (
-    <ConfirmSheet
-      isDanger
-      isBusy={isPending}
-      error={error}
-      onConfirm={handleConfirm}
-      onClose={onClose}
-      onHidden={() => setIsSubmitted(false)}
-      {...sheetProps}
-    >
-      {!error && <OfflineNotice />}
-    </ConfirmSheet>
-  )
 }
 
 export function RevokeLinksSheet ({ album, isVisible, onClose }) {
