@@ -69,13 +69,15 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
             <ColourMark colour={take.colour} />
             {isNew && <Badge label={t('track.new')} />}
           </View>
-          <View style={styles.line}>
-            <Text variant='detail' colour='textMuted' style={styles.shrinking}>{detail}</Text>
-            {isDownloaded && <Icon name='arrow-down-circle' size={14} colour='textMuted' />}
-          </View>
+          <Text variant='detail' colour='textMuted'>
+            {detail}{' '}
+            {isDownloaded && <Icon name='arrow-down-circle' size={13} colour='textMuted' />}
+          </Text>
         </View>
-        <CommentCount count={take.openCommentCount} />
-        <MemberAvatar member={uploader ?? formerMember} size={20} />
+        <View style={styles.marks}>
+          <CommentCount count={take.openCommentCount} />
+          <MemberAvatar member={uploader ?? formerMember} size={20} />
+        </View>
       </View>
       <TakeTimeline take={take} status={status} isCurrent={isCurrent} />
     </Touchable>
@@ -84,12 +86,9 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
 
 const styles = StyleSheet.create({
   summary: { gap: 6, paddingVertical: SPACING.md, paddingHorizontal: PAGE_MARGIN },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginRight: MENU_BUTTON_INSET
-  },
+  heading: { flexDirection: 'row', gap: SPACING.sm, marginRight: MENU_BUTTON_INSET },
+  // The fixed height keeps these level with the menu button when the text grows.
+  marks: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, height: 38 },
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 }

@@ -54,6 +54,11 @@ export function TrackHeader ({ summary: { track, takeCount, durationMs }, sortOr
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs, paddingBottom: SPACING.xs, paddingHorizontal: PAGE_MARGIN },
+  content: {
+    gap: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: PAGE_MARGIN
+  },
   buttons: { marginTop: SPACING.md }
 })
