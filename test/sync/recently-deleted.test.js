@@ -12,7 +12,9 @@ import { dismissToast, selectToast } from '#core/toasts/index.js'
 import { deleteTrackWithUndo } from '#core/tracks/index.js'
 import { refreshDeletedItems, restoreDeletedItem, selectDeletedItems } from '#core/trash/index.js'
 import { selectUploadPrompt } from '#core/uploads/index.js'
-import { keepTake, startAppSuite, waitForTakeStatus } from '#test/helpers/app/index.js'
+import {
+  keepTake, runOperation, startAppSuite, waitForTakeStatus
+} from '#test/helpers/app/index.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
   createMember, createReadyTake, createTake, createUserWithTrack, uploadTake
@@ -35,10 +37,6 @@ function deleteUnsentTake (app, track) {
   const record = keepTake(app, track, { name: 'Unsent' })
   deleteTake(app, app.selectState(selectTake, record.id))
   return record
-}
-
-function runOperation (app, action) {
-  return new Promise(resolve => app.dispatch({ ...action, meta: { onSettled: resolve } }))
 }
 
 function refreshItems (app) {

@@ -1,9 +1,9 @@
-import { all, call, put, race, select, take as takeAction, takeEvery } from 'redux-saga/effects'
+import { all, call, put, select, takeEvery } from 'redux-saga/effects'
 
 import { restoreAlbum } from '#core/albums/index.js'
-import { sendRequest } from '#core/api/sagas.js'
 import { selectIsOnline } from '#core/device/index.js'
-import { confirmMutation, discardMutation, selectMutations } from '#core/queue/index.js'
+import { discardMutation, selectMutations } from '#core/queue/index.js'
+import { fetchCurrentResource } from '#core/queue/sagas.js'
 import { restoreDeletedTake } from '#core/takes/index.js'
 import { showToast } from '#core/toasts/index.js'
 import { restoreTrack } from '#core/tracks/index.js'
@@ -13,15 +13,9 @@ import { takeOperation } from '#core/utils/operations.js'
 import { findCancellableDeletion } from './deleted-items.js'
 import { receiveDeletedItems, refreshDeletedItems, restoreDeletedItem } from './slice.js'
 
-/** Starts over when an edit is confirmed meanwhile, because the response could predate it. */
 function * fetchDeletedItems () {
-  while (true) {
-    const [response] = yield race([
-      call(sendRequest, { path: '/me/deleted' }),
-      takeAction(confirmMutation.match)
-    ])
-    if (response) return yield put(receiveDeletedItems(response.items))
-  }
+  const { items } = yield call(fetchCurrentResource, '/me/deleted')
+  yield put(receiveDeletedItems(items))
 }
 
 function buildRestoreAction ({ type, id, albumId, title }, record) {
