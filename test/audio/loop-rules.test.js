@@ -80,7 +80,9 @@ describe('the default loop', () => {
   })
 
   test('is the whole of a shorter take', () => {
-    assert.deepEqual(createDefaultLoop({ positionMs: 50, durationMs: 100 }), { startMs: 0, endMs: 100 })
+    const loop = createDefaultLoop({ positionMs: 50, durationMs: 100 })
+
+    assert.deepEqual(loop, { startMs: 0, endMs: 100 })
   })
 })
 

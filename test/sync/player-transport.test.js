@@ -175,6 +175,15 @@ test('follows Play from the lock screen', async () => {
   assert.equal(app.selectState(selectIsPlaying), true)
 })
 
+test('a skip from the lock screen stops at the start of the take', async () => {
+  const app = await startApp(owner)
+  app.dispatch(showTake({ takeId: mainTake.id, positionMs: 4000 }))
+
+  app.services.controls.emitAudioSessionEvent({ type: 'remoteSkip', distanceMs: -15_000 })
+
+  assert.equal(getAnchoredPositionMs(app), 0)
+})
+
 test('says so when a call holds the audio session', async t => {
   t.mock.method(console, 'warn', () => {})
   const app = await startApp(owner)

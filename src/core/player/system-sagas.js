@@ -3,7 +3,9 @@ import { call, getContext, put, select } from 'redux-saga/effects'
 
 import { getService, watchEvents, watchLatestState } from '#core/utils/saga-effects.js'
 
-import { changeAudioRoute, playNextTrack, playPreviousTrack, resumePlayback } from './actions.js'
+import {
+  changeAudioRoute, playNextTrack, playPreviousTrack, resumePlayback, seekBy
+} from './actions.js'
 import { getPositionMs } from './engine-sagas.js'
 import { selectCurrentTake, selectDurationMs, selectTakeMetadata } from './selectors.js'
 import { pausePlayback, seekTo, selectAnchor, selectIsPlaying } from './slice.js'
@@ -15,13 +17,14 @@ const CREATE_ACTION_BY_EVENT_TYPE = {
   remotePlay: resumePlayback,
   remotePause: pausePlayback,
   remoteSeek: seekTo,
+  remoteSkip: seekBy,
   remoteNext: playNextTrack,
   remotePrevious: playPreviousTrack
 }
 
-function * handleSessionEvent ({ type, positionMs }) {
+function * handleSessionEvent ({ type, positionMs, distanceMs }) {
   const createAction = CREATE_ACTION_BY_EVENT_TYPE[type]
-  if (createAction) yield put(createAction(positionMs))
+  if (createAction) yield put(createAction(positionMs ?? distanceMs))
 }
 
 export function * watchAudioSession () {
