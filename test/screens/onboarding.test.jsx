@@ -72,6 +72,17 @@ test('offers Retry while the server is unreachable', async () => {
   expect(screen.getByText('Check your email')).toBeOnTheScreen()
 })
 
+test('offers Retry for a sign-in link that opened the app offline', async () => {
+  const responsesByPath = {}
+  const deviceState = { queuedLinks: [`https://server.test/sign-in/${TOKEN}`] }
+  await launchApp({ responsesByPath, deviceState })
+
+  responsesByPath['/auth/sessions'] = { token: 'token', user: USER }
+  await pressControl('Retry')
+
+  expect(screen.getByText(`Signed in as ${USER.email}`)).toBeOnTheScreen()
+})
+
 test('keeps the typed address for a correction', async () => {
   await launchApp({ responsesByPath: { '/auth/magic-links': {} } })
   await submitEmail('mraa@example.com')

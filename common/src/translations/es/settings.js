@@ -27,7 +27,7 @@ export default {
   general: 'General',
   language: 'Idioma',
   languageName: 'Español',
-  phoneLanguage: 'El del teléfono',
+  phoneLanguage: 'Del teléfono',
   downloads: 'Tomas descargadas',
   noDownloads: 'Ninguna',
   downloadsMessage:

@@ -23,14 +23,12 @@ function useNotice () {
 
   if (isSlow) return { tone: 'neutral', icon: 'timer-sand', message: t('signIn.signingIn') }
   if (codeAttempt?.errorCode) {
-    const canRetry = codeAttempt.errorCode !== 'sign_in_code_invalid'
-    return {
-      tone: 'danger',
-      icon: 'alert-circle-outline',
-      message: t(getErrorMessageKeys(codeAttempt.errorCode)),
-      actionLabel: canRetry && t('common.retry'),
-      onAction: () => dispatch(signInWithCode(codeAttempt.code))
-    }
+    const { code, errorCode } = codeAttempt
+    const message = t(getErrorMessageKeys(errorCode))
+    const notice = { tone: 'danger', icon: 'alert-circle-outline', message }
+    if (errorCode === 'sign_in_code_invalid') return notice
+    const retryCode = () => dispatch(signInWithCode(code))
+    return { ...notice, actionLabel: t('common.retry'), onAction: retryCode }
   }
   if (pendingLink) return { icon: 'link-variant', message: t(`signIn.waiting.${pendingLink.type}`) }
   if (fileCount > 0) {
