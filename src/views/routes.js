@@ -1,7 +1,7 @@
 import {
-  LIBRARY_PATH, PENDING_PATH, PLAYER_PATH, RECENTLY_DELETED_PATH, RECORDER_PATH, SEATS_PATH,
-  SETTINGS_PATH, STORAGE_PATH, getAlbumPath, getInvitePath, getPersonPath, getSeatCodePath,
-  getTrackPath
+  FREE_SPACE_PATH, LIBRARY_PATH, PENDING_PATH, PLAYER_PATH, RECENTLY_DELETED_PATH, RECORDER_PATH,
+  SEATS_PATH, SETTINGS_PATH, STORAGE_PATH, getAlbumPath, getInvitePath, getPersonPath,
+  getSeatCodePath, getTrackPath
 } from '#core/navigation/index.js'
 
 import { AlbumPage } from './pages/album/album-page.jsx'
@@ -17,7 +17,7 @@ import { SeatsPage } from './pages/seats/seats-page.jsx'
 import { SettingsPage } from './pages/settings/settings-page.jsx'
 import { DisplayNamePage } from './pages/sign-in/display-name-page.jsx'
 import { SignInPage } from './pages/sign-in/sign-in-page.jsx'
-import { StoragePage } from './pages/storage/storage-page.jsx'
+import { FreeSpacePage, StoragePage } from './pages/storage/storage-page.jsx'
 import { TrackPage } from './pages/track/track-page.jsx'
 
 export const signInRoutes = [{ path: '/', Component: SignInPage }]
@@ -38,6 +38,7 @@ export const routes = [
   { path: getSeatCodePath(':code?'), Component: SeatCodePage, presentation: 'modal' },
   { path: SETTINGS_PATH, Component: SettingsPage },
   { path: STORAGE_PATH, Component: StoragePage },
+  { path: FREE_SPACE_PATH, Component: FreeSpacePage },
   { path: SEATS_PATH, Component: SeatsPage },
   { path: RECENTLY_DELETED_PATH, Component: RecentlyDeletedPage }
 ]

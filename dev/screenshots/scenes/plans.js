@@ -97,6 +97,11 @@ export async function captureQuotaPrompt (context) {
   await phone.getButton('plan.upgradeToPro').tap()
   await phone.getButton('plan.upgrade').waitFor()
   await context.captureScreen(phone, 'upgrade-sheet')
+
+  await phone.restartApp()
+  await phone.getButton('plan.freeUpSpace').tap()
+  await phone.getText('plan.largestTakes').waitFor()
+  await context.captureScreen(phone, 'free-space')
 }
 
 export async function captureSeatOffer (context) {

@@ -60,7 +60,7 @@ function * verifyNewPurchase (purchase) {
 
   // The App Store can answer a purchase with an unfinished transaction that has already expired.
   if (!(yield select(selectHasPaidPlan))) {
-    const message = `purchase ${purchase.id} is not active`
+    const message = `the purchase of ${purchase.productId} is not active`
     throw new ApiError({ code: 'purchase_failed', message })
   }
   yield put(showToast({ messageKey: 'plan.purchased' }))
@@ -101,28 +101,41 @@ function * openSubscriptionManagement () {
 }
 
 /**
- * Renewals and other accounts' purchases arrive here too, and neither is reported. A refused
- * purchase stays unfinished for its owner, and `seenReceipts` keeps this session from resending it.
+ * Returns whether the server accepted `purchase`. Renewals and other accounts' purchases arrive
+ * here too, and the user is told of neither.
  */
-function * verifyInBackground (seenReceipts, { payload: purchase }) {
-  if (seenReceipts.has(purchase.receipt)) return
-  seenReceipts.add(purchase.receipt)
+function * verifyUntilSettled (purchase) {
   const isAwaited = Boolean(yield select(selectPurchaseStatus, purchase.productId))
-  const hadPaidPlan = yield select(selectHasPaidPlan)
+  const isRenewal = !isAwaited && (yield select(selectHasPaidPlan))
   try {
     yield call(retryUntilSettled, verifyPurchase, purchase)
   } catch (error) {
     if (!isRefusal(error)) throw error
     yield put(clearPurchaseStatus(purchase.productId))
     if (isAwaited) yield put(showErrorToast(error.code))
-    else console.warn(`purchase ${purchase.id} was refused with ${error.code}`)
-    return
+    else console.warn(`the purchase of ${purchase.productId} was refused with ${error.code}`)
+    return false
   }
 
-  const isRenewal = hadPaidPlan && !isAwaited
   if (!isRenewal && (yield select(selectHasPaidPlan))) {
     yield put(showToast({ messageKey: 'plan.purchased' }))
   }
+  return true
+}
+
+/** A refused purchase stays unfinished for its owner, and is sent again only on request. */
+function * watchReceivedPurchases () {
+  const activeReceipts = new Set()
+  const refusedReceipts = new Set()
+
+  yield takeEvery(receivePurchase.match, function * verifyOnce ({ payload: purchase }) {
+    const { productId, receipt } = purchase
+    const isRequested = (yield select(selectPurchaseStatus, productId)) === 'unverified'
+    if (activeReceipts.has(receipt) || (refusedReceipts.has(receipt) && !isRequested)) return
+    activeReceipts.add(receipt)
+    if (!(yield call(verifyUntilSettled, purchase))) refusedReceipts.add(receipt)
+    activeReceipts.delete(receipt)
+  })
 }
 
 function * handlePurchase (purchase) {
@@ -145,7 +158,7 @@ export function * watchBilling () {
     takeOperation(purchaseProduct, runPurchase),
     takeOperation(restorePurchases, runRestore),
     takeOperation(manageSubscriptions, openSubscriptionManagement),
-    takeEvery(receivePurchase.match, verifyInBackground, new Set()),
+    call(watchReceivedPurchases),
     // `retryRequests` follows each return to the foreground and each reconnect.
     takeLatest(retryRequests.match, collectUnfinishedPurchases),
     call(watchEvents, billing.subscribeToPurchases, handlePurchase),

@@ -4,6 +4,7 @@ export const RECORDER_PATH = '/recorder'
 export const PENDING_PATH = '/pending'
 export const SETTINGS_PATH = '/settings'
 export const STORAGE_PATH = '/settings/storage'
+export const FREE_SPACE_PATH = '/settings/storage/takes'
 export const SEATS_PATH = '/settings/seats'
 export const RECENTLY_DELETED_PATH = '/settings/recently-deleted'
 

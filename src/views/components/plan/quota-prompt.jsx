@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
-import { PENDING_PATH, STORAGE_PATH, pushPage } from '#core/navigation/index.js'
+import { FREE_SPACE_PATH, PENDING_PATH, pushPage } from '#core/navigation/index.js'
 import {
   dismissQuotaPrompt, selectIsQuotaPromptVisible, selectTakesWaitingForSpace
 } from '#core/quota/index.js'
@@ -20,7 +20,7 @@ import { ProOffer } from './pro-offer.jsx'
 
 /** Freeing space cannot help takes that are longer than the whole plan. */
 function getRemedy (takes, exceedsPlan) {
-  if (!exceedsPlan) return { labelKey: 'plan.freeUpSpace', action: pushPage(STORAGE_PATH) }
+  if (!exceedsPlan) return { labelKey: 'plan.freeUpSpace', action: pushPage(FREE_SPACE_PATH) }
   const action = takes.length === 1
     ? exportTake({ take: takes[0], format: 'original' })
     : pushPage(PENDING_PATH)

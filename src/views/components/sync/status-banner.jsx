@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { PENDING_PATH, STORAGE_PATH, pushPage } from '#core/navigation/index.js'
 import { selectBannerStatus } from '#core/pending/index.js'
+import { SPACING } from '#styles/index.js'
 import { Banner } from '#views/components/index.js'
 
 const OFFLINE_BANNER = { icon: 'cloud-off-outline', path: PENDING_PATH }
@@ -32,6 +34,11 @@ export function StatusBanner () {
       message={t(`offline.banner.${status.kind}`, { count: status.count })}
       actionLabel={actionKey && t(actionKey)}
       onAction={() => dispatch(pushPage(path))}
+      style={styles.banner}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.sm }
+})

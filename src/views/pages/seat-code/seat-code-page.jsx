@@ -41,8 +41,8 @@ function LinkedCode ({ code, redemption }) {
     <>
       <ErrorText message={redemption.errorMessage} align='center' />
       <Button
-        variant='accent'
-        label={t('seats.redeem')}
+        variant={redemption.errorCode ? 'solid' : 'accent'}
+        label={t(redemption.errorCode ? 'common.retry' : 'seats.redeem')}
         isBusy={redemption.isPending}
         onPress={() => redemption.runOperation(code)}
       />

@@ -32,7 +32,7 @@ export const StudentRow = memo(function StudentRow ({ student, onOpenMenu }) {
     <Text
       variant='detail'
       colour={student.isSuspended ? 'warningText' : 'textMuted'}
-      numberOfLines={1}
+      align='right'
       style={styles.status}
     >
       {status}
@@ -49,12 +49,11 @@ export const StudentRow = memo(function StudentRow ({ student, onOpenMenu }) {
 
   return (
     <ListRow
-      aria-label={[name, status, usage].filter(Boolean).join(', ')}
       title={name}
       detail={usage}
       isPending={student.isSuspended}
       leading={<MemberAvatar member={student} size={AVATAR_SIZE} />}
-      titleAccessory={statusText}
+      trailing={statusText}
       trailingAction={menuButton}
       onPress={handlePress}
     />
@@ -79,7 +78,7 @@ export function OpenSeatsRow ({ pool }) {
 }
 
 const createStyles = ({ colours }) => StyleSheet.create({
-  status: { flexShrink: 0, marginLeft: 'auto' },
+  status: { maxWidth: '30%' },
   openSeats: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,35 +2,16 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { manageSubscriptions } from '#core/billing/index.js'
 import { selectIsOnline } from '#core/device/index.js'
 import { PENDING_PATH, pushPage } from '#core/navigation/index.js'
 import { refreshExternalTakes } from '#core/quota/index.js'
 import { selectConfirmedUser } from '#core/session/index.js'
 import { selectUnsentRecords } from '#core/uploads/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
-import { Banner, Button, PageHeading, SectionHeader } from '#views/components/index.js'
-import { ProOffer } from '#views/components/plan/pro-offer.jsx'
-import { RestoreLink } from '#views/components/plan/restore-link.jsx'
+import { Banner, PageHeading, SectionHeader } from '#views/components/index.js'
 import { useQuery } from '#views/hooks/use-query.js'
 
 import { UsageMeter } from './usage-meter.jsx'
-
-function SubscriptionControls () {
-  const { t } = useTranslation()
-  const dispatch = useDispatch()
-
-  return (
-    <View>
-      <Button
-        icon='open-in-new'
-        label={t('plan.manage')}
-        onPress={() => dispatch(manageSubscriptions())}
-      />
-      <RestoreLink />
-    </View>
-  )
-}
 
 /** Says why the list or the meter can be incomplete. */
 function ListBanner () {
@@ -54,17 +35,17 @@ function ListBanner () {
   return <Banner icon='cloud-upload-outline' message={message} onAction={openPendingPage} />
 }
 
-export function StorageHeader () {
+export function StorageHeader ({ children }) {
   const { t } = useTranslation()
   const user = useSelector(selectConfirmedUser)
 
   return (
     <View>
-      <View style={styles.plan}>
+      <View style={styles.usage}>
         <PageHeading>{t('settings.storage')}</PageHeading>
         <UsageMeter user={user} />
-        {user.plan === 'free' ? <ProOffer /> : <SubscriptionControls />}
       </View>
+      {children}
       <SectionHeader title={t('plan.largestTakes')} />
       <ListBanner />
     </View>
@@ -72,5 +53,5 @@ export function StorageHeader () {
 }
 
 const styles = StyleSheet.create({
-  plan: { gap: SPACING.lg, paddingHorizontal: PAGE_MARGIN }
+  usage: { gap: SPACING.lg, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.xs }
 })

@@ -13,6 +13,7 @@ import { PageHeader, PageLayout } from '#views/layouts/index.js'
 
 import { OwnTakeRow, OwnTakeSheets } from './own-take.jsx'
 import { StorageHeader } from './storage-header.jsx'
+import { SubscriptionSection } from './subscription-section.jsx'
 
 function NoTakesState () {
   const { t } = useTranslation()
@@ -73,7 +74,7 @@ function useTakeDeletion () {
   }, [dispatch])
 }
 
-export function StoragePage () {
+export function StoragePage ({ areTakesFirst = false }) {
   const { t } = useTranslation()
   const takes = useSelector(selectLargestOwnTakes)
   const refreshProps = usePullToRefresh()
@@ -86,6 +87,7 @@ export function StoragePage () {
     [deleteTake, openMenu]
   )
 
+  const listHeader = <StorageHeader>{!areTakesFirst && <SubscriptionSection />}</StorageHeader>
   const header = (
     <PageHeader
       backLabel={t('settings.title')}
@@ -99,7 +101,8 @@ export function StoragePage () {
       <List
         data={takes}
         renderItem={renderItem}
-        ListHeaderComponent={StorageHeader}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={areTakesFirst ? SubscriptionSection : null}
         ListEmptyComponent={NoTakesState}
         {...refreshProps}
       />
@@ -113,4 +116,9 @@ export function StoragePage () {
       )}
     </PageLayout>
   )
+}
+
+/** For a user who chose deleting over upgrading. On a small phone the offer would hide the list. */
+export function FreeSpacePage () {
+  return <StoragePage areTakesFirst />
 }
