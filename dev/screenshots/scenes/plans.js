@@ -102,6 +102,14 @@ export async function captureQuotaPrompt (context) {
   await phone.getButton('plan.freeUpSpace').tap()
   await phone.getText('plan.largestTakes').waitFor()
   await context.captureScreen(phone, 'free-space')
+
+  const { database } = context.harness.server
+  const albumId = musician.album.id
+  await database('takes').where({ albumId, status: 'failed' }).update({ durationMs: HOUR_MS })
+  await database('albums').where({ id: albumId }).increment('revision')
+  await phone.restartApp()
+  await phone.getButton('track.export').waitFor()
+  await context.captureScreen(phone, 'too-long-prompt')
 }
 
 export async function captureSeatOffer (context) {

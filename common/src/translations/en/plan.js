@@ -5,7 +5,7 @@ export default {
   note: 'Only audio you uploaded counts.\nAdding members is always free.',
   seatNote: 'Only audio you uploaded counts.\nYour teacher pays for this seat.',
   overLimit: 'Playback and uploads are paused until you free {{duration}}. Nothing is deleted.',
-  missingSpace: 'Free {{duration}} more to upload what is waiting.',
+  missingSpace: 'Free up {{duration}} to upload what is waiting.',
 
   proTitle: 'Pro · 15 hours',
   proPitch: '30 times the room for rehearsals.',

@@ -30,7 +30,7 @@ export default {
     blocked: 'Ootab varasemat muudatust',
     stuck: 'Saatmine ebaõnnestus'
   },
-  discardTitle: 'Kas loobud sellest muudatusest?',
+  discardTitle: 'Kas viskad selle muudatuse ära?',
   discardMessage: 'Seda ei saadeta ja järgmised muudatused saavad teele minna.',
   discardDestinationMessage:
     'Kaovad ka sellest sõltuvad muudatused. Võtted jäävad sellesse telefoni, kuni valid neile ' +

@@ -39,7 +39,6 @@ function LinkedCode ({ code, redemption }) {
 
   const footer = (
     <>
-      <ErrorText message={redemption.errorMessage} align='center' />
       <Button
         variant={redemption.errorCode ? 'solid' : 'accent'}
         label={t(redemption.errorCode ? 'common.retry' : 'seats.redeem')}
@@ -54,7 +53,9 @@ function LinkedCode ({ code, redemption }) {
 
   return (
     <SeatCodeLayout introduction={t('seats.linkIntroduction')} footer={footer}>
-      <SeatCodeCard code={code} />
+      <SeatCodeCard code={code}>
+        <ErrorText message={redemption.errorMessage} align='center' />
+      </SeatCodeCard>
     </SeatCodeLayout>
   )
 }
