@@ -5,6 +5,7 @@ import { createJobQueue } from './jobs/job-queue.js'
 import { createMailer } from './mail/mailer.js'
 import { createRealtime } from './realtime/realtime.js'
 import { createStorage } from './storage/storage.js'
+import { createActiveUploads } from './uploads/active-uploads.js'
 
 export async function createContext ({ config, log, ...injectedServices }) {
   const storage = await createStorage(config.mediaDirectory)
@@ -16,6 +17,7 @@ export async function createContext ({ config, log, ...injectedServices }) {
     log,
     storage,
     database,
+    activeUploads: createActiveUploads(),
     mailer: createMailer(config, log),
     jobs: createJobQueue({ config, database, log }),
     realtime: createRealtime({ config, database, log })

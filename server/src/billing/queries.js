@@ -1,4 +1,4 @@
-import { buildTimeFromNow } from '../database/database.js'
+import { acquireAdvisoryLock, buildTimeFromNow } from '../database/database.js'
 
 export function findSubscription (database, conditions) {
   return database('subscriptions').where(conditions).first()
@@ -6,7 +6,7 @@ export function findSubscription (database, conditions) {
 
 /** Returns the subscription, if it exists. The lock is advisory because the row may not exist. */
 export async function lockSubscription (transaction, { store, purchaseId }) {
-  await transaction.raw('select pg_advisory_xact_lock(hashtext(?))', [`${store}:${purchaseId}`])
+  await acquireAdvisoryLock(transaction, `${store}:${purchaseId}`)
   return findSubscription(transaction, { store, purchaseId })
 }
 

@@ -40,11 +40,16 @@ export function createDatabase (config, log) {
   })
 }
 
+/** Locks `key` until `transaction` ends, for something that has no row to lock. */
+export function acquireAdvisoryLock (transaction, key) {
+  return transaction.raw('select pg_advisory_xact_lock(hashtext(?))', [key])
+}
+
 /** Runs `changeSchema` in one process at a time, so processes that start together migrate once. */
 export function runWithSchemaLock (database, changeSchema) {
   return database.transaction(async transaction => {
     await transaction.raw('set local idle_in_transaction_session_timeout = 0')
-    await transaction.raw("select pg_advisory_xact_lock(hashtext('takesheet schema'))")
+    await acquireAdvisoryLock(transaction, 'takesheet schema')
     await changeSchema()
   })
 }

@@ -3,7 +3,7 @@ import { lockMemberAlbum } from '../albums/access.js'
 import { findAlbum, findMemberAlbum } from '../albums/queries.js'
 import { getAlbumResponse } from '../albums/service.js'
 import { createNotFoundError } from '../http/api-error.js'
-import { assertRoomForAlbum } from '../members/add-member.js'
+import { assertAlbumCapacity } from '../members/add-member.js'
 import { getUsage } from '../quota/queries.js'
 import { createQuotaError } from '../quota/service.js'
 import { getCurrentRevisions, publishAlbumChange, publishUserChanges } from '../realtime/events.js'
@@ -38,13 +38,13 @@ async function lockUploaders (transaction, target) {
   await lockUsers(transaction, usages.map(usage => usage.uploaderId))
 }
 
-async function assertUploadersHaveRoom (transaction, usages, userId) {
+async function assertUploaderQuotas (transaction, usages, userId) {
   for (const { uploaderId, durationMs } of usages) {
     // Normally held already; the target can have changed between `lockUploaders` and its lock.
     await lockUsers(transaction, [uploaderId])
     if (hasQuotaFor(await getUsage(transaction, uploaderId), durationMs)) continue
     // The figures are the caller's own, because another member's usage is private.
-    const message = `uploader ${uploaderId} has no room for durationMs ${durationMs}`
+    const message = `uploader ${uploaderId} has no quota for durationMs ${durationMs}`
     throw createQuotaError(await getUsage(transaction, userId), message, { uploaderId })
   }
 }
@@ -56,8 +56,8 @@ async function restoreTarget (context, transaction, target, userId) {
   if (!await canRestore(transaction, target, userId)) throw createNotFoundError()
 
   const usages = await listUsageByUploader(transaction, target)
-  await assertUploadersHaveRoom(transaction, usages, userId)
-  if (album.deletionId) await assertRoomForAlbum(transaction, userId)
+  await assertUploaderQuotas(transaction, usages, userId)
+  if (album.deletionId) await assertAlbumCapacity(transaction, userId)
   await clearDeletion(transaction, target)
   await assertTrackCount(transaction, album.id)
   if (target.take) await assertTakeCount(transaction, target.take.trackId)

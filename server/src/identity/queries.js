@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@takesheet/common/time.js'
 import { hashToken } from '../auth/tokens.js'
-import { buildTimeFromNow } from '../database/database.js'
+import { acquireAdvisoryLock, buildTimeFromNow } from '../database/database.js'
 
 const NONCE_LIFETIME_MS = 15 * MINUTE_MS
 
@@ -26,7 +26,7 @@ export function deleteExpiredNonces (database) {
 
 /** Returns the identity, if it exists. The lock is advisory because the row may not exist yet. */
 export async function lockIdentity (transaction, { provider, subject }) {
-  await transaction.raw('select pg_advisory_xact_lock(hashtext(?))', [`${provider}:${subject}`])
+  await acquireAdvisoryLock(transaction, `${provider}:${subject}`)
   return transaction('identities').where({ provider, subject }).first()
 }
 

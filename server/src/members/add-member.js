@@ -3,20 +3,18 @@ import { listAlbumIds } from '../albums/queries.js'
 import { assertWithinLimit } from '../http/api-error.js'
 import { insertMembership, listMemberIds } from './queries.js'
 
-export async function assertRoomForAlbum (database, userId) {
+export async function assertAlbumCapacity (database, userId) {
   const albumIds = await listAlbumIds(database, userId)
   assertWithinLimit('too_many_albums', albumIds.length + 1, MAX_ALBUMS_PER_USER)
 }
 
 /**
- * Adds the user within the album and member limits, and returns false for an existing member.
+ * Adds a user who is not a member, within the album and member limits.
  * The caller locks the user and the album, and publishes the change.
  */
 export async function addMember (transaction, { albumId, userId }) {
   const memberIds = await listMemberIds(transaction, albumId)
-  if (memberIds.includes(userId)) return false
   assertWithinLimit('too_many_members', memberIds.length + 1, MAX_MEMBERS_PER_ALBUM)
-  await assertRoomForAlbum(transaction, userId)
+  await assertAlbumCapacity(transaction, userId)
   await insertMembership(transaction, { albumId, userId })
-  return true
 }

@@ -51,7 +51,11 @@ export async function releaseSeat (context, { teacherId, studentId }) {
   return getSeats(context, teacherId)
 }
 
-function createInvalidCodeError () {
+export function assertPoolActive (pool) {
+  if (!pool.isActive) throw new ApiError('seats_ended', "the pool's subscription has ended")
+}
+
+export function createInvalidCodeError () {
   return new ApiError('seat_code_invalid', 'code does not belong to a seat pool')
 }
 
@@ -72,7 +76,7 @@ async function lockRedeemablePool (transaction, { studentId, code }) {
   if (pool.teacherId === studentId) {
     throw new ApiError('own_seat_code', "code belongs to the user's own seat pool")
   }
-  if (!pool.isActive) throw new ApiError('seats_ended', "the pool's subscription has ended")
+  assertPoolActive(pool)
   return pool
 }
 

@@ -8,11 +8,14 @@ import { enqueueFileRemoval, getImageFile } from './files.js'
 import { sendFile } from './send-file.js'
 
 /** Returns the picture in the request's body as a square JPEG without metadata. */
-export async function readImage (request, sidePx) {
+export function readImage (request, sidePx) {
   const chunks = readBodyChunks(request, {
     maxByteCount: MAX_IMAGE_BYTE_COUNT, errorCode: 'image_too_large'
   })
-  return resizeImage(await buffer(chunks), sidePx)
+  const upload = { userId: request.userId, byteCount: MAX_IMAGE_BYTE_COUNT }
+  return request.server.context.activeUploads.trackUpload(upload, async () => {
+    return resizeImage(await buffer(chunks), sidePx)
+  })
 }
 
 /** Stores `jpegBytes` in place of `previousKey` and returns the new key; null bytes give null. */

@@ -1,4 +1,4 @@
-import { MAX_UNCOUNTED_SOURCE_BYTE_COUNT } from '@takesheet/common/limits.js'
+import { MAX_TAKE_BYTE_COUNT, MAX_UNCOUNTED_SOURCE_BYTE_COUNT } from '@takesheet/common/limits.js'
 import { enqueueConversion } from '../conversion/service.js'
 import { ApiError, assertWithinLimit, createFieldError } from '../http/api-error.js'
 import { getUsage, sumUncountedSourceBytes } from '../quota/queries.js'
@@ -10,6 +10,11 @@ import { findTake, lockTakeRow, updateTake } from '../takes/queries.js'
 import { getTakeResponse, publishTake } from '../takes/service.js'
 import { lockOwnUser } from '../users/service.js'
 import { buildWholeFileRange } from './byte-range.js'
+
+async function assertSourceStorage (database, userId, addedByteCount) {
+  const byteCount = await sumUncountedSourceBytes(database, userId) + addedByteCount
+  assertWithinLimit('source_storage_full', byteCount, MAX_UNCOUNTED_SOURCE_BYTE_COUNT)
+}
 
 /** Throws unless `userId` can write `range` to the take's source now. */
 async function authorizeChunk (database, take, { userId, range }) {
@@ -29,8 +34,7 @@ async function authorizeChunk (database, take, { userId, range }) {
   }
 
   if (byteOffset === 0) {
-    const byteCount = await sumUncountedSourceBytes(database, userId) + sourceByteCount
-    assertWithinLimit('source_storage_full', byteCount, MAX_UNCOUNTED_SOURCE_BYTE_COUNT)
+    await assertSourceStorage(database, userId, sourceByteCount)
   } else if (sourceByteCount !== take.sourceByteCount) {
     throw createFieldError('content-range', `must keep the total of ${take.sourceByteCount} bytes`)
   }
@@ -76,19 +80,8 @@ function commitChunk (context, { takeId, userId, range, temporaryPath }) {
   })
 }
 
-/**
- * Stores `body`, an async iterable of Buffers, at `range` of the take's source, or as the whole
- * source when `range` is undefined. No connection or lock is held while the body arrives.
- */
-export async function writeSource (context, { takeId, userId }, { range, body }) {
-  const { database, storage } = context
-  const take = await findTake(database, takeId)
-  await authorizeChunk(database, take, { userId, range: range ?? buildWholeFileRange(0) })
-  assertQuota(await getUsage(database, userId))
-  if (await storage.getByteCount(getSourceFile(take)) < take.receivedBytes) {
-    await rewindToStoredBytes(context, takeId)
-  }
-
+function receiveChunk (context, { takeId, userId, range, body }) {
+  const { storage } = context
   return storage.useTemporaryPath(async temporaryPath => {
     const byteCount = await storage.writeTemporaryFile(temporaryPath, body)
     if (range && byteCount !== range.byteCount) {
@@ -97,6 +90,26 @@ export async function writeSource (context, { takeId, userId }, { range, body })
     return commitChunk(context, {
       takeId, userId, temporaryPath, range: range ?? buildWholeFileRange(byteCount)
     })
+  })
+}
+
+/**
+ * Stores `body`, an async iterable of Buffers, at `range` of the take's source, or as the whole
+ * source when `range` is undefined. No connection or lock is held while the body arrives.
+ */
+export async function writeSource (context, { takeId, userId }, { range, body }) {
+  const { activeUploads, database, storage } = context
+  const take = await findTake(database, takeId)
+  await authorizeChunk(database, take, { userId, range: range ?? buildWholeFileRange(0) })
+  assertQuota(await getUsage(database, userId))
+  if (await storage.getByteCount(getSourceFile(take)) < take.receivedBytes) {
+    await rewindToStoredBytes(context, takeId)
+  }
+
+  const byteCount = range?.byteCount ?? MAX_TAKE_BYTE_COUNT
+  return activeUploads.trackUpload({ userId, byteCount }, async otherByteCount => {
+    if (otherByteCount > 0) await assertSourceStorage(database, userId, otherByteCount + byteCount)
+    return receiveChunk(context, { takeId, userId, range, body })
   })
 }
 

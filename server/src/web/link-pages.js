@@ -11,6 +11,7 @@ import { ApiError, createFieldError } from '../http/api-error.js'
 import { getInvitePreview } from '../invites/service.js'
 import { consumeRateLimit, refundRateLimit } from '../rate-limits/service.js'
 import { findPool } from '../seats/queries.js'
+import { assertPoolActive, createInvalidCodeError } from '../seats/service.js'
 import { isLiveSignInCode } from './queries.js'
 
 const ERROR_PAGE_BY_CODE = {
@@ -60,9 +61,9 @@ async function assertRedeemableCode (database, { code, ipAddress }) {
   }
 
   const pool = await findPool(database, { code })
-  if (!pool) throw new ApiError('seat_code_invalid', 'code does not belong to a seat pool')
+  if (!pool) throw createInvalidCodeError()
   await refundRateLimit(database, key)
-  if (!pool.isActive) throw new ApiError('seats_ended', "the pool's subscription has ended")
+  assertPoolActive(pool)
 }
 
 export async function getSeatPage (request) {
