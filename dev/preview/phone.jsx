@@ -1,6 +1,7 @@
 // The dev entry point of the app: what index.js is on a phone, with browser stand-ins.
 import { createRoot } from 'react-dom/client'
 
+import { SESSION_SECRET_NAME } from '#core/session/secrets.js'
 import { encodeStoredValue } from '#core/storage/index.js'
 import { App } from '#views/app.jsx'
 
@@ -21,7 +22,7 @@ const { services, controls } = createPreviewServices({ device, systemUi, capture
 
 if (parameters.has('signIn')) {
   const session = await requestDevServer('POST', '/sessions', { email: parameters.get('signIn') })
-  await services.keychain.writeSecret(encodeStoredValue(session))
+  await services.keychain.writeSecret(SESSION_SECRET_NAME, encodeStoredValue(session))
 }
 if (parameters.has('link')) controls.openLink(parameters.get('link'))
 // A reload keeps the device, and repeats neither the sign-in nor the link.

@@ -3,7 +3,7 @@ import { all, call } from 'redux-saga/effects'
 import { watchAccount } from './account/sagas.js'
 import { watchAlbums } from './albums/sagas.js'
 import { watchBilling } from './billing/sagas.js'
-import { loadEditedComments, watchComments } from './comments/sagas.js'
+import { loadEditedComments, loadReturnedComments, watchComments } from './comments/sagas.js'
 import { watchComposer } from './composer/sagas.js'
 import { watchDevice } from './device/sagas.js'
 import { loadDownloads, watchDownloads } from './downloads/sagas.js'
@@ -21,6 +21,7 @@ import { watchQuota } from './quota/sagas.js'
 import { watchRealtime } from './realtime/sagas.js'
 import { watchRecorder } from './recorder/sagas.js'
 import { watchSeats } from './seats/sagas.js'
+import { watchRevocations } from './session/revocation-sagas.js'
 import { runSessions } from './session/sagas.js'
 import { watchSignIn } from './sign-in/sagas.js'
 import { watchStoredState } from './storage/sagas.js'
@@ -42,7 +43,7 @@ const accountSagas = [
 ]
 
 function * loadAccountData () {
-  yield all([call(loadLibrary), call(loadQueue), call(loadDownloads)])
+  yield all([call(loadLibrary), call(loadQueue), call(loadDownloads), call(loadReturnedComments)])
   yield all([call(loadUploadRecords), call(loadEditedComments), call(loadImages)])
 }
 
@@ -52,7 +53,7 @@ function * watchSessions () {
 
 const deviceSagas = [
   watchDevice, watchIncomingShares, watchLinks, watchPreferences, watchPushSessionEnd,
-  watchSessions, watchSignIn, watchSystemIntegration
+  watchRevocations, watchSessions, watchSignIn, watchSystemIntegration
 ]
 
 export function * runRootSaga () {

@@ -10,11 +10,11 @@ import { collectEvents, emitNativeEvent } from '#test/helpers/jest/native-events
 
 describe('keychain', () => {
   test('has no secret on a new phone', async () => {
-    expect(await createKeychain().readSecret()).toBeNull()
+    expect(await createKeychain().readSecret('session')).toBeNull()
   })
 
   test('keeps the secret on this device, readable while locked', async () => {
-    await createKeychain().writeSecret('token')
+    await createKeychain().writeSecret('session', 'token')
 
     const [, , options] = setGenericPassword.mock.lastCall
     expect(options.accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly')
@@ -23,7 +23,7 @@ describe('keychain', () => {
   test('rejects when the secret was not stored', async () => {
     setGenericPassword.mockResolvedValueOnce(false)
 
-    await expect(createKeychain().writeSecret('token')).rejects.toThrow('refused')
+    await expect(createKeychain().writeSecret('session', 'token')).rejects.toThrow('refused')
   })
 })
 

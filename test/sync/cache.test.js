@@ -6,7 +6,8 @@ import sharp from 'sharp'
 import { pickCover } from '#core/albums/index.js'
 import { selectCommentThreads } from '#core/comments/index.js'
 import {
-  clearDownloads, downloadAlbum, requestDownloads, selectDownloadReasons, selectIsTakeCached
+  clearDownloads, downloadAlbum, requestDownloads, selectCacheByteCount, selectDownloadReasons,
+  selectIsTakeCached
 } from '#core/downloads/index.js'
 import { selectImageUri } from '#core/images/index.js'
 import { selectAlbum } from '#core/library/index.js'
@@ -72,6 +73,39 @@ test('does not count an interrupted download as cached', async () => {
   await app.restartApp()
 
   assert.equal(app.selectState(selectIsTakeCached, take.id), false)
+})
+
+test('continues an album download after a restart', async () => {
+  const app = await startMemberApp()
+  app.setConnected(false)
+  app.dispatch(downloadAlbum(album.id))
+  await waitForStorage()
+
+  await app.restartApp()
+  app.setConnected(true)
+
+  assert.ok(await app.waitForState(selectIsTakeCached, take.id))
+})
+
+test('downloads a take again when the response is not its audio', async () => {
+  const app = await startMemberApp()
+  const portalPage = { status: 200, body: '<html>Hotel Wi-Fi</html>' }
+  app.proxy.chooseFault = failRequests(/\/stream/, portalPage, { faultCount: 1 })
+
+  app.dispatch(downloadAlbum(album.id))
+
+  assert.equal(await app.waitForState(selectCacheByteCount), take.aacByteCount)
+})
+
+test('cancels a running download when the user loses its album', async () => {
+  const app = await startMemberApp()
+  app.proxy.chooseFault = failRequests(/\/stream/, 'noResponse')
+  app.dispatch(downloadAlbum(album.id))
+  await waitUntil('the download', () => app.proxy.requestLines.some(line => /stream/.test(line)))
+
+  await owner.client.delete(`/albums/${album.id}/members/${app.user.id}`)
+
+  assert.ok(await app.waitForState(state => !selectDownloadReasons(state)[take.id]))
 })
 
 test('cancels the download of a take that is left on cellular', async () => {

@@ -2,6 +2,9 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 
+import { MINUTE_MS } from '@takesheet/common/time.js'
+import axios from 'axios'
+
 import { addAlbum, deleteAlbumWithUndo, renameAlbum, shareAlbum } from '#core/albums/index.js'
 import { postComment, selectCommentThreads, selectReturnedComment } from '#core/comments/index.js'
 import { retryRequests, selectIsOnline } from '#core/device/index.js'
@@ -9,9 +12,9 @@ import { selectAlbum, selectTake, selectTrack } from '#core/library/index.js'
 import { discardMutation, selectLastMutationFailure, selectMutations } from '#core/queue/index.js'
 import { selectTakeDetails, setOpenTake } from '#core/take-data/index.js'
 import { selectToast } from '#core/toasts/index.js'
-import { createTrack, deleteTrackWithUndo, updateTrack } from '#core/tracks/index.js'
+import { createTrack, deleteTrackWithUndo, setMainTake, updateTrack } from '#core/tracks/index.js'
 import {
-  failRequests, fetchSnapshot, startAppSuite, waitForStorage
+  failRequests, fetchSnapshot, keepTake, startAppSuite, waitForStorage
 } from '#test/helpers/app/index.js'
 import {
   createComment, createMember, createUploadingTake, createUserWithTrack, waitUntil
@@ -121,6 +124,44 @@ test('returns the text of a refused comment', async () => {
   app.setConnected(true)
 
   assert.equal((await app.waitForState(selectReturnedComment)).body, 'late snare')
+})
+
+test('keeps the text of a refused comment across a restart', async () => {
+  const { app } = await startOwnerApp()
+  app.dispatch(postComment({ takeId: randomUUID(), atMs: 0, body: 'late snare' }))
+  await app.waitForState(selectReturnedComment)
+
+  await app.restartApp()
+
+  assert.equal(app.selectState(selectReturnedComment)?.body, 'late snare')
+})
+
+test('keeps the later of two stars when the first is on an unsent take', async () => {
+  const { app, client, album, track, take } = await startOwnerApp(createUploadingTake)
+  const target = { albumId: album.id, trackId: track.id }
+  app.setConnected(false)
+  app.dispatch(setMainTake({ ...target, takeId: keepTake(app, track).id }))
+  app.dispatch(setMainTake({ ...target, takeId: take.id }))
+
+  app.setConnected(true)
+  await app.waitForSync()
+
+  assert.equal((await fetchSnapshot(client, album.id)).tracks[0].mainTakeId, take.id)
+})
+
+test('loads an album whose snapshot needs a minute to arrive', async context => {
+  const { app, client, album } = await startOwnerApp()
+  const interceptorId = axios.interceptors.request.use(config => {
+    if (config.url === `/albums/${album.id}` && config.timeout < MINUTE_MS) {
+      throw new Error(`timeout of ${config.timeout} ms exceeded`)
+    }
+    return config
+  })
+  context.after(() => axios.interceptors.request.eject(interceptorId))
+
+  await client.patch(`/albums/${album.id}`, { title: 'Spring EP' })
+
+  assert.ok(await app.waitForState(state => selectAlbum(state, album.id).title === 'Spring EP'))
 })
 
 test('cancels an unsent delete on Undo', async () => {

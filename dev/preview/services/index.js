@@ -13,8 +13,6 @@ import { createRecorder } from './recorder.js'
 import { createShareSheet } from './share-sheet.js'
 import { createStreamPlayer } from './stream-player.jsx'
 
-const SECRET_KEY = 'secret'
-
 function createKeyValueStorage (store) {
   return {
     readValue: async key => await get(key, store) ?? null,
@@ -26,9 +24,9 @@ function createKeyValueStorage (store) {
 
 function createKeychain (store) {
   return {
-    readSecret: async () => await get(SECRET_KEY, store) ?? null,
-    writeSecret: text => set(SECRET_KEY, text, store),
-    removeSecret: () => del(SECRET_KEY, store)
+    readSecret: async name => await get(name, store) ?? null,
+    writeSecret: (name, text) => set(name, text, store),
+    removeSecret: name => del(name, store)
   }
 }
 

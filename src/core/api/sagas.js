@@ -10,7 +10,8 @@ import { buildAuthorizationHeaders, sendHttpRequest } from './client.js'
 
 const MIN_RETRY_DELAY_MS = 500
 const MAX_RETRY_DELAY_MS = 30_000
-const FILE_REQUEST_TIMEOUT_MS = 180_000
+/** For large bodies, because on Android a timeout covers the whole transfer. */
+export const TRANSFER_TIMEOUT_MS = 180_000
 
 function * reportOnline (isOnline) {
   if (isOnline !== (yield select(selectIsOnline))) yield put(setOnline(isOnline))
@@ -40,7 +41,7 @@ export function * sendBytes (request, bytes) {
     ...request,
     body: bytes.buffer,
     headers: { ...request.headers, 'Content-Type': 'application/octet-stream' },
-    timeoutMs: FILE_REQUEST_TIMEOUT_MS
+    timeoutMs: TRANSFER_TIMEOUT_MS
   })
 }
 

@@ -10,7 +10,7 @@ import { createComment, deleteComment, updateCommentBody, updateCommentDone } fr
 import { selectCommentsById } from './selectors.js'
 import {
   editComment, postComment, receiveComment, receiveComments, receiveStoredComments, removeComment,
-  selectConfirmedComments, setCommentDone
+  selectConfirmedComments, setCommentDone, setReturnedComments
 } from './slice.js'
 
 export function * loadStoredComments (takeId) {
@@ -24,6 +24,12 @@ export function * loadEditedComments () {
   const payloads = (yield select(selectMutations)).map(mutation => mutation.payload)
   const takeIds = payloads.filter(payload => payload.commentId).map(payload => payload.takeId)
   yield all([...new Set(takeIds)].map(takeId => call(loadStoredComments, takeId)))
+}
+
+export function * loadReturnedComments () {
+  const storage = yield getContext('storage')
+  const commentsById = yield call(storage.returnedComments.readTable, comment => comment.body)
+  yield put(setReturnedComments(Object.values(commentsById)))
 }
 
 function * storeComments ({ payload: { takeId } }) {

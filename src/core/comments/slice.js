@@ -15,7 +15,9 @@ function applyConfirmedMutation (state, { payload: { mutation } }) {
 
 function returnCommentText (state, { payload: { mutation, errorCode = null } }) {
   const { body } = mutation.payload
-  if (body) state.returnedComments.push({ id: mutation.id, body, errorCode })
+  // After a kill between two writes, a returned comment is still in the queue too.
+  const isReturned = state.returnedComments.some(({ id }) => id === mutation.id)
+  if (body && !isReturned) state.returnedComments.push({ id: mutation.id, body, errorCode })
 }
 
 /** The confirmed comments of the takes that have been opened. */
@@ -36,6 +38,9 @@ export const commentsSlice = createSlice({
       const storedComment = storedTable[comment.id]
       state.tablesByTakeId[comment.takeId][comment.id] = reuseIfEqual(storedComment, comment)
     },
+    setReturnedComments (state, { payload: returnedComments }) {
+      state.returnedComments = returnedComments
+    },
     dismissReturnedComment (state) {
       state.returnedComments.shift()
     },
@@ -49,7 +54,8 @@ export const commentsSlice = createSlice({
   selectors: {
     selectConfirmedComments: (state, takeId) => state.tablesByTakeId[takeId],
     /** `{ id, body, errorCode }` of a comment that was not posted, to hand back to its author. */
-    selectReturnedComment: state => state.returnedComments[0]
+    selectReturnedComment: state => state.returnedComments[0],
+    selectReturnedComments: state => state.returnedComments
   }
 })
 
@@ -64,6 +70,8 @@ export const removeComment = createAction('comments/removeComment')
 
 export const {
   dismissReturnedComment, receiveComment, receiveComments, receiveStoredComments,
-  restoreReturnedComment
+  restoreReturnedComment, setReturnedComments
 } = commentsSlice.actions
-export const { selectConfirmedComments, selectReturnedComment } = commentsSlice.selectors
+export const {
+  selectConfirmedComments, selectReturnedComment, selectReturnedComments
+} = commentsSlice.selectors

@@ -1,14 +1,16 @@
+import { createSelector } from '@reduxjs/toolkit'
 import { all, call, getContext, put, race, select, takeEvery } from 'redux-saga/effects'
 
-import { getErrorCode } from '#core/api/index.js'
+import { ApiError, getErrorCode } from '#core/api/index.js'
 import { downloadFile, retryUntilSettled } from '#core/api/sagas.js'
 import { selectIsCellular } from '#core/device/index.js'
 import { finishSync, selectAlbum, selectConfirmedAlbums, selectTake } from '#core/library/index.js'
+import { readStoredFile, writeStoredFile } from '#core/storage/index.js'
 import { selectOpenTakeId } from '#core/take-data/index.js'
 import { cacheTakeData } from '#core/take-data/sagas.js'
 import { showErrorToast } from '#core/toasts/index.js'
 import { takeOperation } from '#core/utils/operations.js'
-import { getService, waitForChange, waitForState } from '#core/utils/saga-effects.js'
+import { getService, waitForChange, waitForState, watchState } from '#core/utils/saga-effects.js'
 
 import {
   cancelDownloads, clearDownloads, downloadAlbum, finishDownload, requestDownloads,
@@ -18,9 +20,28 @@ import {
 /** Leaves room for a recording of the maximum length, which is about 350 MB. */
 const RESERVED_BYTE_COUNT = 500_000_000
 
+const selectAlbumDownloadIds = createSelector(
+  [selectDownloadReasons],
+  reasons => Object.keys(reasons).filter(takeId => reasons[takeId] === 'album')
+)
+
 export function * loadDownloads () {
+  const fileSystem = yield call(getService, 'fileSystem')
   const storage = yield getContext('storage')
   yield put(setCachedByteCounts(yield call(storage.takes.scanAudioFiles)))
+  const takeIds = yield call(readStoredFile, fileSystem, storage.paths.albumDownloadsPath)
+  if (takeIds) yield put(requestDownloads({ takeIds, reason: 'album' }))
+}
+
+function * saveAlbumDownloads (takeIds) {
+  const fileSystem = yield call(getService, 'fileSystem')
+  const { paths } = yield getContext('storage')
+  try {
+    if (takeIds.length === 0) yield call(fileSystem.removePath, paths.albumDownloadsPath)
+    else yield call(writeStoredFile, fileSystem, paths.albumDownloadsPath, takeIds)
+  } catch (error) {
+    console.warn(`writing ${paths.albumDownloadsPath} failed: ${error.message}`)
+  }
 }
 
 function selectNextTakeId (state) {
@@ -30,13 +51,18 @@ function selectNextTakeId (state) {
 }
 
 /** The audio is stored last, so a cached take has all of its data. Returns the audio's size. */
-function * downloadTakeFiles (takeId) {
+function * downloadTakeFiles ({ id: takeId, aacByteCount }) {
   const fileSystem = yield call(getService, 'fileSystem')
   const storage = yield getContext('storage')
   const filePath = storage.takes.getAudioPath(takeId)
   yield call(cacheTakeData, takeId)
   yield call(downloadFile, { path: `/takes/${takeId}/stream`, filePath })
   const { byteCount } = yield call(fileSystem.statFile, filePath)
+  if (byteCount !== aacByteCount) {
+    yield call(fileSystem.removePath, filePath)
+    const message = `byteCount ${byteCount} of take ${takeId} is not aacByteCount ${aacByteCount}`
+    throw new ApiError({ code: 'offline', message })
+  }
   return byteCount
 }
 
@@ -56,7 +82,7 @@ function * downloadTake (takeId) {
     return yield call(abandonDownload, takeId, 'phone_storage_full')
   }
   try {
-    const byteCount = yield call(retryUntilSettled, downloadTakeFiles, takeId)
+    const byteCount = yield call(retryUntilSettled, downloadTakeFiles, take)
     yield put(finishDownload({ takeId, byteCount }))
   } catch (error) {
     yield call(abandonDownload, takeId, getErrorCode(error))
@@ -106,6 +132,9 @@ function * removeInaccessibleTakes () {
   if (keptEntries.length < entries.length) {
     yield put(setCachedByteCounts(Object.fromEntries(keptEntries)))
   }
+  const lostTakeIds = Object.keys(yield select(selectDownloadReasons))
+    .filter(takeId => !takeIds.has(takeId))
+  if (lostTakeIds.length > 0) yield put(cancelDownloads(lostTakeIds))
   yield call(storage.takes.removeTakesExcept, takeId => takeIds.has(takeId))
 }
 
@@ -114,6 +143,7 @@ export function * watchDownloads () {
     takeEvery(downloadAlbum.match, requestAlbumDownload),
     takeOperation(clearDownloads, removeCachedAudio),
     takeEvery(finishSync.match, removeInaccessibleTakes),
+    call(watchState, selectAlbumDownloadIds, saveAlbumDownloads),
     call(cancelDownloadsOfClosedTakes),
     call(downloadRequestedTakes)
   ])

@@ -1,7 +1,7 @@
 import { all, call, getContext, put, select, take as takeAction } from 'redux-saga/effects'
 
 import { ApiError, getErrorCode, isNotFound } from '#core/api/index.js'
-import { sendRequest, waitBeforeRetry } from '#core/api/sagas.js'
+import { TRANSFER_TIMEOUT_MS, sendRequest, waitBeforeRetry } from '#core/api/sagas.js'
 import { retryRequests } from '#core/device/index.js'
 import { receiveUser } from '#core/session/index.js'
 import { takeOperation } from '#core/utils/operations.js'
@@ -46,10 +46,10 @@ function * fetchUser () {
   yield put(receiveUser(yield call(sendRequest, { path: '/me' })))
 }
 
-function * fetchAlbum (albumId) {
+function * fetchAlbum (albumId, timeoutMs) {
   const revisionBefore = yield select(selectLatestRevision, albumId)
   try {
-    const snapshot = yield call(sendRequest, { path: `/albums/${albumId}` })
+    const snapshot = yield call(sendRequest, { path: `/albums/${albumId}`, timeoutMs })
     const albumsById = yield select(selectConfirmedAlbums)
     yield put(receiveSnapshotAlbum(mergeSnapshot(albumsById[albumId], snapshot)))
   } catch (error) {
@@ -59,14 +59,14 @@ function * fetchAlbum (albumId) {
   }
 }
 
-function * fetchChanges () {
+function * fetchChanges (snapshotTimeoutMs) {
   while (yield select(selectNeedsSync)) {
     if (yield select(selectIsListStale)) {
       yield put(startListFetch())
       yield all([call(fetchUser), call(fetchAlbumList)])
     }
-    const staleAlbumIds = yield select(selectStaleAlbumIds)
-    yield all(staleAlbumIds.slice(0, MAX_CONCURRENT_FETCH_COUNT).map(id => call(fetchAlbum, id)))
+    const albumIds = (yield select(selectStaleAlbumIds)).slice(0, MAX_CONCURRENT_FETCH_COUNT)
+    yield all(albumIds.map(id => call(fetchAlbum, id, snapshotTimeoutMs)))
   }
 }
 
@@ -85,7 +85,8 @@ export function * watchLibrary () {
   while (true) {
     yield call(waitForState, selectNeedsSync)
     try {
-      yield call(fetchChanges)
+      // The first attempt detects a dead connection quickly, and a retry allows for a slow one.
+      yield call(fetchChanges, failureCount > 0 ? TRANSFER_TIMEOUT_MS : undefined)
       failureCount = 0
       yield put(finishSync())
     } catch (error) {

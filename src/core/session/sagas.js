@@ -1,48 +1,33 @@
 import {
-  all, call, fork, getContext, put, race, select, setContext, take as takeAction
+  all, call, getContext, put, race, select, setContext, take as takeAction
 } from 'redux-saga/effects'
 
-import { sendHttpRequest } from '#core/api/client.js'
-import { isRefusal } from '#core/api/index.js'
-import { retryUntilSettled } from '#core/api/sagas.js'
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
-import { createAccountStorage, decodeStoredValue, encodeStoredValue } from '#core/storage/index.js'
-import { saveAccountState } from '#core/storage/sagas.js'
+import { CACHE_DIRECTORY, createAccountStorage } from '#core/storage/index.js'
+import { saveUnsentWork } from '#core/storage/sagas.js'
 import { getService, superviseSaga, waitForState, watchState } from '#core/utils/saga-effects.js'
 
+import { revokeToken } from './revocation-sagas.js'
+import { SESSION_SECRET_NAME, loadSecret, saveSecret } from './secrets.js'
 import {
   activateSession, clearSession, expireSession, removeLocalAccount, selectConfirmedUser,
   selectToken, signOut, startSession
 } from './slice.js'
 
 function * restoreSession () {
-  const keychain = yield call(getService, 'keychain')
-  const secret = yield keychain.readSecret().catch(error => {
-    console.warn(`reading the keychain failed: ${error.message}`)
-    return null
-  })
-  const session = decodeStoredValue(secret, 'the keychain')
+  const fileSystem = yield call(getService, 'fileSystem')
+  const session = yield call(loadSecret, SESSION_SECRET_NAME)
   yield put(session ? startSession(session) : clearSession())
+  // The app can be killed during a sign-out. An unreadable keychain may still hold a session.
+  if (session === null) yield call(fileSystem.removePath, CACHE_DIRECTORY)
 }
 
 function * saveSession (user) {
-  const keychain = yield call(getService, 'keychain')
-  yield call(keychain.writeSecret, encodeStoredValue({ token: yield select(selectToken), user }))
+  yield call(saveSecret, SESSION_SECRET_NAME, { token: yield select(selectToken), user })
 }
 
 function * watchSessionUser () {
   yield call(watchState, selectConfirmedUser, saveSession)
-}
-
-function * revokeToken (token) {
-  const { serverUrl } = yield getContext('services')
-  const request = { method: 'DELETE', path: '/auth/sessions/current' }
-  try {
-    yield call(sendHttpRequest, { serverUrl, token }, request)
-  } catch (error) {
-    if (isRefusal(error)) console.warn(`revoking the session token failed: ${error.message}`)
-    else if (error.code !== 'unauthorized') throw error
-  }
 }
 
 function * waitForSessionEnd () {
@@ -52,15 +37,16 @@ function * waitForSessionEnd () {
 }
 
 function * endSession (action) {
-  const keychain = yield call(getService, 'keychain')
   const storage = yield getContext('storage')
   const { email } = yield select(selectConfirmedUser)
 
-  yield call(keychain.removeSecret)
+  if (signOut.match(action)) yield put(revokeToken(yield select(selectToken)))
+  yield call(saveSecret, SESSION_SECRET_NAME, null)
+  // The cache goes first, because on a full disk the unsent work needs its space.
   try {
-    yield call(removeLocalAccount.match(action) ? storage.removeUnsentWork : saveAccountState)
-  } finally {
     yield call(storage.removeCache)
+  } finally {
+    yield call(removeLocalAccount.match(action) ? storage.removeUnsentWork : saveUnsentWork)
   }
   yield put(clearSession({ expiredEmail: expireSession.match(action) ? email : null }))
 }
@@ -81,9 +67,6 @@ export function * runSessions ({ loadAccountData, accountSagas }) {
       call(waitForSessionEnd),
       all([...sagaEffects, put(activateSession())])
     ])
-    if (signOut.match(endAction)) {
-      yield fork(retryUntilSettled, revokeToken, yield select(selectToken))
-    }
     yield call(endSession, endAction)
   }
 }

@@ -5,8 +5,10 @@ import { createTakeStorage } from './take-storage.js'
 /** Everything that one user has stored on this device. */
 export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
   const paths = getAccountPaths(userId)
-  const mutations = createKeyValueTableStorage(keyValueStorage, `${paths.keyPrefix}mutations/`)
-  const uploads = createKeyValueTableStorage(keyValueStorage, `${paths.keyPrefix}uploads/`)
+  const createTable = name => createKeyValueTableStorage(keyValueStorage, paths.keyPrefix + name)
+  const mutations = createTable('mutations/')
+  const uploads = createTable('uploads/')
+  const returnedComments = createTable('returned-comments/')
   const albums = createFileTableStorage(fileSystem, paths.albumDirectory)
   const takes = createTakeStorage(fileSystem, paths.takeDirectory)
   let lastSave = Promise.resolve()
@@ -16,12 +18,14 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
   async function writeTables (tables) {
     await mutations.writeChangedEntries(tables.mutations)
     await uploads.writeChangedEntries(tables.uploads)
+    await returnedComments.writeChangedEntries(tables.returnedComments)
     await albums.removeMissingEntries(tables.albums)
     await albums.writeChangedEntries(tables.albums).catch(error => {
       console.warn(`writing to ${paths.albumDirectory} failed: ${error.message}`)
     })
     await uploads.removeMissingEntries(tables.uploads)
     await mutations.removeMissingEntries(tables.mutations)
+    await returnedComments.removeMissingEntries(tables.returnedComments)
   }
 
   /** Saves run one at a time. Rejects if a mutation or an upload record could not be written. */
@@ -30,8 +34,11 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
     return lastSave
   }
 
-  function createCacheDirectory () {
-    return fileSystem.makeDirectory(CACHE_DIRECTORY, { isExcludedFromBackup: true })
+  /** The app works without a cache, so a full disk does not stop it from opening. */
+  async function createCacheDirectory () {
+    await fileSystem.makeDirectory(CACHE_DIRECTORY, { isExcludedFromBackup: true }).catch(error => {
+      console.warn(`creating the directory ${CACHE_DIRECTORY} failed: ${error.message}`)
+    })
   }
 
   async function removeCache () {
@@ -40,7 +47,7 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
   }
 
   async function removeUnsentWork () {
-    await saveTables({ mutations: {}, uploads: {}, albums: {} })
+    await saveTables({ mutations: {}, uploads: {}, returnedComments: {}, albums: {} })
     await fileSystem.removePath(paths.recordingDirectory)
     await fileSystem.removePath(paths.unsentImageDirectory)
   }
@@ -49,6 +56,7 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
     paths,
     mutations,
     uploads,
+    returnedComments,
     albums,
     takes,
     saveTables,

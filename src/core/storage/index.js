@@ -1,3 +1,5 @@
 export { createAccountStorage } from './account-storage.js'
-export { getAccountPaths } from './paths.js'
-export { decodeStoredValue, encodeStoredValue } from './stored-value.js'
+export { CACHE_DIRECTORY, getAccountPaths } from './paths.js'
+export {
+  decodeStoredValue, encodeStoredValue, readStoredFile, writeStoredFile
+} from './stored-value.js'

@@ -12,6 +12,7 @@ export function getAccountPaths (userId) {
     takeDirectory: `${CACHE_DIRECTORY}/${userId}/takes`,
     imageDirectory: `${CACHE_DIRECTORY}/${userId}/images`,
     pickedFileDirectory: `${CACHE_DIRECTORY}/${userId}/picked-files`,
+    albumDownloadsPath: `${CACHE_DIRECTORY}/${userId}/album-downloads.json`,
     exportPath: `${CACHE_DIRECTORY}/${userId}/export`
   }
 }

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { call, getContext, put, select } from 'redux-saga/effects'
 
 import { waitBeforeRetry } from '#core/api/sagas.js'
+import { selectReturnedComments } from '#core/comments/index.js'
 import { selectConfirmedAlbums } from '#core/library/index.js'
 import { selectMutations } from '#core/queue/index.js'
 import { showErrorToast } from '#core/toasts/index.js'
@@ -10,14 +11,22 @@ import { indexById } from '#core/utils/entities.js'
 import { watchState } from '#core/utils/saga-effects.js'
 
 const selectStoredTables = createSelector(
-  [selectMutations, selectUploadRecordsById, selectConfirmedAlbums],
-  (mutations, uploads, albums) => ({ mutations: indexById(mutations), uploads, albums })
+  [selectMutations, selectUploadRecordsById, selectReturnedComments, selectConfirmedAlbums],
+  (mutations, uploads, returnedComments, albums) => ({
+    mutations: indexById(mutations), uploads, returnedComments: indexById(returnedComments), albums
+  })
 )
 
 /** Returns once the queue, the upload records and the albums are stored. Throws if they are not. */
 export function * saveAccountState () {
   const storage = yield getContext('storage')
   yield call(storage.saveTables, yield select(selectStoredTables))
+}
+
+/** Like `saveAccountState`, without the albums, which belong to the cache. */
+export function * saveUnsentWork () {
+  const storage = yield getContext('storage')
+  yield call(storage.saveTables, { ...yield select(selectStoredTables), albums: {} })
 }
 
 function * saveUntilStored () {

@@ -1,7 +1,7 @@
 import { all, call, getContext, put, select, takeLatest } from 'redux-saga/effects'
 
 import { getErrorCode, isRefusal } from '#core/api/index.js'
-import { retryUntilSettled, sendRequest } from '#core/api/sagas.js'
+import { TRANSFER_TIMEOUT_MS, retryUntilSettled, sendRequest } from '#core/api/sagas.js'
 import { receiveComments } from '#core/comments/index.js'
 import { loadStoredComments } from '#core/comments/sagas.js'
 import { findTake, selectConfirmedAlbums, selectLatestRevision } from '#core/library/index.js'
@@ -34,11 +34,11 @@ export function * fetchTakeDetails (takeId) {
 }
 
 /** Returns data that never changes once a take is `ready`, from the device or else the server. */
-function * loadImmutableData (takeId, kind) {
+function * loadImmutableData (takeId, kind, timeoutMs) {
   const storage = yield getContext('storage')
   const storedData = yield call(storage.takes.readData, takeId, kind)
   if (storedData) return storedData
-  const data = yield call(sendRequest, { path: `/takes/${takeId}/${kind}` })
+  const data = yield call(sendRequest, { path: `/takes/${takeId}/${kind}`, timeoutMs })
   yield call(storage.takes.writeData, takeId, kind, data)
   return data
 }
@@ -52,7 +52,11 @@ export function * loadFinePeaks (takeId) {
 }
 
 export function * cacheTakeData (takeId) {
-  yield all([fetchTakeDetails, loadPacketIndex, loadFinePeaks].map(saga => call(saga, takeId)))
+  yield all([
+    call(fetchTakeDetails, takeId),
+    call(loadImmutableData, takeId, 'packet-index', TRANSFER_TIMEOUT_MS),
+    call(loadImmutableData, takeId, 'fine-peaks', TRANSFER_TIMEOUT_MS)
+  ])
 }
 
 function * loadStoredDetails (takeId) {

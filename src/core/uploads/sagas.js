@@ -28,13 +28,27 @@ function * resendRecord (id) {
   yield put(clearUploadFailure(id))
 }
 
+function * resumeUploadIfFits (id) {
+  const record = yield select(selectUploadRecord, id)
+  const take = yield select(selectTake, id)
+  const isRetryQueued = record.stage === 'sent' && take?.status !== 'failed'
+  if (isRetryQueued) return
+
+  // The usage already includes a take whose upload has started.
+  const isReserved = record.stage === 'kept' && record.isCreated
+  const requiredMs = isReserved ? 0 : (take ?? record).durationMs
+  if (requiredMs <= (yield select(selectRemainingMs))) yield put(retryUpload(id))
+}
+
 function * reconcileSentRecord ({ id }, take) {
   // Sending again finds out whether the take is deleted, or restarts its upload after a retry.
   if (!take || take.status === 'uploading') {
     yield call(resendRecord, id)
   } else if (take.status === 'failed') {
-    const failure = yield select(selectUploadFailure, id)
-    if (!failure) yield put(setUploadFailure({ id, errorCode: take.failureCode, isRefused: true }))
+    if (yield select(selectUploadFailure, id)) return
+    yield put(setUploadFailure({ id, errorCode: take.failureCode, isRefused: true }))
+    // Room can have been made while the app was closed.
+    if (take.failureCode === 'quota_exceeded') yield call(resumeUploadIfFits, id)
   } else {
     yield put(clearUploadFailure(id))
     if (take.status === 'ready') yield put(updateUploadRecord({ id, changes: { stage: 'ready' } }))
@@ -92,11 +106,9 @@ function selectRemainingMs (state) {
   return getRemainingMs(selectConfirmedUser(state))
 }
 
-function * resumeUploadsThatFit (remainingMs) {
+function * resumeUploadsThatFit () {
   for (const { id, errorCode } of Object.values(yield select(selectUploadFailuresById))) {
-    if (errorCode !== 'quota_exceeded') continue
-    const { durationMs } = (yield select(selectTake, id)) ?? (yield select(selectUploadRecord, id))
-    if (durationMs <= remainingMs) yield put(retryUpload(id))
+    if (errorCode === 'quota_exceeded') yield call(resumeUploadIfFits, id)
   }
 }
 

@@ -15,7 +15,9 @@ import {
   setUploadFailure, setUploadProgress, updateUploadRecord
 } from './slice.js'
 
-const CHUNK_BYTE_COUNT = 1_000_000
+const MAX_CHUNK_BYTE_COUNT = 1_000_000
+/** After a failure, chunks start at this size and double, so that a poor link makes progress. */
+const MIN_CHUNK_BYTE_COUNT = 62_500
 
 function isDestinationPending (state, record) {
   return selectMutations(state).some(mutation =>
@@ -41,11 +43,21 @@ function buildCreateRequest (record) {
   return { method: 'POST', path: '/takes', body }
 }
 
+/** The phone's time zone database can be newer than the server's. */
+function * postTake (record) {
+  try {
+    return yield call(sendRequest, buildCreateRequest(record))
+  } catch (error) {
+    if (error.details?.field !== 'timeZone') throw error
+    return yield call(sendRequest, buildCreateRequest({ ...record, timeZone: 'UTC' }))
+  }
+}
+
 function * sendCreateRequest (record) {
   const { id, isCreateSent } = record
   yield put(updateUploadRecord({ id, changes: { isCreateSent: true } }))
   try {
-    return yield call(sendRequest, buildCreateRequest(record))
+    return yield call(postTake, record)
   } catch (error) {
     if (isRefusal(error)) yield put(updateUploadRecord({ id, changes: { isCreateSent } }))
     throw error
@@ -65,9 +77,9 @@ function * createServerTake (id) {
 }
 
 /** Returns the number of bytes that the server has afterwards. */
-function * sendChunk ({ id, filePath }, byteOffset, totalByteCount) {
+function * sendChunk ({ id, filePath }, { byteOffset, chunkByteCount, totalByteCount }) {
   const fileSystem = yield call(getService, 'fileSystem')
-  const bytes = yield call(fileSystem.readBytes, filePath, byteOffset, CHUNK_BYTE_COUNT)
+  const bytes = yield call(fileSystem.readBytes, filePath, byteOffset, chunkByteCount)
   const range = `bytes ${byteOffset}-${byteOffset + bytes.length - 1}/${totalByteCount}`
   const headers = { 'Content-Range': range }
   const request = { method: 'PUT', path: `/takes/${id}/source`, headers }
@@ -91,10 +103,14 @@ function * uploadTakeSource (id) {
   }
 
   const take = yield call(createServerTake, id)
+  const hasFailed = Boolean(yield select(selectUploadFailure, id))
+  let chunkByteCount = hasFailed ? MIN_CHUNK_BYTE_COUNT : MAX_CHUNK_BYTE_COUNT
   let { receivedBytes } = take
   while (take.status === 'uploading' && receivedBytes < byteCount) {
     yield put(setUploadProgress({ id, progress: receivedBytes / byteCount }))
-    receivedBytes = yield call(sendChunk, record, receivedBytes, byteCount)
+    const chunk = { byteOffset: receivedBytes, chunkByteCount, totalByteCount: byteCount }
+    receivedBytes = yield call(sendChunk, record, chunk)
+    chunkByteCount = Math.min(2 * chunkByteCount, MAX_CHUNK_BYTE_COUNT)
   }
   yield put(clearUploadFailure(id))
   yield put(updateUploadRecord({ id, changes: { stage: 'sent' } }))

@@ -32,9 +32,10 @@ function forwardUpgrade (targetUrl, request, socket) {
 }
 
 /**
- * Starts a proxy to `targetUrl` that stands for one phone's connection. `chooseFault(requestLine)`
- * returns 'lostRequest', 'lostResponse', 'noResponse', a `{ status, body }` to answer with, or
- * undefined to forward the request. `requestLines` lists each request as "METHOD /path".
+ * Starts a proxy to `targetUrl` that stands for one phone's connection.
+ * `chooseFault(requestLine, headers)` returns 'lostRequest', 'lostResponse', 'noResponse', a
+ * `{ status, body }` to answer with, or undefined to forward the request.
+ * `requestLines` lists each request as "METHOD /path".
  */
 export async function startFaultProxy (targetUrl) {
   const sockets = new Set()
@@ -43,7 +44,7 @@ export async function startFaultProxy (targetUrl) {
   const server = createServer((request, response) => {
     const requestLine = `${request.method} ${request.url}`
     proxy.requestLines.push(requestLine)
-    const fault = proxy.chooseFault(requestLine)
+    const fault = proxy.chooseFault(requestLine, request.headers)
     if (fault === 'noResponse') return
     if (fault === 'lostRequest') return response.destroy()
     if (fault?.status) return response.writeHead(fault.status).end(fault.body)

@@ -7,7 +7,7 @@ export function createFakeDevice () {
     capacityByteCount: CAPACITY_BYTE_COUNT,
     pathsExcludedFromBackup: new Set(),
     storedValues: new Map(),
-    secret: null,
+    secrets: new Map(),
 
     networkStatus: { isConnected: true, isCellular: false },
     languageTags: ['en-GB'],

@@ -20,9 +20,9 @@ export function createFakeSystem ({ device, platform }) {
     },
 
     keychain: {
-      readSecret: async () => device.secret,
-      writeSecret: async text => { device.secret = text },
-      removeSecret: async () => { device.secret = null }
+      readSecret: async name => device.secrets.get(name) ?? null,
+      writeSecret: async (name, text) => { device.secrets.set(name, text) },
+      removeSecret: async name => { device.secrets.delete(name) }
     },
 
     network: {
