@@ -11,6 +11,8 @@ import {
 } from '#test/helpers/server/index.js'
 
 const DURATION_MS = 100_000
+// The click zooms to six bars, at 120 BPM.
+const CLICK_SPAN_MS = 12_000
 // About two points of the waveform.
 const TOLERANCE_MS = 600
 
@@ -163,12 +165,42 @@ test('a pinch zooms in around the fingers', async () => {
   assertNear(startMs, maxStartMs / 2, 2000)
 })
 
+test('dragging the overview pans the waveform, from anywhere in its 44 pt target', async () => {
+  const { phone, player } = await openTake()
+  await phone.pinchElement(player.waveform, { scale: 5 })
+  const overview = player.getSlider('player.overview')
+
+  await phone.dragElement(overview, { from: { x: 0.5, y: 0.05 }, to: { x: 0.8, y: 0.05 } })
+
+  const spanMs = DURATION_MS - Number(await overview.getAttribute('aria-valuemax'))
+  const expectedStartMs = 0.8 * DURATION_MS - spanMs / 2
+  const startMs = await waitForSlider(overview, expectedStartMs - TOLERANCE_MS)
+  assertNear(startMs, expectedStartMs, TOLERANCE_MS)
+  assert.equal((await overview.boundingBox()).height, 44)
+})
+
+test('a handle snaps to a nearby beat while the click is on', async () => {
+  const { phone, player } = await openTake()
+  await player.getSwitch('player.click').tap()
+  await player.page.getByTestId('bar-numbers').waitFor()
+  await player.getSwitch('player.loop').tap()
+  const endHandle = player.getSlider('player.loopEnd')
+  const endMs = await readSlider(endHandle)
+  const { beats } = (await owner.client.get(`/takes/${takeId}`)).data
+  const expectedMs = beats[beats.indexOf(endMs) + 2]
+  const pointsPerMs = (await player.waveform.boundingBox()).width / CLICK_SPAN_MS
+
+  await phone.dragElement(endHandle, { deltaX: (expectedMs - endMs + 120) * pointsPerMs })
+
+  assert.equal(await waitForSlider(endHandle, expectedMs), expectedMs)
+})
+
 test('a tap under a beat makes it the downbeat for everyone', async () => {
   const { phone, player } = await openTake()
   await player.getSwitch('player.click').tap()
 
-  // The click zooms to the first 12 s, in which the third beat is at 1 s.
-  await phone.tapAt(player.page.getByTestId('bar-numbers'), { x: 1 / 12, y: 0.8 })
+  // The third beat is at 1 s.
+  await phone.tapAt(player.page.getByTestId('bar-numbers'), { x: 1000 / CLICK_SPAN_MS, y: 0.8 })
 
   const { beats, beatOffsetFix } = await waitUntil('the correction', async () => {
     const { data: take } = await owner.client.get(`/takes/${takeId}`)

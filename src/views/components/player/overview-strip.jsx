@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux'
 
 import { formatDuration } from '@takesheet/common/time.js'
 
-import { BORDER_WIDTH, useStyles } from '#styles/index.js'
+import { BORDER_WIDTH, SIZES, useStyles } from '#styles/index.js'
 import { Waveform } from '#views/components/index.js'
 
 import { getAdjustableProps } from './adjustable-props.js'
@@ -21,8 +21,11 @@ export const OVERVIEW_HEIGHT = 24
 const WAVEFORM_HEIGHT = 14
 const MIN_WINDOW_WIDTH = 6
 
-/** The whole take with the viewport marked on it. A tap or a drag moves the viewport. */
-export function OverviewStrip ({ take, scale, durationMs, positionMs, onViewportChange }) {
+/**
+ * The whole take with the viewport marked on it. A tap or a drag moves the viewport. `style`
+ * applies to the touch target, which is taller than the strip.
+ */
+export function OverviewStrip ({ take, scale, durationMs, positionMs, onViewportChange, style }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const peaks = useSelector(state => selectPeaks(state, take))
@@ -53,15 +56,18 @@ export function OverviewStrip ({ take, scale, durationMs, positionMs, onViewport
 
   return (
     <GestureDetector gesture={gesture}>
-      <View {...adjustableProps} style={styles.strip}>
-        <Waveform peaks={peaks} height={WAVEFORM_HEIGHT} progress={progress} />
-        <View style={[styles.window, { left: windowLeft, width: windowWidth }]} />
+      <View {...adjustableProps} style={[styles.target, style]}>
+        <View style={styles.strip}>
+          <Waveform peaks={peaks} height={WAVEFORM_HEIGHT} progress={progress} />
+          <View style={[styles.window, { left: windowLeft, width: windowWidth }]} />
+        </View>
       </View>
     </GestureDetector>
   )
 }
 
 const createStyles = ({ colours }) => StyleSheet.create({
+  target: { justifyContent: 'center', height: SIZES.touchTarget },
   strip: { justifyContent: 'center', height: OVERVIEW_HEIGHT },
   window: {
     position: 'absolute',

@@ -8,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { formatDuration } from '@takesheet/common/time.js'
 
 import { seekBy, selectDurationMs, setDownbeat } from '#core/player/index.js'
-import { PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
+import { PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
 import { Text, Waveform } from '#views/components/index.js'
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import { useWholeSecondsMs } from '#views/hooks/use-playback-progress.js'
@@ -137,10 +137,14 @@ export function Timeline ({
             {isZoomed ? <TimeRange viewport={viewport} /> : <GestureHint canLoop={canLoop} />}
           </View>
         )}
-        <View style={styles.lowerRow}>
-          {isZoomed
-            ? <OverviewStrip {...{ take, scale, durationMs, positionMs, onViewportChange }} />
-            : <TimeRange viewport={viewport} />}
+        <View style={beatLayout ? styles.rowUnderBarNumbers : styles.lowerRow}>
+          {!isZoomed && <TimeRange viewport={viewport} />}
+          {isZoomed && (
+            <OverviewStrip
+              {...{ take, scale, durationMs, positionMs, onViewportChange }}
+              style={!beatLayout && styles.overUpperRow}
+            />
+          )}
         </View>
       </Collapsible>
     </View>
@@ -161,6 +165,9 @@ const createStyles = ({ colours }) => StyleSheet.create({
   },
   upperRow: { justifyContent: 'center', height: BAR_NUMBER_ROW_HEIGHT },
   lowerRow: { height: OVERVIEW_HEIGHT },
+  // The overview's touch target may cover the upper row's text, but not the tappable bar numbers.
+  rowUnderBarNumbers: { height: SIZES.touchTarget },
+  overUpperRow: { justifyContent: 'flex-end', marginTop: OVERVIEW_HEIGHT - SIZES.touchTarget },
   timeRange: { flexDirection: 'row', justifyContent: 'space-between' },
   hint: { fontSize: 12 }
 })
