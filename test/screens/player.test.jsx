@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { AccessibilityInfo, Platform } from 'react-native'
 import { Provider } from 'react-redux'
 
 import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
 
 import { receiveComment, receiveComments, selectReturnedComment } from '#core/comments/index.js'
 import { selectOpenCommentDraft, showCommentDraft } from '#core/composer/index.js'
-import { setOnline } from '#core/device/index.js'
+import { setOnline, setSystemDialogOpen } from '#core/device/index.js'
 import { loadAlbums, removeAlbum } from '#core/library/index.js'
 import {
   reportPosition, selectLoop, setCurrentTake, setLoop, startPlayback, startScrub, toggleClick
@@ -18,7 +18,7 @@ import { receiveTakeDetails } from '#core/take-data/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { buildLocalTake } from '#core/uploads/index.js'
 import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
-import { ReturnedCommentSheet } from '#views/components/comments/returned-comment-sheet.jsx'
+import { AppOverlay } from '#views/components/app/app-overlay.jsx'
 import { StackNavigator } from '#views/navigation/index.js'
 import { PlayerPage } from '#views/pages/player/player-page.jsx'
 
@@ -49,6 +49,10 @@ const ALBUM = {
   tracksById: { track: { id: 'track', albumId: 'album', title: 'Night Bus' } },
   takesById: { take: { ...buildLocalTake(TAKE_FIELDS), status: 'ready' } }
 }
+const COMMENT_REJECTION = rejectMutation({
+  mutation: { id: 'mutation', payload: { body: 'late snare' } },
+  errorCode: 'not_found'
+})
 const takeId = TAKE_FIELDS.id
 
 function buildComment (body, fields) {
@@ -66,8 +70,7 @@ async function renderPlayer (...actions) {
   for (const action of [...setupActions, ...actions]) store.dispatch(action)
   renderView(
     <Provider store={store}>
-      <StackNavigator routes={ROUTES} />
-      <ReturnedCommentSheet />
+      <StackNavigator routes={ROUTES} renderOverlay={page => <AppOverlay {...page} />} />
     </Provider>
   )
   await finishAnimations()
@@ -185,6 +188,14 @@ describe('the composer', () => {
     expect(selectOpenCommentDraft(store.getState()).atMs).toBe(0)
   })
 
+  test('a screen reader speaks the nudged time', async () => {
+    await renderPlayer(showCommentDraft({ takeId, atMs: 83_000, body: '' }))
+
+    await pressByRole('button', 'One second earlier')
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1:22')
+  })
+
   test('a comment over the limit cannot be posted', async () => {
     await renderPlayer(showCommentDraft({ takeId, atMs: 0, body: '' }))
 
@@ -194,9 +205,18 @@ describe('the composer', () => {
     expect(screen.getByText('Use 2000 characters or fewer.')).toBeOnTheScreen()
   })
 
+  test('a returned comment waits until a system dialog has closed', async () => {
+    const store = await renderPlayer(setSystemDialogOpen(true), COMMENT_REJECTION)
+    expect(screen.queryByText('late snare')).toBeNull()
+
+    await act(async () => store.dispatch(setSystemDialogOpen(false)))
+    await finishAnimations()
+
+    expect(screen.getByText('late snare')).toBeOnTheScreen()
+  })
+
   test('discarding a returned comment can be undone', async () => {
-    const mutation = { id: 'mutation', payload: { body: 'late snare' } }
-    const store = await renderPlayer(rejectMutation({ mutation, errorCode: 'not_found' }))
+    const store = await renderPlayer(COMMENT_REJECTION)
     await pressByRole('button', 'Discard')
 
     await act(async () => store.dispatch(selectToast(store.getState()).button.action))

@@ -1,6 +1,7 @@
 import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
 import { sendRequest } from '#core/api/sagas.js'
+import { callSystemDialog } from '#core/device/system-dialog.js'
 import { pickImage } from '#core/images/sagas.js'
 import { requestSync, selectAlbum, selectAlbums } from '#core/library/index.js'
 import { syncLibrary } from '#core/library/sagas.js'
@@ -43,7 +44,8 @@ function * shareInviteLink (albumId) {
   yield call(waitForQueue)
   const request = { method: 'POST', path: `/albums/${albumId}/invites`, body: {} }
   const { url } = yield call(sendRequest, request)
-  yield call(shareSheet.shareLink, { url, message: i18n.t('edits.inviteMessage', { title }) })
+  const message = i18n.t('edits.inviteMessage', { title })
+  yield call(callSystemDialog, shareSheet.shareLink, { url, message })
   yield put(finishAlbumShare())
 }
 

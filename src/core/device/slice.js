@@ -2,7 +2,9 @@ import { createAction, createSlice } from '@reduxjs/toolkit'
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { isOnline: true, isCellular: false, isActive: true, languageTags: [] },
+  initialState: {
+    isOnline: true, isCellular: false, isActive: true, isSystemDialogOpen: false, languageTags: []
+  },
   reducers: {
     setOnline (state, { payload: isOnline }) {
       state.isOnline = isOnline
@@ -15,6 +17,9 @@ export const deviceSlice = createSlice({
     setActive (state, { payload: isActive }) {
       state.isActive = isActive
     },
+    setSystemDialogOpen (state, { payload: isSystemDialogOpen }) {
+      state.isSystemDialogOpen = isSystemDialogOpen
+    },
     setLanguageTags (state, { payload: languageTags }) {
       state.languageTags = languageTags
     }
@@ -23,6 +28,7 @@ export const deviceSlice = createSlice({
     selectIsOnline: state => state.isOnline,
     selectIsCellular: state => state.isCellular,
     selectIsActive: state => state.isActive,
+    selectIsSystemDialogOpen: state => state.isSystemDialogOpen,
     selectLanguageTags: state => state.languageTags
   }
 })
@@ -30,7 +36,9 @@ export const deviceSlice = createSlice({
 /** Ends every backoff at once and synchronizes the library. */
 export const retryRequests = createAction('device/retryRequests')
 
-export const { setActive, setLanguageTags, setNetworkStatus, setOnline } = deviceSlice.actions
 export const {
-  selectIsActive, selectIsCellular, selectIsOnline, selectLanguageTags
+  setActive, setLanguageTags, setNetworkStatus, setOnline, setSystemDialogOpen
+} = deviceSlice.actions
+export const {
+  selectIsActive, selectIsCellular, selectIsOnline, selectIsSystemDialogOpen, selectLanguageTags
 } = deviceSlice.selectors

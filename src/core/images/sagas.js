@@ -5,6 +5,7 @@ import { all, call, getContext, put, select, takeEvery, takeLatest } from 'redux
 
 import { ApiError } from '#core/api/index.js'
 import { downloadFile } from '#core/api/sagas.js'
+import { callSystemDialog } from '#core/device/system-dialog.js'
 import { finishSync, selectAlbums } from '#core/library/index.js'
 import { selectUser } from '#core/profile/index.js'
 import { confirmMutation, discardMutation, rejectMutation } from '#core/queue/index.js'
@@ -55,7 +56,7 @@ export function * loadImages () {
 export function * pickImage () {
   const { filePicker, fileSystem } = yield getContext('services')
   const { paths } = yield getContext('storage')
-  const image = yield call(filePicker.pickImage, paths.unsentImageDirectory)
+  const image = yield call(callSystemDialog, filePicker.pickImage, paths.unsentImageDirectory)
   if (!image) return null
 
   const { byteCount } = yield call(fileSystem.statFile, image.path)

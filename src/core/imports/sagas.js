@@ -1,5 +1,6 @@
 import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
+import { callSystemDialog } from '#core/device/system-dialog.js'
 import { clearSession } from '#core/session/index.js'
 import { takeOperation } from '#core/utils/operations.js'
 import { getService, waitForState, watchEvents } from '#core/utils/saga-effects.js'
@@ -24,9 +25,8 @@ function * runBatch (saga, ...sagaArguments) {
 function * importPickedFiles (destination) {
   const filePicker = yield call(getService, 'filePicker')
   const { paths } = yield getContext('storage')
-  for (const file of yield call(filePicker.pickAudioFiles, paths.pickedFileDirectory)) {
-    yield call(importFile, file, destination)
-  }
+  const files = yield call(callSystemDialog, filePicker.pickAudioFiles, paths.pickedFileDirectory)
+  for (const file of files) yield call(importFile, file, destination)
 }
 
 function * openFilePicker (destination) {

@@ -1,6 +1,7 @@
 import { call, getContext, put, race, select, take as takeAction } from 'redux-saga/effects'
 
 import { downloadFile } from '#core/api/sagas.js'
+import { callSystemDialog } from '#core/device/system-dialog.js'
 import { selectIsTakeCached } from '#core/downloads/index.js'
 import { selectTrack } from '#core/library/index.js'
 import { dismissToast, showToast } from '#core/toasts/index.js'
@@ -40,7 +41,7 @@ function * shareTakeFile ({ take, format }) {
   const track = yield select(selectTrack, take.trackId)
   const { path, extension } = yield call(getExportFile, take, format)
   const baseName = track ? `${track.title} - ${take.name}` : take.name
-  yield call(shareSheet.shareFile, { path, fileName: `${baseName}.${extension}` })
+  yield call(callSystemDialog, shareSheet.shareFile, { path, fileName: `${baseName}.${extension}` })
   yield call(fileSystem.removePath, storage.paths.exportPath)
 }
 

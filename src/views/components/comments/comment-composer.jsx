@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
@@ -25,11 +25,17 @@ const NUDGE_DISTANCE_MS = SECOND_MS
 function NudgeButton ({ atMs, distanceMs, ...buttonProps }) {
   const dispatch = useDispatch()
   const nudgedAtMs = clampCommentTime(atMs + distanceMs, useSelector(selectDurationMs))
+
+  function handlePress () {
+    dispatch(changeCommentDraft({ atMs: nudgedAtMs }))
+    AccessibilityInfo.announceForAccessibility(formatDuration(nudgedAtMs))
+  }
+
   return (
     <IconButton
       isRepeatable
       isDisabled={nudgedAtMs === atMs}
-      onPress={() => dispatch(changeCommentDraft({ atMs: nudgedAtMs }))}
+      onPress={handlePress}
       {...buttonProps}
     />
   )
@@ -45,7 +51,7 @@ function TimeStepper ({ atMs }) {
         atMs={atMs}
         distanceMs={-NUDGE_DISTANCE_MS}
       />
-      <View aria-live='polite'><TimeBadge atMs={atMs} variant='bodyBold' /></View>
+      <TimeBadge atMs={atMs} variant='bodyBold' />
       <NudgeButton
         icon='chevron-right'
         label={t('comments.later')}
