@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
 import { Provider } from 'react-redux'
 
 import { renameAlbum } from '#core/albums/index.js'
 import { setOnline } from '#core/device/index.js'
 import { finishDownload, requestDownloads } from '#core/downloads/index.js'
 import {
-  failSync, finishSync, loadAlbums, removeAlbum, selectAlbumSummary
+  failSync, finishSync, loadAlbums, refreshLibrary, removeAlbum, selectAlbumSummary
 } from '#core/library/index.js'
 import { getAlbumPath, getPersonPath, LIBRARY_PATH } from '#core/navigation/index.js'
 import { selectPreference, setPreferences } from '#core/preferences/index.js'
@@ -48,6 +49,7 @@ async function renderPages (actions = LOAD_ACTIONS, paths = [LIBRARY_PATH]) {
   const { store } = createAppStore({})
   store.dispatch(startSession({ token: 'token', user: MARA }))
   actions.forEach(action => store.dispatch(action))
+  jest.spyOn(store, 'dispatch')
   renderView(
     <Provider store={store}><StackNavigator routes={ROUTES} initialPaths={paths} /></Provider>
   )
@@ -91,6 +93,42 @@ async function listRenderedIds (store, action) {
 function queryButton (name) {
   return screen.queryByRole('button', { name })
 }
+
+describe('pull to refresh', () => {
+  function getRefreshControl () {
+    return screen.UNSAFE_getByType(RefreshControl)
+  }
+
+  /** Returns the action that the pull has dispatched. */
+  function pullList (store) {
+    fireEvent(getRefreshControl(), 'refresh')
+    return store.dispatch.mock.lastCall[0]
+  }
+
+  test.each([LIBRARY_PATH, getAlbumPath(SPRING_EP.id)])('synchronizes from %s', async path => {
+    const store = await renderPages(LOAD_ACTIONS, [path])
+
+    expect(pullList(store).type).toBe(refreshLibrary.type)
+  })
+
+  test('shows its indicator until the sync has finished', async () => {
+    const { meta } = pullList(await renderPages())
+    expect(getRefreshControl().props.refreshing).toBe(true)
+
+    await act(async () => meta.onSettled({}))
+
+    expect(getRefreshControl().props.refreshing).toBe(false)
+  })
+
+  test('reports a failed sync in a toast', async () => {
+    const store = await renderPages()
+    const { meta } = pullList(store)
+
+    await act(async () => meta.onSettled({ errorCode: 'offline' }))
+
+    expect(selectToast(store.getState()).messageKey).toContain('errors.offline')
+  })
+})
 
 describe('LibraryPage', () => {
   test.each(['grid', 'list'])('a rename renders only that album in the %s', async viewMode => {

@@ -54,6 +54,8 @@ export function StackPage ({ entry, routes, isModal, isRoot, isFocused, isHidden
   return (
     <View
       testID={isHidden ? 'hidden-page' : 'page'}
+      // A flattened view gets no escape gesture, and `aria-hidden` would reattach its children.
+      collapsable={false}
       aria-hidden={!isFocused}
       onAccessibilityEscape={requestBack}
       style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { AccessibilityInfo } from 'react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native'
+import { SIZES } from '#styles/index.js'
 import { advanceTime, renderView } from '#test/helpers/jest/render-view.jsx'
 import {
   AvatarRow,
@@ -118,4 +119,13 @@ test('a screen reader action reorders a list', async () => {
   })
 
   expect(onReorder).toHaveBeenCalledWith(['Verse', 'Intro', 'Outro'])
+})
+
+test('a toast moves to the top while the keyboard is open', () => {
+  renderView(<Toast message='Email sent' />)
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }))
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: SIZES.control })
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'))
 })

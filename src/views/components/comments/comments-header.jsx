@@ -7,12 +7,9 @@ import { openComposer } from '#core/composer/index.js'
 import { setPreferences } from '#core/preferences/index.js'
 import { BORDER_WIDTH, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
 import { Button, ChoiceSheet, Text, TextLink } from '#views/components/index.js'
+import { preventLineBreaks } from '#views/components/text/text-parts.js'
 
 import { selectAreDoneCommentsHidden, selectCommentCounts } from './comment-items.js'
-
-function preventLineBreaks (text) {
-  return text.replaceAll(' ', '\u00a0')
-}
 
 /** The counts, which open the filter, and the button that comments at the playhead. */
 export const CommentsHeader = memo(function CommentsHeader ({ takeId }) {

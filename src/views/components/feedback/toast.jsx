@@ -4,8 +4,10 @@ import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FADE_DURATION_MS, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
 import { TextLink } from '../buttons/text-link.jsx'
+import { joinSpokenParts } from '../text/text-parts.js'
 import { Text } from '../text/text.jsx'
 
 const MESSAGE_DURATION_MS = 4000
@@ -14,8 +16,8 @@ const ENTERING_ANIMATION = FadeIn.duration(FADE_DURATION_MS)
 
 /**
  * A message above the mini player, and above the record button with `hasRecordButton`; or with
- * `isAtTop`, below the page header. It calls `onDismiss` after `durationMs` or after its action.
- * Give each toast its own `key`.
+ * `isAtTop` or an open keyboard, below the page header. It calls `onDismiss` after `durationMs` or
+ * after its action. Give each toast its own `key`.
  */
 export function Toast ({
   message,
@@ -30,8 +32,9 @@ export function Toast ({
   const styles = useStyles(createStyles)
   const bottom = useBottomInset({ hasRecordButton })
   const top = useSafeAreaInsets().top + SIZES.control
+  const position = useIsKeyboardVisible() || isAtTop ? { top } : { bottom }
   const handleTimeout = useEffectEvent(() => onDismiss?.())
-  useAnnouncement([message, actionLabel].filter(Boolean).join(', '))
+  useAnnouncement(joinSpokenParts([message, actionLabel]))
 
   useEffect(() => {
     const timeoutId = setTimeout(() => handleTimeout(), durationMs)
@@ -45,9 +48,10 @@ export function Toast ({
 
   return (
     <Animated.View
+      testID='toast'
       role='status'
       entering={ENTERING_ANIMATION}
-      style={[styles.toast, !actionLabel && styles.passive, isAtTop ? { top } : { bottom }, style]}
+      style={[styles.toast, !actionLabel && styles.passive, position, style]}
     >
       <Text variant='detail' colour='background' style={styles.message}>{message}</Text>
       {Boolean(actionLabel) && (

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
+import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
 import { clampNumber } from '@takesheet/common/numbers.js'
 import {
   BORDER_WIDTH,
@@ -19,6 +19,8 @@ import { Text } from '../text/text.jsx'
 const { fontFamily, fontSize, lineHeight } = TEXT_STYLES.body
 const INPUT_HEIGHT = SIZES.control - 2 * BORDER_WIDTH
 const VERTICAL_PADDING = (INPUT_HEIGHT - lineHeight) / 2
+// iOS draws the cursor in this colour too, and makes the highlight translucent by itself.
+const SELECTION_COLOUR = Platform.OS === 'ios' ? 'accent' : 'glow'
 
 function getHeightRange ({ value, width, minLineCount, maxLineCount, fontScale }) {
   const textScale = Math.min(fontScale, MAX_FONT_SCALE)
@@ -82,7 +84,7 @@ export function TextField ({
           placeholderTextColor={colours.textMuted}
           cursorColor={colours.accent}
           selectionHandleColor={colours.accent}
-          selectionColor={colours.glow}
+          selectionColor={colours[SELECTION_COLOUR]}
           onLayout={handleLayout}
           onFocus={handleFocus}
           onBlur={handleBlur}

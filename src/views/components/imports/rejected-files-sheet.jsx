@@ -24,8 +24,8 @@ function RejectedFile ({ fileName, reason }) {
 /** Names the `files` that cannot be imported. `acceptedCount` others go on to choose a track. */
 export function RejectedFilesSheet ({ isVisible, files, acceptedCount, onClose }) {
   const { t } = useTranslation()
-  const isFormatAtFault = files.every(file => file.reason === 'unsupported')
-  const titleKey = isFormatAtFault ? 'imports.unsupportedTitle' : 'imports.rejectedTitle'
+  const areAllUnsupported = files.every(file => file.reason === 'unsupported')
+  const titleKey = areAllUnsupported ? 'imports.unsupportedTitle' : 'imports.rejectedTitle'
   const button = acceptedCount > 0
     ? { variant: 'accent', label: t('imports.continue', { count: acceptedCount }) }
     : { variant: 'solid', label: t('common.close') }

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectAlbum, selectAlbumSummary } from '#core/library/index.js'
 import { getAlbumPath } from '#core/navigation/index.js'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useNavigation } from '#views/navigation/index.js'
 
 import { formatAlbumTotals } from './album-texts.js'
@@ -28,7 +29,7 @@ export function useAlbumItem (albumId) {
     isShared,
     newCount: summary.newCount,
     pendingText,
-    spokenLabel: spokenParts.filter(Boolean).join(', '),
+    spokenLabel: joinSpokenParts(spokenParts),
     handlePress: () => pushPage(getAlbumPath(albumId))
   }
 }

@@ -6,8 +6,10 @@ import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
 // FlashList would otherwise follow the first visible row, hiding one inserted or moved above it.
 const CONTENT_POSITION_CONFIG = { disabled: true }
 
-function getItemKey (item) {
-  return item.id
+export const FLASH_LIST_DEFAULTS = {
+  keyExtractor: item => item.id,
+  keyboardShouldPersistTaps: 'handled',
+  maintainVisibleContentPosition: CONTENT_POSITION_CONFIG
 }
 
 /**
@@ -35,10 +37,8 @@ export function List ({
 
   return (
     <FlashList
-      keyExtractor={getItemKey}
-      keyboardShouldPersistTaps='handled'
+      {...FLASH_LIST_DEFAULTS}
       keyboardDismissMode='on-drag'
-      maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingBottom, ...contentContainerStyle }}
       {...flashListProps}

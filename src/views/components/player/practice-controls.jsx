@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { sumNumbers } from '@takesheet/common/numbers.js'
-
 import {
   selectClickStatus, selectIsCurrentTakeReady, selectLoopMode, toggleClick, toggleFullLoop,
   toggleLoop
 } from '#core/player/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
-import { getButtonWidth } from '#views/components/buttons/button.jsx'
+import { canFitButtons } from '#views/components/buttons/button-row.jsx'
 import { Button, ButtonRow } from '#views/components/index.js'
 
 export const PracticeControls = memo(function PracticeControls () {
@@ -19,7 +17,7 @@ export const PracticeControls = memo(function PracticeControls () {
   const isReady = useSelector(selectIsCurrentTakeReady)
   const loopMode = useSelector(selectLoopMode)
   const clickStatus = useSelector(selectClickStatus)
-  const { width, fontScale } = useWindowDimensions()
+  const windowDimensions = useWindowDimensions()
 
   const toggles = [
     {
@@ -42,9 +40,8 @@ export const PracticeControls = memo(function PracticeControls () {
     }
   ]
   // A second row would push the comments off a small screen, so the icons give way first.
-  const buttonWidths = toggles
-    .map(toggle => getButtonWidth({ ...toggle, isSmall: true }, fontScale))
-  const hasIcons = sumNumbers(buttonWidths) + 2 * (SPACING.sm + PAGE_MARGIN) <= width
+  const smallButtons = toggles.map(toggle => ({ ...toggle, isSmall: true }))
+  const hasIcons = canFitButtons(smallButtons, windowDimensions)
 
   return (
     <ButtonRow style={styles.row}>

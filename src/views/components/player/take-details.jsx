@@ -7,6 +7,7 @@ import { countLoopBars, getLocalTempo } from '#audio/index.js'
 import { selectAlbum } from '#core/library/index.js'
 import { selectBeatGrid, selectLoop } from '#core/player/index.js'
 import { Text } from '#views/components/index.js'
+import { joinDetails } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 import { useWholeSecondsMs } from '#views/hooks/use-playback-progress.js'
 
@@ -14,10 +15,6 @@ import { formatPosition } from './format-position.js'
 
 // Two lines must fit beside the time readout, whose size is fixed.
 const MAX_DETAIL_FONT_SCALE = 1.15
-
-function joinDetails (details) {
-  return details.filter(Boolean).join(' · ')
-}
 
 function describeLoop (t, loop) {
   if (loop.isFull) return t('player.fullLoop')

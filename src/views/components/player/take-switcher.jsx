@@ -8,12 +8,7 @@ import { selectTrackSummary } from '#core/library/index.js'
 import { selectCurrentTakeId, selectPlaybackBlocker, switchTake } from '#core/player/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { Chip } from '#views/components/index.js'
-
-const CONTENT_POSITION_CONFIG = { disabled: true }
-
-function getTakeKey (take) {
-  return take.id
-}
+import { FLASH_LIST_DEFAULTS } from '#views/components/lists/list.jsx'
 
 const TakeChip = memo(function TakeChip ({ take, isMain }) {
   const { t } = useTranslation()
@@ -57,14 +52,12 @@ export const TakeSwitcher = memo(function TakeSwitcher ({ trackId, takeId }) {
   return (
     <View role='radiogroup' aria-label={t('player.takes')} style={styles.row}>
       <FlashList
+        {...FLASH_LIST_DEFAULTS}
         ref={listRef}
         horizontal
         data={takes}
-        keyExtractor={getTakeKey}
         renderItem={renderChip}
         showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps='handled'
-        maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
         contentContainerStyle={styles.content}
         onLoad={() => setIsLoaded(true)}
       />

@@ -8,22 +8,16 @@ import { useSelector } from 'react-redux'
 import { formatDuration } from '@takesheet/common/time.js'
 
 import { selectDurationMs } from '#core/player/index.js'
-import { FONTS, getGlyphWidth, useStyles } from '#styles/index.js'
+import { getGlyphWidth, useStyles } from '#styles/index.js'
+import { GLOW_RADIUS, getDisplayFont, getGlowStyle } from '#views/components/text/display-text.jsx'
 
 import { formatTenths } from './format-position.js'
 
 // A TextInput is the one component whose text the UI thread can change.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput)
 
-const LETTER_SPACING_RATIO = -0.06
 /** How far the baseline lies below the middle of a line, as a fraction of the font size. */
 const BASELINE_RATIO = 4 / 11
-// An input clips its content, so its box extends this far around the glyphs.
-const GLOW_RADIUS = 12
-
-function getFontStyle (fontSize) {
-  return { fontFamily: FONTS.display, fontSize, letterSpacing: fontSize * LETTER_SPACING_RATIO }
-}
 
 function AnimatedDigits ({ text, style }) {
   const styles = useStyles(createStyles)
@@ -43,11 +37,12 @@ function AnimatedDigits ({ text, style }) {
 export const TimeReadout = memo(function TimeReadout ({ positionMs, size }) {
   const styles = useStyles(createStyles)
   const durationMs = useSelector(selectDurationMs)
-  const secondsFont = getFontStyle(size)
-  const tenthsFont = getFontStyle(size / 2)
+  const secondsFont = getDisplayFont(size)
+  const tenthsFont = getDisplayFont(size / 2)
   const glyphWidth = getGlyphWidth(secondsFont)
   // The two half-size glyphs of the tenths are as wide as one more.
   const width = (formatDuration(durationMs).length + 1) * glyphWidth
+  // An input clips its content, so its box includes the glow.
   const boxStyle = { width: width + 2 * GLOW_RADIUS, height: size + 2 * GLOW_RADIUS }
 
   const secondsText = useDerivedValue(() => formatDuration(positionMs.get()))
@@ -78,8 +73,6 @@ const createStyles = ({ colours }) => StyleSheet.create({
     paddingVertical: 0,
     paddingLeft: GLOW_RADIUS,
     color: colours.accentText,
-    textShadowColor: colours.glow,
-    textShadowOffset: { width: 0, height: 0 },
-    textShadowRadius: GLOW_RADIUS
+    ...getGlowStyle(colours)
   }
 })

@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectClickMode, setClickAloud } from '#core/recorder/index.js'
 import { SIZES, SPACING } from '#styles/index.js'
 import { Icon, Text, Touchable } from '#views/components/index.js'
+import { preventLineBreaks } from '#views/components/text/text-parts.js'
 
-const NO_BREAK_SPACE = '\u00a0'
 const ICON_BY_CLICK_MODE = { silent: 'headphones', aloud: 'volume-high' }
 
 /** Says what the click does without headphones. The whole warning is its link's touch target. */
@@ -32,7 +32,7 @@ export function HeadphoneWarning () {
       <Text variant='detail' colour={colour} style={styles.message}>
         {message}{' '}
         <Text variant='detailBold' colour='accentText' style={styles.link}>
-          {actionLabel.replaceAll(' ', NO_BREAK_SPACE)}
+          {preventLineBreaks(actionLabel)}
         </Text>
       </Text>
     </Touchable>

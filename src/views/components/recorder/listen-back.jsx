@@ -16,6 +16,7 @@ import {
 import { SPACING } from '#styles/index.js'
 import { PlayButton, Waveform } from '#views/components/index.js'
 import { getAdjustableProps } from '#views/components/player/adjustable-props.js'
+import { SKIP_DISTANCE_MS } from '#views/components/player/transport-controls.jsx'
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import { usePlaybackPosition, useWholeSecondsMs } from '#views/hooks/use-playback-progress.js'
 
@@ -26,7 +27,6 @@ import { useIsCompact } from './use-is-compact.js'
 const REGULAR_SIZES = { waveformHeight: 160, buttonSize: 64 }
 const COMPACT_SIZES = { waveformHeight: 80, buttonSize: 56 }
 const DRAG_DISTANCE = 8
-const SEEK_STEP_MS = 5 * SECOND_MS
 
 /** Returns the gesture that seeks by tap or drag, and the shared position to show meanwhile. */
 function useSeekGesture ({ id, durationMs }, width) {
@@ -78,7 +78,7 @@ export function ListenBack ({ record }) {
     value: wholeSecondsMs / SECOND_MS,
     maxValue: durationMs / SECOND_MS,
     valueText: t('recorder.positionValue', times),
-    onAdjust: direction => dispatch(seekBy(direction * SEEK_STEP_MS))
+    onAdjust: direction => dispatch(seekBy(direction * SKIP_DISTANCE_MS))
   })
 
   return (

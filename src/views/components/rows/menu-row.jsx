@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
+import { joinSpokenParts } from '../text/text-parts.js'
 import { Text } from '../text/text.jsx'
 
 /** An action or setting: `detail` goes under the label, `value` and `trailing` on the right. */
@@ -23,7 +24,7 @@ export function MenuRow ({
   return (
     <Touchable
       // Without a label, iOS would add the icons' glyphs to the spoken text.
-      aria-label={[label, detail, value].filter(Boolean).join(', ')}
+      aria-label={joinSpokenParts([label, detail, value])}
       feedback='highlight'
       style={[styles.row, style]}
       {...touchableProps}

@@ -1,5 +1,5 @@
 // iOS presents one modal at a time, and ignores a second one until the first is dismissed. So
-// sheets take turns: the newest request is shown once the presented sheet has left the screen.
+// sheets share a lock: the newest request is shown once the presented sheet has left the screen.
 
 import {
   createContext,
@@ -24,13 +24,13 @@ export function SheetQueueProvider ({ children }) {
   return <SheetQueueContext value={queue}>{children}</SheetQueueContext>
 }
 
-/** Returns whether the caller may show its modal. It calls `releaseTurn` once that is dismissed. */
-export function useSheetTurn (isRequested) {
+/** Returns whether the caller may show its modal. It calls `releaseLock` once that is dismissed. */
+export function useModalLock (isRequested) {
   const id = useId()
   const { newestId, presentedId, setRequestedIds, setPresentedId } = useContext(SheetQueueContext)
   const isShown = isRequested && newestId === id && (presentedId === null || presentedId === id)
 
-  const releaseTurn = useCallback(
+  const releaseLock = useCallback(
     () => setPresentedId(currentId => currentId === id ? null : currentId),
     [id, setPresentedId]
   )
@@ -45,7 +45,7 @@ export function useSheetTurn (isRequested) {
     if (isShown && presentedId === null) setPresentedId(id)
   }, [id, isShown, presentedId, setPresentedId])
 
-  useLayoutEffect(() => releaseTurn, [releaseTurn])
+  useLayoutEffect(() => releaseLock, [releaseLock])
 
-  return { isShown, releaseTurn }
+  return { isShown, releaseLock }
 }

@@ -8,7 +8,7 @@ import { FADE_DURATION_MS, MOVE_DURATION_MS, ThemeProvider, useStyles } from '#s
 import { useIsFocused } from '#views/navigation/navigation-context.js'
 import { PressLock } from '../buttons/touchable.jsx'
 import { SheetPanel } from './sheet-panel.jsx'
-import { useSheetTurn } from './sheet-queue.jsx'
+import { useModalLock } from './sheet-queue.jsx'
 
 function createAnimationProps (animationIn, animationOut, durationMs) {
   return {
@@ -49,7 +49,7 @@ export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps 
   const isMotionReduced = useReducedMotion()
   const isFocused = useIsFocused()
   const isRequested = Boolean(isVisible) && isFocused
-  const { isShown, releaseTurn } = useSheetTurn(isRequested)
+  const { isShown, releaseLock } = useModalLock(isRequested)
   const panelProps = useLastVisibleValue(contentProps, isVisible)
 
   // The page's keyboard would cover an opening sheet, and a closing sheet must take no more input.
@@ -64,7 +64,7 @@ export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps 
   }
 
   function handleHidden () {
-    releaseTurn()
+    releaseLock()
     if (!isVisible) onHidden?.()
   }
 

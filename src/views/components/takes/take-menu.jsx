@@ -11,6 +11,7 @@ import { setMainTake } from '#core/tracks/index.js'
 import { retryUpload } from '#core/uploads/index.js'
 import { createId } from '#core/utils/create-id.js'
 import { ActionSheet, ColourPicker } from '#views/components/index.js'
+import { joinDetails } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
 import { showTrackToast } from './show-track-toast.js'
@@ -60,11 +61,11 @@ export function TakeMenu ({ take, extraActions, onOpenSheet, ...sheetProps }) {
       onPress: () => dispatch(deleteTakeWithUndo({ albumId, takeId, title: name }))
     }
   ]
-  const detail = [
+  const detail = joinDetails([
     take.uploaderName,
     formatDate(take.recordedAt),
     take.durationMs > 0 && formatDuration(take.durationMs)
-  ].filter(Boolean).join(' · ')
+  ])
 
   return (
     <ActionSheet title={name} detail={detail} actions={actions} {...sheetProps}>

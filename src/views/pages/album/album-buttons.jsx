@@ -1,19 +1,13 @@
-import { sumNumbers } from '@takesheet/common/numbers.js'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { playAlbum } from '#core/player/index.js'
-import { BORDER_WIDTH, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
-import { getButtonWidth } from '#views/components/buttons/button.jsx'
+import { BORDER_WIDTH, SIZES, SPACING, useStyles } from '#styles/index.js'
+import { canFitButtons } from '#views/components/buttons/button-row.jsx'
 import { Button, ButtonRow } from '#views/components/index.js'
 import { ShareAlbumButton } from '#views/components/library/share-album-button.jsx'
 import { SHARE_ICON, useAlbumSharing } from '#views/components/library/use-album-sharing.js'
-
-function fitsOnOneLine (buttons, { width, fontScale }) {
-  const buttonsWidth = sumNumbers(buttons.map(button => getButtonWidth(button, fontScale)))
-  return buttonsWidth + (buttons.length - 1) * SPACING.sm <= width - 2 * PAGE_MARGIN
-}
 
 /** Play, Share and + Track. Share shows only its icon where the three labels would wrap. */
 export function AlbumButtons ({ album, hasTakes, onNewTrack }) {
@@ -25,7 +19,7 @@ export function AlbumButtons ({ album, hasTakes, onNewTrack }) {
   const playProps = { icon: 'play', label: t('album.play') }
   const shareProps = { icon: SHARE_ICON, label: t('common.share') }
   const trackProps = { icon: 'plus', label: t('album.track') }
-  const hasShareLabel = fitsOnOneLine([playProps, shareProps, trackProps], windowDimensions)
+  const hasShareLabel = canFitButtons([playProps, shareProps, trackProps], windowDimensions)
 
   return (
     <View style={styles.row}>

@@ -7,6 +7,7 @@ import { selectAlbumPermissions } from '#core/albums/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { Divider, ListRow, Sheet, TextLink } from '#views/components/index.js'
 import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
+import { joinDetails } from '#views/components/text/text-parts.js'
 
 import { RemoveMemberSheet } from './operation-sheets.jsx'
 
@@ -45,7 +46,7 @@ function MemberRow ({ album, member, onLeave, onRemove }) {
   return (
     <ListRow
       title={name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinDetails(details)}
       leading={<MemberAvatar member={member} size={AVATAR_SIZE} />}
       trailingAction={isUser ? leaveAction : removeAction}
     />

@@ -11,6 +11,7 @@ import { Badge, ColourMark, ListRow, SwipeableRow } from '#views/components/inde
 import { CommentCount } from '#views/components/library/comment-count.jsx'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { usePendingText } from '#views/components/library/use-pending-text.js'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useRetainedSelector } from '#views/hooks/use-retained-selector.js'
 import { useNavigation } from '#views/navigation/index.js'
 
@@ -69,7 +70,7 @@ export const TrackRow = memo(function TrackRow ({
       <ListRow
         testID='track-row'
         hasChevron
-        aria-label={spokenParts.filter(Boolean).join(', ')}
+        aria-label={joinSpokenParts(spokenParts)}
         title={track.title}
         titleAccessory={marks}
         leadingAction={<TrackNumber summary={summary} number={trackNumber} isCurrent={isCurrent} />}

@@ -10,6 +10,7 @@ import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Badge, ColourMark, Icon, Text, Touchable } from '#views/components/index.js'
 import { CommentCount } from '#views/components/library/comment-count.jsx'
 import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
 import { TakeTimeline } from './take-timeline.jsx'
@@ -49,7 +50,7 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
 
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={joinSpokenParts(spokenParts)}
       feedback='highlight'
       style={styles.summary}
       {...touchableProps}

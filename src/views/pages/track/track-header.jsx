@@ -9,6 +9,7 @@ import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import {
   Button, ButtonRow, ItemHeading, SectionHeader, Text, TextLink
 } from '#views/components/index.js'
+import { joinDetails } from '#views/components/text/text-parts.js'
 
 export function TrackHeader ({ summary: { track, takeCount, durationMs }, sortOrder, onSort }) {
   const { t } = useTranslation()
@@ -24,7 +25,7 @@ export function TrackHeader ({ summary: { track, takeCount, durationMs }, sortOr
     <View>
       <View style={styles.content}>
         <ItemHeading markColour={track.colour}>{track.title}</ItemHeading>
-        <Text variant='detail' colour='textMuted'>{totals.filter(Boolean).join(' · ')}</Text>
+        <Text variant='detail' colour='textMuted'>{joinDetails(totals)}</Text>
         <ButtonRow style={styles.buttons}>
           <Button
             variant='accent'

@@ -1,0 +1,13 @@
+/** Joins the truthy strings of `parts` for display: "5 takes · 3:42". */
+export function joinDetails (parts) {
+  return parts.filter(Boolean).join(' · ')
+}
+
+/** Joins the truthy strings of `parts` for a screen reader, which pauses at each comma. */
+export function joinSpokenParts (parts) {
+  return parts.filter(Boolean).join(', ')
+}
+
+export function preventLineBreaks (text) {
+  return text.replaceAll(' ', '\u00a0')
+}
