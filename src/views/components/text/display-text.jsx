@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { FONTS, useStyles, useTheme } from '#styles/index.js'
 import { Text } from './text.jsx'
 
@@ -21,20 +21,23 @@ export function getGlowStyle (colours) {
 /** Numerals for time and tempo, sharpest where `size` is a multiple of 11. Accent glows on dark. */
 export function DisplayText ({ size = 44, colour = 'accentText', style, ...textProps }) {
   const styles = useStyles(createStyles)
-  const { isDark } = useTheme()
+  const hasGlow = useTheme().isDark && colour === 'accentText'
   const fontStyle = { ...getDisplayFont(size), lineHeight: Math.round(size * LINE_HEIGHT_RATIO) }
 
   return (
-    <Text
-      colour={colour}
-      allowFontScaling={false}
-      style={[fontStyle, isDark && colour === 'accentText' && styles.glow, style]}
-      {...textProps}
-    />
+    <View style={hasGlow && styles.glowFrame}>
+      <Text
+        colour={colour}
+        allowFontScaling={false}
+        style={[fontStyle, hasGlow && styles.glow, style]}
+        {...textProps}
+      />
+    </View>
   )
 }
 
 const createStyles = ({ colours }) => StyleSheet.create({
   // A phone clips a text shadow to its view, so the view extends around the glyphs.
-  glow: { ...getGlowStyle(colours), margin: -GLOW_RADIUS, padding: GLOW_RADIUS }
+  glowFrame: { margin: -GLOW_RADIUS },
+  glow: { ...getGlowStyle(colours), padding: GLOW_RADIUS }
 })

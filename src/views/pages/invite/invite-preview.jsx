@@ -8,6 +8,7 @@ import { SPACING } from '#styles/index.js'
 import {
   AvatarRow, BalancedText, Cover, ItemHeading, Skeleton, SkeletonBlock, Text
 } from '#views/components/index.js'
+import { joinDetails } from '#views/components/text/text-parts.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 const MIN_COVER_SIZE = 120
@@ -28,11 +29,11 @@ export function InvitePreview ({ preview }) {
   const coverSize = useCoverSize()
   const { album, members } = preview
   const { inviterText, membersText } = describeInvite(t, preview)
-  const countsText = [
+  const countsText = joinDetails([
     t('common.trackCount', { count: album.trackCount }),
     t('common.takeCount', { count: album.takeCount }),
     formatDuration(album.durationMs)
-  ].join(' · ')
+  ])
   const coverSource = album.coverUrl && { uri: serverUrl + album.coverUrl }
 
   return (
