@@ -3,13 +3,17 @@ import { test } from 'node:test'
 
 import { getLimitMs } from '@takesheet/common/plans.js'
 
+import { selectMissingSpaceMs } from '#core/quota/index.js'
+import { moveTakeToTrack } from '#core/takes/index.js'
 import { keepUpload, selectUploadPrompt, updateUploadRecord } from '#core/uploads/index.js'
 import {
   addDraft, failRequests, keepTake, startAppSuite, waitForTakeStatus
 } from '#test/helpers/app/index.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import { insertUsage } from '#test/helpers/billing/fixtures.js'
-import { createUserWithTrack, getBytes, waitUntil } from '#test/helpers/server/index.js'
+import {
+  createAlbum, createTrack, createUserWithTrack, getBytes, waitUntil
+} from '#test/helpers/server/index.js'
 
 const { testServer, startApp } = await startAppSuite()
 
@@ -19,6 +23,26 @@ const LIMIT_MS = getLimitMs('free')
 async function startOwnerApp () {
   const owner = await createUserWithTrack(testServer)
   return { ...owner, app: await startApp(owner) }
+}
+
+/** Returns the id of a one-second take whose first chunk gets no response. */
+async function startStalledUpload ({ app, track }) {
+  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'noResponse', { faultCount: 1 })
+  const { id } = keepTake(app, track, { durationMs: 1000 })
+  await waitUntil('a chunk', () => app.proxy.requestLines.some(line => CHUNK_PATTERN.test(line)))
+  return id
+}
+
+/** Puts the user one second over the limit after an upload has started. */
+async function exceedLimitDuringUpload () {
+  const owner = await startOwnerApp()
+  await insertUsage(testServer, owner, LIMIT_MS - 1000)
+  const id = await startStalledUpload(owner)
+  const excessTakeId = await insertUsage(testServer, owner, 1000)
+  owner.app.proxy.dropConnections()
+  await owner.app.waitForState(selectUploadPrompt, 'quota_exceeded')
+  await owner.app.waitForSync()
+  return { ...owner, id, excessTakeId }
 }
 
 test('finishes an upload over a link that fails before a full chunk arrives', async () => {
@@ -57,18 +81,34 @@ test('retries a take that did not fit when room was made while the app was close
 })
 
 test('resumes a started upload as soon as the user is back within the limit', async () => {
-  const owner = await startOwnerApp()
-  const { app, client, track } = owner
-  await insertUsage(testServer, owner, LIMIT_MS - 1000)
-  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'noResponse', { faultCount: 1 })
-  const { id } = keepTake(app, track, { durationMs: 1000 })
-  await waitUntil('a chunk', () => app.proxy.requestLines.some(line => CHUNK_PATTERN.test(line)))
-  const excessTakeId = await insertUsage(testServer, owner, 1000)
-  app.proxy.dropConnections()
-  await app.waitForState(selectUploadPrompt, 'quota_exceeded')
-  await app.waitForSync()
+  const { app, client, id, excessTakeId } = await exceedLimitDuringUpload()
 
   await client.delete(`/takes/${excessTakeId}`)
 
   assert.ok(await waitForTakeStatus(app, id, 'ready'))
+})
+
+test('counts a started upload once in the space to free', async () => {
+  const { app } = await exceedLimitDuringUpload()
+
+  assert.equal(app.selectState(selectMissingSpaceMs), 1000)
+})
+
+test('sends no more audio until the move of its take is confirmed', async () => {
+  const owner = await createUserWithTrack(testServer)
+  const privateAlbum = await createAlbum(owner.client)
+  const privateTrack = await createTrack(owner.client, { albumId: privateAlbum.id })
+  const app = await startApp(owner)
+  const id = await startStalledUpload({ ...owner, app })
+  const serverError = { status: 500, body: JSON.stringify({ code: 'internal_error' }) }
+  app.setConnected(false)
+  app.proxy.chooseFault = failRequests(/\/move/, serverError, { faultCount: 3 })
+  app.dispatch(moveTakeToTrack({ takeId: id, trackId: privateTrack.id }))
+
+  app.setConnected(true)
+  await waitForTakeStatus(app, id, 'ready')
+  await app.waitForSync()
+
+  const lastLine = app.proxy.requestLines.findLast(line => /\/(move|source)$/.test(line))
+  assert.match(lastLine, CHUNK_PATTERN)
 })

@@ -10,7 +10,9 @@ import { selectWaitingTakes } from '#core/pending/index.js'
 import { selectMutations } from '#core/queue/index.js'
 import { selectIsRecorderOpen } from '#core/recorder/index.js'
 import { selectConfirmedUser, selectUserId } from '#core/session/index.js'
-import { selectUploadFailuresById } from '#core/uploads/index.js'
+import {
+  hasReservedQuota, selectUploadFailuresById, selectUploadRecord
+} from '#core/uploads/index.js'
 
 import { selectExternalTakes, selectPromptedTakeIds } from './slice.js'
 
@@ -57,6 +59,7 @@ export function selectMissingSpaceMs (state) {
   const user = selectConfirmedUser(state)
   if (!user) return 0
   const durationsMs = selectTakesWaitingForSpace(state)
+    .filter(take => !hasReservedQuota(selectUploadRecord(state, take.id)))
     .map(take => take.durationMs)
     .filter(durationMs => durationMs <= getLimitMs(user.plan))
   const missingMs = Math.max(sumNumbers(durationsMs) - getRemainingMs(user), 0)

@@ -1,2 +1,2 @@
 export * from './slice.js'
-export { buildLocalTake } from './upload-record.js'
+export { buildLocalTake, hasReservedQuota } from './upload-record.js'

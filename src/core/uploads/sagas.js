@@ -22,6 +22,7 @@ import {
   selectUploadRecord, selectUploadRecordsById, setUploadFailure, updateUploadRecord
 } from './slice.js'
 import { sendKeptTakes } from './transfer-sagas.js'
+import { hasReservedQuota } from './upload-record.js'
 
 function * resendRecord (id) {
   yield put(updateUploadRecord({ id, changes: { stage: 'kept' } }))
@@ -34,9 +35,7 @@ function * resumeUploadIfFits (id) {
   const isRetryQueued = record.stage === 'sent' && take?.status !== 'failed'
   if (isRetryQueued) return
 
-  // The usage already includes a take whose upload has started.
-  const isReserved = record.stage === 'kept' && record.isCreated
-  const requiredMs = isReserved ? 0 : (take ?? record).durationMs
+  const requiredMs = hasReservedQuota(record) ? 0 : (take ?? record).durationMs
   if (requiredMs <= (yield select(selectRemainingMs))) yield put(retryUpload(id))
 }
 

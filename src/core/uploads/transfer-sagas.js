@@ -25,12 +25,19 @@ function isDestinationPending (state, record) {
   )
 }
 
+/** Until the server has the move, finishing the upload would publish the take in its old album. */
+function isMovePending (state, id) {
+  return selectMutations(state)
+    .some(({ type, payload }) => type === 'moveTake' && payload.takeId === id)
+}
+
 function selectSendableIds (state) {
   if (!selectIsOnline(state)) return null
   const records = selectUnsentRecords(state).filter(record =>
     record.stage === 'kept' &&
     !selectUploadFailure(state, record.id)?.isRefused &&
-    !isDestinationPending(state, record)
+    !isDestinationPending(state, record) &&
+    !isMovePending(state, record.id)
   )
   return records.length > 0 ? records.map(record => record.id) : null
 }
@@ -71,8 +78,8 @@ function * createServerTake (id) {
 
   const { albumId, trackId, isCreated } = yield select(selectUploadRecord, id)
   const isMovedSinceRequest = !isCreated && trackId !== take.trackId
-  if (isMovedSinceRequest) yield put(moveTake({ albumId, trackId, takeId: id, take }))
   yield put(updateUploadRecord({ id, changes: { isCreated: true } }))
+  if (isMovedSinceRequest) yield put(moveTake({ albumId, trackId, takeId: id, take }))
   return take
 }
 
@@ -118,7 +125,7 @@ function * uploadTakeSource (id) {
 
 function isUploadCancelled (state, id) {
   const record = selectUploadRecord(state, id)
-  return !record || record.deletedAt !== null
+  return !record || record.deletedAt !== null || isMovePending(state, id)
 }
 
 /** Returns false after a failure that calls for a backoff. */

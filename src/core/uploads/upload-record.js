@@ -26,6 +26,11 @@ export function isValidUploadRecord (record) {
   return Boolean(record.id && record.stage && record.filePath && record.recordedAt)
 }
 
+/** The user's usage already includes a take whose upload has started. */
+export function hasReservedQuota (record) {
+  return record.stage === 'kept' && record.isCreated
+}
+
 /** Returns the take that stands for `record` until the server has one. */
 export function buildLocalTake (record) {
   const { id, albumId, trackId, uploaderId, name, sourceType, recordedAt, createdAt } = record
