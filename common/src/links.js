@@ -1,6 +1,6 @@
 // Builds and parses every URL that opens the app. React Native's URL class parses only http and
 // https, so the parser uses a regular expression.
-import { isSeatCode, normalizeSeatCode } from './seat-codes.js'
+import { findSeatCode } from './seat-codes.js'
 
 export const APP_SCHEME = 'takesheet'
 export const LINK_TOKEN_LENGTH = 22
@@ -55,6 +55,6 @@ export function parsePastedText (text, tokenType) {
   const token = text.match(TOKEN_PATTERN)?.[1]
   if (token) return { type: tokenType, id: token, parameters: {} }
 
-  const seatCode = normalizeSeatCode(text)
-  return isSeatCode(seatCode) ? { type: 'seat', id: seatCode, parameters: {} } : null
+  const seatCode = findSeatCode(text)
+  return seatCode ? { type: 'seat', id: seatCode, parameters: {} } : null
 }

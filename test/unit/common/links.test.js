@@ -28,6 +28,22 @@ test('reads a seat code regardless of case, spaces and dashes', () => {
   assert.deepEqual(parsePastedText(' k7qm – 4xpd ', 'invite'), buildLink('seat', 'K7QM4XPD'))
 })
 
+const PASTED_SEAT_CODES = {
+  'as the app shows it': 'Open the app, then K7QM 4XPD. See you next week!',
+  'in lower case': 'the code is k7qm-4xpd, see you',
+  'after a phone number': 'Call 5551 0100 or use K7QM4XPD'
+}
+
+for (const [description, text] of Object.entries(PASTED_SEAT_CODES)) {
+  test(`finds a seat code in a message, ${description}`, () => {
+    assert.deepEqual(parsePastedText(text, 'invite'), buildLink('seat', 'K7QM4XPD'))
+  })
+}
+
+test('does not read two short words of a message as a seat code', () => {
+  assert.equal(parsePastedText('see you next week', 'invite'), null)
+})
+
 test('returns null for text without a link or code', () => {
   assert.equal(parsePastedText('see you on Tuesday', 'invite'), null)
 })
