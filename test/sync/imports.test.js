@@ -4,13 +4,13 @@ import { test } from 'node:test'
 import { MAX_TAKE_BYTE_COUNT } from '@takesheet/common/limits.js'
 
 import {
-  discardImports, keepImports, pickImportFiles, selectImportDrafts, selectIsPreparingImport,
-  selectRejectedFiles, selectStagedFileCount
+  discardImports, keepImports, pickImportFiles, selectImportDrafts, selectIsCopyingFiles,
+  selectIsPreparingImport, selectRejectedFiles, selectStagedFileCount
 } from '#core/imports/index.js'
 import { selectTake, selectTrackSummary } from '#core/library/index.js'
 import { selectTakeProgress } from '#core/takes/index.js'
 import { startAppSuite, waitForStorage, waitForTakeStatus } from '#test/helpers/app/index.js'
-import { buildWav } from '#test/helpers/audio-files/index.js'
+import { buildAudioFile, buildWav, PICTURE_INPUT_ARGS } from '#test/helpers/audio-files/index.js'
 import { createTestUser, createUserWithTrack } from '#test/helpers/server/index.js'
 
 const { testServer, startApp } = await startAppSuite()
@@ -63,6 +63,24 @@ test('rejects a file over the size limit', async context => {
   await pickFiles(app, [WAV_FILE])
 
   assert.equal(app.selectState(selectRejectedFiles)[0].reason, 'tooLarge')
+})
+
+test('rejects a video before it is uploaded', async () => {
+  const app = await startSignedInApp()
+  const ffmpegArgs = [...PICTURE_INPUT_ARGS, '-c:v', 'mpeg4']
+  const bytes = await buildAudioFile('m4a', { ffmpegArgs })
+
+  await pickFiles(app, [{ fileName: 'Gig.mp4', bytes }])
+
+  assert.equal(app.selectState(selectRejectedFiles)[0].reason, 'video')
+})
+
+test('reports that a shared file is being copied', async () => {
+  const app = await startSignedInApp()
+
+  app.services.controls.shareFilesIntoApp([WAV_FILE])
+
+  assert.equal(app.selectState(selectIsCopyingFiles), true)
 })
 
 test("a draft's file extension follows its content", async () => {

@@ -11,6 +11,7 @@ import { getService } from '#core/utils/saga-effects.js'
 
 import { detectAudioFormat } from './audio-format.js'
 import { buildTakeName, getFallbackDate } from './file-details.js'
+import { hasVideoTrack } from './mp4-boxes.js'
 import { rejectImportFile, selectImportDrafts } from './slice.js'
 
 function * moveIntoDraft (file, recordFields) {
@@ -38,6 +39,7 @@ function * attemptImport (file, recordFields) {
     const readBytes = (byteOffset, count) => fileSystem.readBytes(file.path, byteOffset, count)
     const format = yield call(detectAudioFormat, readBytes)
     if (!format) return 'unsupported'
+    if (format === 'm4a' && (yield call(hasVideoTrack, readBytes, byteCount))) return 'video'
     if (byteCount > MAX_TAKE_BYTE_COUNT) return 'tooLarge'
     // AVPlayer selects its decoder by extension, so that follows the content and not the name.
     yield call(moveIntoDraft, file, { ...recordFields, fileExtension: format })

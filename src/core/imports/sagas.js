@@ -8,7 +8,7 @@ import { getService, waitForState, watchEvents } from '#core/utils/saga-effects.
 import { deleteImportDrafts, importFile, keepImportDrafts } from './draft-sagas.js'
 import {
   discardImports, finishImportBatch, keepImports, pickImportFiles, selectIsPreparingImport,
-  selectStagedFileCount, setStagedFileCount, startImportBatch
+  selectStagedFileCount, setIsStaging, setStagedFileCount, startImportBatch
 } from './slice.js'
 import { listStagedFiles, removeInterruptedCopies, stageSharedFiles } from './staged-files.js'
 
@@ -70,8 +70,13 @@ function * countStagedFiles () {
 }
 
 function * collectSharedFiles () {
-  yield call(stageSharedFiles, yield getContext('services'))
-  yield call(countStagedFiles)
+  yield put(setIsStaging(true))
+  try {
+    yield call(stageSharedFiles, yield getContext('services'))
+    yield call(countStagedFiles)
+  } finally {
+    yield put(setIsStaging(false))
+  }
 }
 
 /** Runs while signed out too, because Android's next intent replaces an unread share. */

@@ -4,7 +4,7 @@ import { selectDraftRecords } from '#core/uploads/index.js'
 
 export const importsSlice = createSlice({
   name: 'imports',
-  initialState: { runningBatchCount: 0, stagedFileCount: 0, rejectedFiles: [] },
+  initialState: { runningBatchCount: 0, isStaging: false, stagedFileCount: 0, rejectedFiles: [] },
   reducers: {
     startImportBatch (state) {
       state.runningBatchCount++
@@ -12,10 +12,13 @@ export const importsSlice = createSlice({
     finishImportBatch (state) {
       state.runningBatchCount--
     },
+    setIsStaging (state, { payload: isStaging }) {
+      state.isStaging = isStaging
+    },
     setStagedFileCount (state, { payload: fileCount }) {
       state.stagedFileCount = fileCount
     },
-    /** `reason` is `unsupported`, `tooLarge` or `unreadable`. */
+    /** `reason` is `unsupported`, `video`, `tooLarge` or `unreadable`. */
     rejectImportFile (state, { payload: { fileName, reason } }) {
       state.rejectedFiles.push({ fileName, reason })
     },
@@ -26,6 +29,8 @@ export const importsSlice = createSlice({
   selectors: {
     /** True while files are being picked, copied or checked. */
     selectIsPreparingImport: state => state.runningBatchCount > 0,
+    /** True also while shared files are copied, which does not hold the sheets back. */
+    selectIsCopyingFiles: state => state.isStaging || state.runningBatchCount > 0,
     /** The number of shared files that wait for sign-in. */
     selectStagedFileCount: state => state.stagedFileCount,
     selectRejectedFiles: state => state.rejectedFiles
@@ -40,10 +45,11 @@ export const keepImports = createAction('imports/keepImports')
 export const discardImports = createAction('imports/discardImports')
 
 export const {
-  clearRejectedFiles, finishImportBatch, rejectImportFile, setStagedFileCount, startImportBatch
+  clearRejectedFiles, finishImportBatch, rejectImportFile, setIsStaging, setStagedFileCount,
+  startImportBatch
 } = importsSlice.actions
 export const {
-  selectIsPreparingImport, selectRejectedFiles, selectStagedFileCount
+  selectIsCopyingFiles, selectIsPreparingImport, selectRejectedFiles, selectStagedFileCount
 } = importsSlice.selectors
 
 export const selectImportDrafts = createSelector(

@@ -6,6 +6,9 @@ import { promisify } from 'node:util'
 
 import { buildWav } from './wav.js'
 
+/** Adds one picture, for a video track or cover art, to the `ffmpegArgs` of `buildAudioFile`. */
+export const PICTURE_INPUT_ARGS = ['-filter_complex', 'color=size=16x16:rate=1:duration=1']
+
 const AAC_ARGS = ['-c:a', 'aac', '-b:a', '192k', '-aac_coder', 'fast', '-aac_pns', '0']
 const OUTPUT_ARGS_BY_FORMAT = {
   aac: [...AAC_ARGS, '-f', 'adts'],

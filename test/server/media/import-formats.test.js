@@ -7,12 +7,12 @@ import { MAX_TAKE_DURATION_MS } from '@takesheet/common/limits.js'
 
 import { convertSource } from '#server/media/convert-source.js'
 import {
-  buildAudioFile, buildWav, convertBytes, getPulseSample, runInTemporaryDirectory
+  buildAudioFile, buildWav, convertBytes, getPulseSample, PICTURE_INPUT_ARGS,
+  runInTemporaryDirectory
 } from '#test/helpers/audio-files/index.js'
 import { assertNear } from '#test/helpers/audio/measurements.js'
 
 const MAX_CODEC_PADDING_MS = 60
-const PICTURE_INPUT_ARGS = ['-filter_complex', 'color=size=16x16:rate=1:duration=1']
 
 const ACCEPTED_FILES = [
   { name: 'an m4a of brand 3gp4', format: 'm4a', ffmpegArgs: ['-f', '3gp'] },

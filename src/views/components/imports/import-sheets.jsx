@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import {
-  clearRejectedFiles, discardImports, keepImports, selectImportDrafts, selectIsPreparingImport,
-  selectRejectedFiles
+  clearRejectedFiles, discardImports, keepImports, selectImportDrafts, selectIsCopyingFiles,
+  selectIsPreparingImport, selectRejectedFiles
 } from '#core/imports/index.js'
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
 import { selectToast } from '#core/toasts/index.js'
@@ -19,7 +19,7 @@ import { RejectedFilesSheet } from './rejected-files-sheet.jsx'
 /** Copying a large file takes a while. This is not a sheet, because the picker may be open. */
 function PreparingToast ({ hasRecordButton }) {
   const { t } = useTranslation()
-  const isSlow = useDelayedFlag(useSelector(selectIsPreparingImport))
+  const isSlow = useDelayedFlag(useSelector(selectIsCopyingFiles))
   const otherToast = useSelector(selectToast)
   if (!isSlow || otherToast) return null
   return <Toast message={t('imports.preparing')} hasRecordButton={hasRecordButton} />
