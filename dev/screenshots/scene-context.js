@@ -11,7 +11,8 @@ async function findAccessibilityProblems (page) {
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
   return violations
     .filter(violation => REPORTED_IMPACTS.includes(violation.impact))
-    .map(({ id, nodes }) => `axe ${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`)
+    .flatMap(({ id, nodes }) => nodes.map(node => `axe ${id}: ${node.html}`))
+    .map(problem => problem.replace(/ (class|style)="[^"]*"/g, ''))
 }
 
 /** Returns the argument of a scene; see main.js. */

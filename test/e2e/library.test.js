@@ -133,7 +133,7 @@ test('a swipe sets the colour of a track', async () => {
   await chooseSwipeAction(phone, 'Intro', 'Colour')
   await phone.page.getByRole('radio', { name: 'Green' }).tap()
 
-  await getPageButton(phone, 'Intro, Green, 0 takes').waitFor()
+  await getPageButton(phone, 'Intro, 0 takes, Green').waitFor()
   await waitUntil('the green track on the server', async () => {
     const [track] = await fetchTracks(client, album)
     return track.colour === 'green'
@@ -182,7 +182,7 @@ test("a chosen cover picture shows in another member's library", async () => {
   await openAlbum(phone, 'Demos')
 
   await getPageButton(phone, 'Album actions').tap()
-  const coverButton = getSheetButton(phone, 'Choose cover picture')
+  const coverButton = getSheetButton(phone, 'Choose cover photo')
   await phone.pickFiles(coverButton, [{ fileName: 'cover.jpg', bytes }])
 
   const image = getAlbumItem(memberPhone, 'Demos').locator('img')

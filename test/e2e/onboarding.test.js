@@ -31,7 +31,7 @@ async function signUpByEmail (phone, { email, displayName }) {
   const emailText = await requestSignInEmail(server, phone, email)
   await phone.openLink(emailText.match(URL_PATTERN)[0])
   await phone.getField('settings.name').fill(displayName)
-  await phone.getButton('signIn.submitName').tap()
+  await phone.getButton('common.continue').tap()
 }
 
 async function addAlbum (phone, title) {
@@ -113,7 +113,7 @@ test('a pasted invite takes a member straight into the album', async () => {
 test('a chosen language applies at once and is saved to the account', async () => {
   const { client, user } = await createTestUser(server)
   const phone = await openPhone(user)
-  await phone.getButton('library.settings').tap()
+  await phone.getButton('settings.title').tap()
   await phone.getRow('settings.language').tap()
 
   await phone.page.getByRole('radio', { name: 'Eesti' }).tap()
@@ -126,7 +126,7 @@ test('an account from platform sign-in can be deleted in Settings', async () => 
   const phone = await openPhone()
   await phone.getButton('signIn.providers.apple').tap()
   await phone.page.getByRole('button', { name: 'Continue' }).tap()
-  await phone.getButton('library.settings').tap()
+  await phone.getButton('settings.title').tap()
   await phone.getRow('settings.deleteAccount').tap()
 
   await phone.getSheetButton('settings.confirmDeletion').tap()
@@ -162,7 +162,7 @@ test('the app contacts only our server', async () => {
   await phone.restartApp({ link: invite.url })
   const emailText = await requestSignInEmail(server, phone, user.email)
   await phone.getField('invite.paste.label').fill(emailText)
-  await phone.getButton('signIn.submitCode').tap()
+  await phone.getButton('common.signIn').tap()
   await phone.getButton('invite.join').tap()
   await phone.getButton('common.share').waitFor()
   const player = await openPlayer(phone, t, { takeId: owner.take.id })

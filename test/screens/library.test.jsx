@@ -143,7 +143,7 @@ describe('LibraryPage', () => {
   test("speaks an album's totals, new takes and members", async () => {
     await renderPages()
 
-    expect(queryButton('Spring EP, 3 tracks, 2 takes, 2:00, 1 new, 2 members')).toBeOnTheScreen()
+    expect(queryButton('Spring EP, 1 new, 3 tracks, 2 takes, 2:00, 2 members')).toBeOnTheScreen()
   })
 
   test('stores the view mode as a preference', async () => {
@@ -157,7 +157,7 @@ describe('LibraryPage', () => {
   test('labels an album with a queued edit', async () => {
     await renderPages([...LOAD_ACTIONS, renameAlbum({ albumId: 'demos', title: 'Sketches' })])
 
-    expect(queryButton(/^Sketches.*Not synced yet$/)).toBeOnTheScreen()
+    expect(queryButton(/^Sketches.*Not sent yet/)).toBeOnTheScreen()
   })
 
   test('says that sharing needs a connection while offline', async () => {

@@ -147,7 +147,7 @@ test('warns about unsent edits before signing out', async () => {
 
   await pressControl('Sign out')
 
-  expect(screen.getByText('Not sent yet: 1 edit')).toBeOnTheScreen()
+  expect(screen.getByText('Not sent yet: 1 change')).toBeOnTheScreen()
 })
 
 test('shows the profile of an account without an email address', async () => {

@@ -126,7 +126,7 @@ describe('the panel', () => {
 
     await act(async () => store.dispatch(removeAlbum(ALBUM.id)))
 
-    expect(screen.getByText('This take is no longer here')).toBeOnTheScreen()
+    expect(screen.getByText('This take is gone')).toBeOnTheScreen()
   })
 })
 

@@ -122,7 +122,7 @@ describe('a comment', () => {
 
 describe("the recipient's settings", () => {
   for (const [locale, deviceLocale, expectedText] of [
-    [null, 'es-MX', /comentó/],
+    [null, 'es-MX', /ha comentado/],
     ['et', 'es-MX', /kommenteeris/],
     [null, 'fi-FI', /commented/]
   ]) {

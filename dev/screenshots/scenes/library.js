@@ -27,6 +27,10 @@ export async function captureLibrary ({ t, openPhone, captureScreen }) {
   await searchField.fill('li')
   await captureScreen(phone, 'search')
 
+  await getFocusedPage(phone).getByRole('button', { name: 'Northern Lights' }).tap()
+  await captureScreen(phone, 'track-from-search')
+  await getPageButton(phone, t('common.backTo', { page: t('library.title') })).tap()
+
   await searchField.fill('liis')
   await getFocusedPage(phone).getByRole('button', { name: 'Liis' }).tap()
   await captureScreen(phone, 'person')

@@ -54,7 +54,7 @@ export async function captureSignIn (scene) {
   await captureWithKeyboard(scene, phone, 'sign-in-invalid-link')
 
   await getField('invite.paste.label').fill(harness.server.inbox.getSignInCode(email))
-  await getButton('signIn.submitCode').tap()
+  await getButton('common.signIn').tap()
   await getField('settings.name').waitFor()
   await captureScreen(phone, 'sign-in-name')
 }
@@ -105,7 +105,6 @@ export async function captureInvite ({ harness, t, openPhone, captureScreen }) {
 
   await phone.openLink((await createFullAlbumInvite(server)).url)
   await phone.page.getByText(LONG_TITLE).waitFor()
-  await getButton('invite.join').tap()
   await getText('errors.too_many_members').waitFor()
   await captureScreen(phone, 'invite-full')
 
@@ -117,11 +116,11 @@ export async function captureInvite ({ harness, t, openPhone, captureScreen }) {
 
   await getButton('invite.pasteAnother').tap()
   await getField('invite.paste.label').fill('takesheet.example/inv')
-  await getButton('invite.paste.submit').tap()
+  await getButton('common.continue').tap()
   await captureScreen(phone, 'invite-paste')
 
   await getField('invite.paste.label').fill(UNKNOWN_TOKEN)
-  await getButton('invite.paste.submit').tap()
+  await getButton('common.continue').tap()
   await getText('errors.invite_invalid').waitFor()
   await captureScreen(phone, 'invite-invalid')
 }
@@ -136,7 +135,7 @@ export async function captureSettings ({ t, openPhone, captureScreen }) {
     await phone.page.getByRole('dialog').waitFor({ state: 'hidden' })
   }
 
-  await getButton('library.settings').tap()
+  await getButton('settings.title').tap()
   await getRow('settings.storage').waitFor()
   await captureScreen(phone, 'settings')
 
@@ -163,16 +162,16 @@ export async function captureSettingsNotices ({ harness, t, openPhone, captureSc
 
   await waitForPushToken(server, { userId: user.id })
   await createComment(owner.client, { takeId: owner.take.id, body: 'late snare' })
-  await getButton('notifications.open').waitFor()
+  await getButton('common.open').waitFor()
   await captureScreen(phone, 'notification-toast')
-  await getButton('notifications.open').tap()
+  await getButton('common.open').tap()
 
   const player = await openPlayer(phone, t, { takeId: owner.take.id })
   await player.getButton('common.play').tap()
   await waitUntil('the download', async () => (await phone.listFilePaths()).some(isAacPath))
   await phone.updateSettings({ deniesNotifications: true, isOffline: true })
   await phone.restartApp()
-  await getButton('library.settings').tap()
+  await getButton('settings.title').tap()
   await getControl('switch', 'settings.newTakes').tap()
   await captureScreen(phone, 'settings-notifications-denied')
 

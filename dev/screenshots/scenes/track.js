@@ -55,6 +55,17 @@ export async function captureTakes (context) {
   await captureScreen(phone, 'sort')
 }
 
+export async function captureTrackMenu (context) {
+  const { t, captureScreen } = context
+  const phone = await openSeededTrack(context)
+  await tapButton(phone, t('track.trackActions'))
+  await captureScreen(phone, 'menu')
+
+  await tapButton(phone, t('common.rename'))
+  await phone.page.getByRole('textbox').waitFor()
+  await captureScreen(phone, 'rename')
+}
+
 export async function captureTakeActions (context) {
   const { t, captureScreen } = context
   const phone = await openSeededTrack(context)

@@ -1,6 +1,7 @@
 // The server's pages and the sign-in email.
 import { MARA } from '#dev/seed/test-logins.js'
 import { renderSignInEmail } from '#server/emails/sign-in-email.js'
+import { createTeacher, endSubscription } from '#test/helpers/billing/fixtures.js'
 import { createAlbum, createInvite, createTestUser } from '#test/helpers/server/index.js'
 
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
@@ -48,10 +49,27 @@ export async function captureInAppBrowser (scene) {
   await capturePage(`/invite/${token}`, 'in-app-browser')
 }
 
-export async function captureOtherPages (scene) {
+export async function captureSignInPages (scene) {
+  const { server } = scene.harness
   const { capturePage } = await openBrowser(scene)
-  await capturePage(`/sign-in/${UNKNOWN_TOKEN}`, 'sign-in')
-  await capturePage('/seat/K7QM4XPD', 'seat')
+  const { user: { email }, client } = await createTestUser(server)
+  await client.post('/auth/magic-links', { email })
+  await capturePage(`/sign-in/${server.inbox.getSignInCode(email)}`, 'sign-in')
+  await capturePage(`/sign-in/${UNKNOWN_TOKEN}`, 'sign-in-invalid')
+}
+
+export async function captureSeatPages (scene) {
+  const { server } = scene.harness
+  const { capturePage } = await openBrowser(scene)
+  const teacher = await createTeacher(server)
+  await capturePage(`/seat/${teacher.code}`, 'seat')
+  await endSubscription(server, teacher)
+  await capturePage(`/seat/${teacher.code}`, 'seat-ended')
+  await capturePage('/seat/K7QM', 'seat-invalid')
+}
+
+export async function captureLegalPages (scene) {
+  const { capturePage } = await openBrowser(scene)
   for (const name of ['privacy', 'terms', 'delete-account']) await capturePage(`/${name}`, name)
 }
 

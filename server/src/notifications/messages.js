@@ -13,7 +13,7 @@ function buildTitle ({ trackTitle, albumTitle }) {
 }
 
 function getAuthorName (t, { authorName }) {
-  return authorName ?? t('notifications.unnamedMember')
+  return authorName ?? t('common.someone')
 }
 
 function renderCommentMessage (t, comment) {

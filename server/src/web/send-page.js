@@ -7,7 +7,7 @@ import { LEGAL_PAGE_KEY_BY_PATH } from './legal-pages.js'
 import { renderTemplate } from './render-template.js'
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(language => ({
-  language, name: getTranslator(language)('web.languageName')
+  language, name: getTranslator(language)('settings.languageName')
 }))
 
 /** `?language=` takes precedence over Accept-Language. */

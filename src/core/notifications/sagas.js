@@ -85,7 +85,7 @@ function * showMessageToast ({ payload: { title, body, url } }) {
       title: buildExcerpt(title, MAX_TOAST_TITLE_LENGTH),
       body: buildExcerpt(body.replace(/\s+/g, ' '), MAX_TOAST_BODY_LENGTH)
     },
-    button: link && { labelKey: 'notifications.open', action: openLink(link) }
+    button: link && { labelKey: 'common.open', action: openLink(link) }
   }))
 }
 

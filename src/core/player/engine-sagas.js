@@ -51,7 +51,7 @@ export function * activateAudioSession () {
 
 /** `blocker` is a result of `selectPlaybackBlocker`. */
 export function showBlockerToast (blocker) {
-  const storageButton = { labelKey: 'player.fixStorage', action: pushPage(STORAGE_PATH) }
+  const storageButton = { labelKey: 'offline.fix', action: pushPage(STORAGE_PATH) }
   return showToast({
     messageKey: `player.blockers.${blocker}`,
     button: blocker === 'overQuota' ? storageButton : undefined

@@ -66,7 +66,7 @@ function buildAlbumWidget (album, { userId, photoUrisByAlbumId, t }) {
   return {
     title: album.title,
     detail: newCount > 0
-      ? t('system.newTakeCount', { count: newCount })
+      ? t('common.newTakeCount', { count: newCount })
       : t('common.takeCount', { count: takes.length }),
     cover: buildCover(album, photoUrisByAlbumId),
     icon: 'play',
@@ -94,8 +94,8 @@ function buildSearchItems (albumsById) {
 
 function buildChannelNames (t) {
   return {
-    comments: t('system.commentsChannel'),
-    takes: t('system.takesChannel'),
+    comments: t('comments.title'),
+    takes: t('settings.newTakes'),
     uploads: t('system.uploadsChannel')
   }
 }
@@ -110,7 +110,7 @@ export function buildSignedOutSnapshot (t) {
       recordButton: null
     },
     albumWidget: buildEmptyAlbumWidget({
-      title: t('common.appName'), icon: null, label: t('system.signIn'), url: LIBRARY_URL
+      title: t('common.appName'), icon: null, label: t('common.signIn'), url: LIBRARY_URL
     }),
     shortcuts: [],
     searchItems: [],
@@ -123,7 +123,7 @@ export function buildSignedOutSnapshot (t) {
 export function buildSignedInSnapshot (inputs) {
   const { albumsById, launchToken, t } = inputs
   const recordUrl = buildAppLink('record', null, { launchToken })
-  const recordButton = { label: t('system.recordTake'), url: recordUrl }
+  const recordButton = { label: t('recorder.recordTake'), url: recordUrl }
   const playableAlbums = listPlayableAlbums(albumsById)
   const searchItems = buildSearchItems(albumsById)
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { LIBRARY_PATH } from '#core/navigation/index.js'
 import { SIZES, SPACING } from '#styles/index.js'
 import { Icon, IconButton, Text, Touchable } from '#views/components/index.js'
 import { useNavigation, useParentPath } from '#views/navigation/index.js'
@@ -32,7 +33,8 @@ export function PageHeader ({ backLabel, backPath, closeIcon, onBack, actions, c
   const { t } = useTranslation()
   const navigation = useNavigation()
   const parentPath = useParentPath()
-  const parentLabel = !backPath || backPath === parentPath ? backLabel : null
+  const otherLabel = parentPath === LIBRARY_PATH ? t('library.title') : null
+  const parentLabel = !backPath || backPath === parentPath ? backLabel : otherLabel
   const handleBack = onBack ?? navigation.goBack
 
   return (

@@ -30,7 +30,7 @@ export function createRecorderPage ({ page }, t) {
   return {
     page: focusedPage,
     tempoSlider: focusedPage.getByRole('slider', { name: t('recorder.tempo') }),
-    clickSwitch: focusedPage.getByRole('switch', { name: t('recorder.click') }),
+    clickSwitch: focusedPage.getByRole('switch', { name: t('player.click') }),
     getCountInOption: count => page.getByRole('radio', { name: t('recorder.barCount', { count }) }),
     getButton,
     openRecorder,

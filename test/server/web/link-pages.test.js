@@ -119,7 +119,7 @@ test('says that a revoked invite is not valid', async () => {
   const { client, album, path } = await createInviteLink()
   await client.delete(`/albums/${album.id}/invites`)
 
-  assertPage(await visitor.get(path), 404, 'This link isn’t valid')
+  assertPage(await visitor.get(path), 404, 'This link doesn’t work, ask for a new one')
 })
 
 test('says that a link without a token is incomplete', async () => {

@@ -14,17 +14,17 @@ export default {
   emptyMessage: 'A track is one song, with all its takes.',
   goneTitle: 'This album is gone',
   goneMessage: 'It was deleted, or you are no longer a member.',
-  errorTitle: "Couldn't load this album",
+  errorTitle: 'Couldn’t load this album',
 
   renameAlbum: 'Rename album',
-  chooseCover: 'Choose cover picture',
-  removeCover: 'Remove cover picture',
+  chooseCover: 'Choose cover photo',
+  removeCover: 'Remove cover photo',
   deleteAlbum: 'Delete album',
   deleteDetail: 'For every member',
 
   needsConnection: 'Needs a connection',
-  offlineNotice: "You're offline. This needs a connection.",
-  shareOffline: "You're offline. Sharing needs a connection.",
+  offlineNotice: 'You’re offline. This needs a connection.',
+  shareOffline: 'You’re offline. Sharing needs a connection.',
 
   download: 'Download album',
   startsWhenOnline: 'Starts when online',
@@ -48,7 +48,7 @@ export default {
   leave: 'Leave',
   leaveAlbum: 'Leave album',
   leaveTitle: 'Leave “{{title}}”?',
-  leaveMessage: "You'll need a new link to come back. Your takes stay in the album and count " +
+  leaveMessage: 'You’ll need a new link to come back. Your takes stay in the album and count ' +
     'towards your storage, until you delete them in Storage & plan.',
   left: 'You left “{{title}}”',
 
@@ -60,8 +60,8 @@ export default {
 
   report: 'Report',
   reportTitle: 'Report this album',
-  reportMessage: "It goes to the Takesheet team with your email address. Members aren't told.",
-  reportReason: "What's wrong?",
+  reportMessage: 'It goes to the Takesheet team with your email address. Members aren’t told.',
+  reportReason: 'What’s wrong?',
   sendReport: 'Send report',
   reported: 'Report sent. Thank you.'
 }

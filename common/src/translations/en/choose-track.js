@@ -8,8 +8,6 @@ export default {
   albumTitle: 'Album title',
   trackTitle: 'Track title',
   takeName: 'Take name',
-  newAlbum: 'New album',
-  newTrack: 'New track',
   current: 'current',
   change: 'Change',
   changeAlbum: 'Change album',
@@ -20,7 +18,6 @@ export default {
   moreOptions_other: '{{count}} more. Search to find them.',
   noMatches: 'Nothing has that name.',
 
-  someone: 'Someone',
   onlyYou: 'Only you can hear it',
   audience_one: '{{names}} can hear it',
   audience_other: '{{names}} can hear it',

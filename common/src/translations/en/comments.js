@@ -10,7 +10,7 @@ export default {
   emptyTitle: 'No comments yet',
   emptyMessage: 'Double-tap the waveform to pin one to that moment.',
   allDoneTitle: 'Every comment is done',
-  loadFailedTitle: "Couldn't load the comments",
+  loadFailedTitle: 'Couldn’t load the comments',
 
   pin: 'Comment at {{time}} by {{name}}: {{body}}',
   pinGroup_one: '{{count}} comment from {{time}}',
@@ -39,7 +39,7 @@ export default {
   replyPlaceholder: 'Write a reply',
   post: 'Post',
 
-  returnedTitle: "Your comment wasn't posted",
+  returnedTitle: 'Your comment wasn’t posted',
   copyText: 'Copy text',
   discarded: 'Comment discarded',
   copied: 'Comment copied'

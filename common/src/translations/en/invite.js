@@ -7,7 +7,7 @@ export default {
   expiresInMinutes: 'Link expires in {{minutes}} min.',
   join: 'Join album',
 
-  loadFailed: "The invite didn't load",
+  loadFailed: 'Couldn’t load the invite',
   refusals: {
     invite_expired: 'Links last one day. Anyone in the album can send you another.',
     invite_invalid: 'It may be incomplete or revoked. Anyone in the album can send you another.'
@@ -17,11 +17,10 @@ export default {
 
   paste: {
     title: 'Open a link or code',
-    message: "Paste an invite link, or enter a teacher's code.",
+    message: 'Paste an invite link, or enter a teacher’s code.',
     label: 'Link or code',
     paste: 'Paste',
-    submit: 'Continue',
     empty: 'Copy the link or code, then paste it here.',
-    notFound: "That isn't a Takesheet link or code. Check that you copied all of it."
+    notFound: 'That isn’t a Takesheet link or code. Check that you copied all of it.'
   }
 }

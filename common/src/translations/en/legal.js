@@ -10,7 +10,7 @@ export default {
     sections: {
       storedData: {
         title: 'What we store',
-        body: `Your account: your email address, name, picture, language and settings. If you sign
+        body: `Your account: your email address, name, photo, language and settings. If you sign
           in with Apple or Google, also the identifier they give us and, for Apple, a token that
           lets us end that connection.
 
@@ -27,14 +27,14 @@ export default {
       },
       audience: {
         title: 'Who sees it',
-        body: `An album’s members see its takes and comments, and one another’s names and pictures,
+        body: `An album’s members see its takes and comments, and one another’s names and photos,
           but never email addresses. They can export its audio. They also see the last take you
           played there, unless you turn that off in Settings.
 
           Anyone with an invite link sees the album’s title, cover, totals and members’ names, and
           can join it, for {{inviteHours}} hours. Any member can revoke the links sooner.
 
-          A teacher whose seat you use sees your name and picture, and the takes in albums that you
+          A teacher whose seat you use sees your name and photo, and the takes in albums that you
           share with them.
 
           Recordings are not end-to-end encrypted, so we have technical access to them. When you
@@ -51,7 +51,7 @@ export default {
       device: {
         title: 'On your phone',
         body: `The microphone is used only while you record, and nothing is uploaded until you keep
-          the take. The app reads only the files and pictures that you choose or share with it.
+          the take. The app reads only the files and photos that you choose or share with it.
 
           Your library and the takes you play are stored on the phone for offline use, and titles
           appear in its search and widgets. Signing out clears them, but keeps unsent takes and
@@ -66,7 +66,7 @@ export default {
       },
       choices: {
         title: 'Your choices',
-        body: `In the app you can change your name and picture, export the original of every take
+        body: `In the app you can change your name and photo, export the original of every take
           you uploaded, turn off notifications and delete your account. To get a copy of your data
           or to object to its use, write to us. You can also complain to your data protection
           authority.`
@@ -134,7 +134,7 @@ export default {
       erasedData: {
         title: 'What is erased',
         body: `Every take you uploaded, in every album, with the comments on it. Your email address,
-          name, picture, settings, sessions, push tokens, listening history, purchase records and
+          name, photo, settings, sessions, push tokens, listening history, purchase records and
           seats. Albums in which you are the only member; one that holds a former member’s takes is
           erased after {{retentionDays}} days.`
       },

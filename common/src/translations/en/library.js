@@ -1,6 +1,5 @@
 export default {
   title: 'Library',
-  settings: 'Settings',
   newAlbum: 'New album',
   create: 'Create',
   importAudio: 'Import audio',
@@ -20,11 +19,11 @@ export default {
   shareAlbum: 'Share {{title}}',
   newCount_one: '{{count}} new',
   newCount_other: '{{count}} new',
-  pending: 'Not synced yet',
+  pending: 'Not sent yet',
 
   emptyTitle: 'Create an album or record a take',
   emptyMessage: 'An album holds your songs. Share it, and the band can add takes and comments.',
-  errorTitle: "Couldn't load your library",
+  errorTitle: 'Couldn’t load your library',
 
   searchPlaceholder: 'Albums, tracks, people',
   groups: { albums: 'Albums', tracks: 'Tracks', people: 'People' },

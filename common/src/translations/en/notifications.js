@@ -4,7 +4,5 @@ export default {
   take: '{{name}} added a new take: {{takeName}}',
   takeBatch_one: '{{name}} added {{count}} take',
   takeBatch_other: '{{name}} added {{count}} takes',
-  toast: '{{title}}\n{{body}}',
-  open: 'Open',
-  unnamedMember: 'Someone'
+  toast: '{{title}}\n{{body}}'
 }

@@ -4,7 +4,6 @@ export default {
   previousTrack: 'Previous track',
   skipBack: 'Back 5 seconds',
   skipForward: 'Forward 5 seconds',
-  takes: 'Takes',
   mainTake: '{{name}}, main take',
   showControls: 'Show all controls',
   chooseOutput: 'Play on another device',
@@ -50,18 +49,17 @@ export default {
 
   blockers: {
     offline: 'Available when online',
-    overQuota: 'Storage is full. Playback is paused.',
+    overQuota: '$t(offline.banner.overQuota)',
     needsUpload: 'Plays after upload',
     notReady: 'This take is still on its way.',
-    failed: "This take couldn't be prepared for playback."
+    failed: '$t(errors.conversion_failed)'
   },
-  fixStorage: 'Fix',
   practiceAfterUpload: 'Loops and the click work once this take has uploaded.',
   nothingToPlay: 'There are no takes to play yet.',
-  playbackFailed: "This take couldn't be played. Try again.",
+  playbackFailed: 'This take couldn’t be played. Try again.',
   practiceFailed: 'Loop and click stopped working. The take plays without them.',
-  audioUnavailable: "Can't play while a call or another app is using the sound.",
+  audioUnavailable: 'Can’t play while a call or another app is using the sound.',
   moved: '“{{name}}” was moved to “{{title}}”.',
-  goneTitle: 'This take is no longer here',
+  goneTitle: 'This take is gone',
   openOtherTake: 'Open “{{name}}”'
 }

@@ -9,12 +9,10 @@ export default {
   stop: 'Stop',
 
   tempo: 'Tempo',
-  bpm: '{{tempoBpm}} BPM',
   dragHint: 'BPM · drag to change',
   slower: 'Slower',
   faster: 'Faster',
   tapTempo: 'Tap tempo',
-  click: 'Click',
   countIn: 'Count-in',
   countInOff: 'Off',
   barCount_one: '{{count}} bar',
@@ -43,8 +41,6 @@ export default {
 
   listenBack: 'Listen back',
   listenBackTotal: 'Listen back · {{duration}}',
-  position: 'Position',
-  positionValue: '{{position}} of {{duration}}',
   keep: 'Keep',
   keepHint: 'Nothing uploads until you keep it.',
   later: 'Later',
@@ -54,7 +50,7 @@ export default {
   leftUnkept: 'Not kept yet. Your take is safe on this phone.',
 
   notices: {
-    unkept: 'Take not kept yet\n{{date}}',
+    unkept: 'Take not kept yet.\n{{date}}',
     interrupted: 'A call or another app stopped the recording. Your take is safe.',
     diskFull: 'Recording stopped because this phone is almost full. Your take is safe.',
     stalled: 'The microphone stopped responding. What it recorded is safe.',

@@ -16,11 +16,11 @@ export default {
     minutesOfHours: '{{used}} min of {{limit}} h',
     hours: '{{used}} of {{limit}} h'
   },
-  enterSeatCode: "Enter a teacher's code",
+  enterSeatCode: 'Enter a teacher’s code',
   seats: 'Seats for my students',
 
   notifications: 'Notifications',
-  notificationsDenied: "Notifications are off in your phone's settings.",
+  notificationsDenied: 'Notifications are off in your phone’s settings.',
   newTakes: 'New takes',
   newComments: 'New comments',
 
@@ -32,7 +32,7 @@ export default {
   noDownloads: 'None',
   downloadsMessage: 'Takes that you play or download stay on this phone, so they play offline.',
   clearDownloadsMessage:
-    "Clearing frees the space. Your albums and takes that haven't uploaded aren't touched.",
+    'Clearing frees the space. Your albums and unsent takes stay as they are.',
   clearDownloads: 'Clear downloads',
   sharesListening: 'Show the band what I play',
 
@@ -41,17 +41,17 @@ export default {
   signOutTitle: 'Sign out?',
   signOutMessage: 'Downloads are removed from this phone. Your albums stay in your account.',
   signOutAnyway: 'Sign out anyway',
-  editCount_one: '{{count}} edit',
-  editCount_other: '{{count}} edits',
+  editCount_one: '{{count}} change',
+  editCount_other: '{{count}} changes',
   unsent: 'Not sent yet: {{unsentItems}}',
   unsentMessage: 'Unsent work stays on this phone, and uploads when you sign in here again.',
 
   deleteAccount: 'Delete account',
   deletionTitle: 'Delete your account?',
-  deletionDetail: "This can't be undone.",
+  deletionDetail: 'This can’t be undone.',
   subscriptionNote: {
-    ios: "This doesn't cancel a subscription. Cancel it in the App Store.",
-    android: "This doesn't cancel a subscription. Cancel it in Google Play."
+    ios: 'This doesn’t cancel a subscription. Cancel it in the App Store.',
+    android: 'This doesn’t cancel a subscription. Cancel it in Google Play.'
   },
   erased: {
     heading: 'Erased for good',
@@ -61,10 +61,8 @@ export default {
     unsent_one: '{{count}} take that is only on this phone',
     unsent_other: '{{count}} takes that are only on this phone'
   },
-  commentsRemain: "Your comments on other people's takes stay, without your name.",
+  commentsRemain: 'Your comments on other people’s takes stay, without your name.',
   confirmDeletion: 'Delete my account',
 
-  about: 'About',
-  privacy: 'Privacy',
-  terms: 'Terms'
+  about: 'About'
 }

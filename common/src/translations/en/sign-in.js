@@ -1,6 +1,6 @@
 export default {
   tagline: 'Every take.\nThe whole band.',
-  artworkComment: "that's the one",
+  artworkComment: 'that’s the one',
 
   email: 'Email',
   emailPlaceholder: 'you@example.com',
@@ -8,14 +8,12 @@ export default {
   sendEmail: 'Email me a sign-in link',
   or: 'or',
   providers: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
-  hasLink: 'I have a link or code',
-  pasteMessage: "Paste a sign-in link or code, an invite link or a teacher's code.",
+  pasteMessage: 'Paste a sign-in link or code, an invite link or a teacher’s code.',
   legalNote: 'No ads. No tracking.\nBy signing in you accept the terms.',
 
   checkEmail: 'Check your email',
   checkEmailMessage:
     'Open our link on this phone, or paste it here. It works once, for {{minutes}} minutes.',
-  submitCode: 'Sign in',
   resend: 'Send again',
   resent: 'Sent again. Check your spam folder too.',
   changeAddress: 'Change address',
@@ -32,6 +30,5 @@ export default {
 
   nameTitle: 'What does the band call you?',
   nameMessage: 'Members of your albums see this name, never your email.',
-  submitName: 'Continue',
   useAnotherAccount: 'Use another account'
 }

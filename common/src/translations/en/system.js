@@ -2,12 +2,8 @@ export default {
   bandHeading: 'The band is playing',
   noListening: 'What your band listens to shows up here.',
   signInMessage: 'Sign in to hear your band and record takes.',
-  signIn: 'Sign in',
   noTakes: 'No takes yet',
-  recordTake: 'Record a take',
   playAlbum: 'Play {{title}}',
-  newTakeCount_one: '{{count}} new take',
-  newTakeCount_other: '{{count}} new takes',
 
   justNow: 'just now',
   minutesAgo: '{{value}} min ago',
@@ -15,8 +11,6 @@ export default {
   daysAgo: '{{value}} d ago',
   longAgo: 'a while ago',
 
-  commentsChannel: 'Comments',
-  takesChannel: 'New takes',
   uploadsChannel: 'Uploads',
 
   uploadingTitle: 'Uploading your takes',

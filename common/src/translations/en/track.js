@@ -32,7 +32,7 @@ export default {
     failed: 'Failed'
   },
   spaceNotice: 'It uploads when your plan has room.',
-  makeRoom: 'Make room',
+  makeRoom: 'Free up space',
   destinationNotice: 'It was deleted from the album, but is safe on this phone.',
   chooseTrack: 'Choose track',
 
@@ -43,7 +43,6 @@ export default {
   moved: 'Moved “{{name}}”',
   splitTake: 'Split into new track',
   split: '“{{name}}” is now its own track',
-  open: 'Open',
   export: 'Export audio',
   exportAac: 'AAC copy',
   exportAacDetail: 'A small m4a that plays anywhere',

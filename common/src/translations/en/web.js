@@ -1,6 +1,4 @@
 export default {
-  languageName: 'English',
-  languageLinks: 'Language',
   legalLinks: 'About Takesheet',
   openInApp: 'Open in app',
   copyCode: 'Copy code',
@@ -15,9 +13,8 @@ export default {
       phone’s browser or paste it into the app.`
   },
   seat: {
-    title: 'Your teacher invited you to take a seat',
-    body: 'A seat gives you {{hours}} hours of storage and an album shared with your teacher.',
-    codeLabel: 'Seat code'
+    title: 'A teacher is offering you a seat',
+    body: 'A seat gives you {{hours}} hours of audio and an album shared with your teacher.'
   },
   signIn: {
     title: 'Finish signing in',
@@ -28,12 +25,12 @@ export default {
   },
   errors: {
     inviteExpired: {
-      title: 'This link has expired, ask for a new one',
-      body: 'Links last one day. Anyone in the album can send you another.'
+      title: '$t(errors.invite_expired)',
+      body: '$t(invite.refusals.invite_expired)'
     },
     inviteInvalid: {
-      title: 'This link isn’t valid',
-      body: 'It may be incomplete or revoked. Anyone in the album can send you another.'
+      title: '$t(errors.invite_invalid)',
+      body: '$t(invite.refusals.invite_invalid)'
     },
     seatsEnded: {
       title: 'These seats have ended',
@@ -44,7 +41,7 @@ export default {
       body: 'It may have been replaced. Ask your teacher for the current one.'
     },
     signInCodeInvalid: {
-      title: 'Link invalid or expired',
+      title: '$t(errors.sign_in_code_invalid)',
       body: 'A sign-in link works once, within {{minutes}} minutes. Ask for a new one in the app.'
     },
     malformedLink: {
@@ -56,7 +53,7 @@ export default {
       body: 'Wait a few minutes, then reload this page.'
     },
     unavailable: {
-      title: 'This page couldn’t load',
+      title: 'Couldn’t load this page',
       body: 'The problem is on our side. Reload it in a moment.'
     }
   }

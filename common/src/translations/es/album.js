@@ -4,19 +4,19 @@ export default {
   playAlbum: 'Oír el álbum',
   track: 'Canción',
   newTrack: 'Nueva canción',
-  trackAdded: 'Se añadió «{{title}}»',
+  trackAdded: 'Se ha añadido «{{title}}»',
   playTrack: 'Reproducir desde {{title}}',
   pauseTrack: 'Pausar {{title}}',
-  renameTrack: 'Renombrar la canción',
+  renameTrack: 'Renombrar canción',
   colourDetail: 'Todos los miembros del álbum ven este color.',
 
   emptyTitle: 'Aún no hay canciones',
   emptyMessage: 'Cada canción reúne todas sus tomas.',
   goneTitle: 'Este álbum ya no está',
-  goneMessage: 'Se eliminó o ya no eres miembro.',
-  errorTitle: 'No se pudo cargar este álbum',
+  goneMessage: 'Se ha eliminado o ya no eres miembro.',
+  errorTitle: 'No se ha podido cargar este álbum',
 
-  renameAlbum: 'Renombrar el álbum',
+  renameAlbum: 'Renombrar álbum',
   chooseCover: 'Elegir foto de portada',
   removeCover: 'Quitar foto de portada',
   deleteAlbum: 'Eliminar álbum',
@@ -50,7 +50,7 @@ export default {
   leaveTitle: '¿Salir de «{{title}}»?',
   leaveMessage: 'Necesitarás un enlace nuevo para volver. Tus tomas se quedan en el álbum y ' +
     'ocupan tu espacio hasta que las elimines en Espacio y plan.',
-  left: 'Saliste de «{{title}}»',
+  left: 'Has salido de «{{title}}»',
 
   revokeLinks: 'Anular enlaces',
   revokeTitle: '¿Anular todos los enlaces?',

@@ -8,8 +8,6 @@ export default {
   albumTitle: 'Título del álbum',
   trackTitle: 'Título de la canción',
   takeName: 'Nombre de la toma',
-  newAlbum: 'Nuevo álbum',
-  newTrack: 'Nueva canción',
   current: 'actual',
   change: 'Cambiar',
   changeAlbum: 'Cambiar de álbum',
@@ -20,7 +18,6 @@ export default {
   moreOptions_other: 'Hay {{count}} más. Usa la búsqueda.',
   noMatches: 'No hay nada con ese nombre.',
 
-  someone: 'Alguien',
   onlyYou: 'Solo tú puedes oírla',
   audience_one: '{{names}} puede oírla',
   audience_other: '{{names}} pueden oírla',

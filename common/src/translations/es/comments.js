@@ -10,7 +10,7 @@ export default {
   emptyTitle: 'Aún no hay comentarios',
   emptyMessage: 'Toca dos veces la onda para fijar uno en ese momento.',
   allDoneTitle: 'Todos los comentarios están hechos',
-  loadFailedTitle: 'No se pudieron cargar los comentarios',
+  loadFailedTitle: 'No se han podido cargar los comentarios',
 
   pin: 'Comentario de {{name}} en {{time}}: {{body}}',
   pinGroup_one: '{{count}} comentario desde {{time}}',
@@ -21,7 +21,7 @@ export default {
   pending: 'Sin enviar',
   edited: '{{age}} · editado',
   deletedAuthor: 'Cuenta eliminada',
-  deletedBody: 'Este comentario se eliminó.',
+  deletedBody: 'Este comentario se ha eliminado.',
   ownActions: 'Editar o eliminar tu comentario',
   ownTitle: 'Tu comentario',
   deleteTitle: '¿Eliminar este comentario?',
@@ -39,7 +39,7 @@ export default {
   replyPlaceholder: 'Escribe una respuesta',
   post: 'Publicar',
 
-  returnedTitle: 'Tu comentario no se publicó',
+  returnedTitle: 'Tu comentario no se ha publicado',
   copyText: 'Copiar el texto',
   discarded: 'Comentario descartado',
   copied: 'Comentario copiado'

@@ -1,8 +1,6 @@
 export default {
   preparing: 'Obteniendo tus archivos…',
   unnamedFile: 'Archivo sin nombre',
-  newTakeCount_one: '{{count}} toma nueva',
-  newTakeCount_other: '{{count}} tomas nuevas',
 
   unsupportedTitle_one: 'Archivo no compatible',
   unsupportedTitle_other: 'Archivos no compatibles',
@@ -11,8 +9,9 @@ export default {
   acceptedFormats: 'Takesheet importa archivos m4a, mp3, wav y aiff de hasta 2 GiB.',
   reasons: {
     unsupported: 'No tiene uno de esos formatos',
+    video: 'Es un vídeo. Guarda antes su sonido como archivo de audio.',
     tooLarge: 'Ocupa más de 2 GiB',
-    unreadable: 'No se pudo copiar. Comprueba que esté descargado y que el teléfono tenga espacio.'
+    unreadable: 'No se ha podido copiar. Comprueba que esté descargado y que te quede espacio.'
   },
   continue_one: 'Importar el otro archivo',
   continue_other: 'Importar los otros {{count}} archivos',

@@ -33,7 +33,7 @@ export default {
 
           Quien tenga un enlace de invitación ve el título, la portada, los totales y los nombres de
           los miembros del álbum, y puede unirse, durante {{inviteHours}} horas. Cualquier miembro
-          puede revocar antes los enlaces.
+          puede anular antes los enlaces.
 
           Si usas una plaza, tu profe ve tu nombre, tu foto y las tomas de los álbumes que tenéis en
           común.

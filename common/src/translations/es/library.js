@@ -1,6 +1,5 @@
 export default {
   title: 'Biblioteca',
-  settings: 'Ajustes',
   newAlbum: 'Nuevo álbum',
   create: 'Crear',
   importAudio: 'Importar audio',
@@ -20,12 +19,12 @@ export default {
   shareAlbum: 'Compartir {{title}}',
   newCount_one: '{{count}} nueva',
   newCount_other: '{{count}} nuevas',
-  pending: 'Sin sincronizar',
+  pending: 'Sin enviar',
 
   emptyTitle: 'Crea un álbum o graba una toma',
   emptyMessage:
     'Un álbum guarda tus canciones. Compártelo y la banda podrá añadir tomas y comentarios.',
-  errorTitle: 'No se pudo cargar tu biblioteca',
+  errorTitle: 'No se ha podido cargar tu biblioteca',
 
   searchPlaceholder: 'Álbumes, canciones, gente',
   groups: { albums: 'Álbumes', tracks: 'Canciones', people: 'Personas' },

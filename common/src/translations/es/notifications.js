@@ -1,10 +1,8 @@
 export default {
-  comment: '{{name}} comentó en {{time}}: {{text}}',
-  reply: '{{name}} respondió en {{time}}: {{text}}',
-  take: '{{name}} añadió una toma nueva: {{takeName}}',
-  takeBatch_one: '{{name}} añadió {{count}} toma',
-  takeBatch_other: '{{name}} añadió {{count}} tomas',
-  toast: '{{title}}\n{{body}}',
-  open: 'Abrir',
-  unnamedMember: 'Alguien'
+  comment: '{{name}} ha comentado en {{time}}: {{text}}',
+  reply: '{{name}} ha respondido en {{time}}: {{text}}',
+  take: '{{name}} ha añadido una toma nueva: {{takeName}}',
+  takeBatch_one: '{{name}} ha añadido {{count}} toma',
+  takeBatch_other: '{{name}} ha añadido {{count}} tomas',
+  toast: '{{title}}\n{{body}}'
 }

@@ -4,7 +4,6 @@ export default {
   previousTrack: 'Canción anterior',
   skipBack: 'Retroceder 5 segundos',
   skipForward: 'Avanzar 5 segundos',
-  takes: 'Tomas',
   mainTake: '{{name}}, toma principal',
   showControls: 'Mostrar todos los controles',
   chooseOutput: 'Reproducir en otro dispositivo',
@@ -45,23 +44,22 @@ export default {
   clickStatuses: {
     detecting: 'Buscando el pulso…',
     offline: 'El clic necesita conexión la primera vez.',
-    noBeat: 'No se encontró el pulso de esta toma, así que no hay clic.'
+    noBeat: 'No se ha encontrado el pulso de esta toma, así que no hay clic.'
   },
 
   blockers: {
     offline: 'Disponible con conexión',
-    overQuota: 'Almacenamiento lleno. La reproducción está en pausa.',
+    overQuota: '$t(offline.banner.overQuota)',
     needsUpload: 'Se reproduce tras subirla',
     notReady: 'Esta toma aún está en camino.',
-    failed: 'No se pudo preparar esta toma para reproducirla.'
+    failed: '$t(errors.conversion_failed)'
   },
-  fixStorage: 'Resolver',
   practiceAfterUpload: 'Los bucles y el clic funcionarán cuando se suba esta toma.',
   nothingToPlay: 'Aún no hay tomas que reproducir.',
-  playbackFailed: 'No se pudo reproducir esta toma. Inténtalo de nuevo.',
+  playbackFailed: 'No se ha podido reproducir esta toma. Vuelve a intentarlo.',
   practiceFailed: 'El bucle y el clic han fallado. La toma sigue sin ellos.',
   audioUnavailable: 'No se puede reproducir mientras una llamada u otra app usa el sonido.',
-  moved: '«{{name}}» se movió a «{{title}}».',
+  moved: '«{{name}}» se ha movido a «{{title}}».',
   goneTitle: 'Esta toma ya no está aquí',
   openOtherTake: 'Abrir «{{name}}»'
 }

@@ -9,12 +9,10 @@ export default {
   stop: 'Detener',
 
   tempo: 'Tempo',
-  bpm: '{{tempoBpm}} BPM',
   dragHint: 'BPM · arrastra y ajusta',
   slower: 'Más lento',
   faster: 'Más rápido',
   tapTempo: 'Marcar el tempo',
-  click: 'Clic',
   countIn: 'Compases de cuenta previa',
   countInOff: 'No',
   barCount_one: '{{count}}',
@@ -42,25 +40,23 @@ export default {
 
   listenBack: 'Escucha la toma',
   listenBackTotal: 'Escucha la toma · {{duration}}',
-  position: 'Posición',
-  positionValue: '{{position}} de {{duration}}',
   keep: 'Conservar',
   keepHint: 'Nada se sube hasta que la conserves.',
   later: 'Luego',
   review: 'Revisar',
-  saved: '{{name}} se guardó en {{title}}',
+  saved: '{{name}} se ha guardado en {{title}}',
   discarded: 'Toma descartada',
   leftUnkept: 'Aún sin conservar. Tu toma sigue en este teléfono.',
 
   notices: {
     unkept: 'Toma aún sin conservar.\n{{date}}',
-    interrupted: 'Una llamada u otra app detuvo la grabación. Tu toma está a salvo.',
-    diskFull: 'La grabación se detuvo porque el teléfono está casi lleno. Tu toma está a salvo.',
-    stalled: 'El micrófono dejó de responder. Lo que grabó está a salvo.',
-    lengthLimit: 'La grabación se detuvo en el límite de 4 horas. Tu toma está a salvo.',
+    interrupted: 'Una llamada u otra app ha detenido la grabación. Tu toma está a salvo.',
+    diskFull: 'Grabación detenida: el teléfono está casi lleno. Tu toma está a salvo.',
+    stalled: 'El micrófono ha dejado de responder. Lo grabado está a salvo.',
+    lengthLimit: 'La grabación se ha detenido en el límite de 4 horas. Tu toma está a salvo.',
     noSpace: 'No hay espacio para grabar en este teléfono. Libera un poco y vuelve a intentarlo.',
-    microphoneUnavailable: 'El micrófono está ocupado. Si hay una llamada, cuelga y reinténtalo.',
-    failed: 'Algo falló con la grabación. Vuelve a intentarlo.'
+    microphoneUnavailable: 'El micrófono está ocupado. Cuelga la llamada y vuelve a intentarlo.',
+    failed: 'Algo ha fallado con la grabación. Vuelve a intentarlo.'
   },
 
   deniedTitle: 'El micrófono está desactivado',

@@ -6,7 +6,7 @@ export default {
   name: 'Tu nombre',
   changeName: 'Cambiar nombre',
   choosePhoto: 'Elegir una foto',
-  removePhoto: 'Quitar la foto',
+  removePhoto: 'Quitar foto',
   noEmail: 'Sin correo',
 
   plan: 'Plan',
@@ -17,7 +17,7 @@ export default {
     hours: '{{used}} de {{limit}} h'
   },
   enterSeatCode: 'Usar un código de profe',
-  seats: 'Plazas para mis alumnos',
+  seats: 'Plazas para mis estudiantes',
 
   notifications: 'Notificaciones',
   notificationsDenied: 'Las notificaciones están desactivadas en los ajustes del teléfono.',
@@ -35,7 +35,7 @@ export default {
   clearDownloadsMessage:
     'Al borrarlas liberas espacio. Tus álbumes y las tomas sin subir no se tocan.',
   clearDownloads: 'Borrar descargas',
-  sharesListening: 'Mostrar al grupo lo que escucho',
+  sharesListening: 'Mostrar a la banda lo que escucho',
 
   account: 'Cuenta',
   signOut: 'Cerrar sesión',
@@ -65,7 +65,5 @@ export default {
   commentsRemain: 'Tus comentarios en tomas de otras personas se quedan, sin tu nombre.',
   confirmDeletion: 'Eliminar mi cuenta',
 
-  about: 'Información',
-  privacy: 'Privacidad',
-  terms: 'Condiciones'
+  about: 'Información'
 }

@@ -1,6 +1,6 @@
 export default {
-  tagline: 'Cada toma.\nTodo el grupo.',
-  artworkComment: 'esta es buena',
+  tagline: 'Cada toma.\nToda la banda.',
+  artworkComment: 'esta es la buena',
 
   email: 'Correo',
   emailPlaceholder: 'tu@example.com',
@@ -8,14 +8,12 @@ export default {
   sendEmail: 'Enviarme un enlace',
   or: 'o',
   providers: { apple: 'Iniciar sesión con Apple', google: 'Iniciar sesión con Google' },
-  hasLink: 'Tengo un enlace o código',
   pasteMessage: 'Pega un enlace o código de acceso, una invitación o el código de tu profe.',
   legalNote: 'Sin anuncios. Sin rastreo.\nAl entrar aceptas las condiciones.',
 
   checkEmail: 'Revisa tu correo',
   checkEmailMessage:
     'Abre el enlace en este teléfono o pégalo aquí. Sirve una vez y dura {{minutes}} minutos.',
-  submitCode: 'Iniciar sesión',
   resend: 'Reenviar',
   resent: 'Reenviado. Mira también en la carpeta de spam.',
   changeAddress: 'Cambiar correo',
@@ -30,8 +28,7 @@ export default {
     files_other: 'Hay {{count}} archivos en espera.\nInicia sesión para importarlos.'
   },
 
-  nameTitle: '¿Cómo te llama el grupo?',
+  nameTitle: '¿Cómo te llama la banda?',
   nameMessage: 'Los miembros de tus álbumes ven este nombre, nunca tu correo.',
-  submitName: 'Continuar',
   useAnotherAccount: 'Usar otra cuenta'
 }

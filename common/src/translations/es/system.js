@@ -2,12 +2,8 @@ export default {
   bandHeading: 'La banda escucha',
   noListening: 'Aquí verás lo que escucha tu banda.',
   signInMessage: 'Inicia sesión para escuchar a tu banda y grabar tomas.',
-  signIn: 'Inicia sesión',
   noTakes: 'Aún sin tomas',
-  recordTake: 'Grabar una toma',
   playAlbum: 'Reproducir {{title}}',
-  newTakeCount_one: '{{count}} toma nueva',
-  newTakeCount_other: '{{count}} tomas nuevas',
 
   justNow: 'ahora mismo',
   minutesAgo: 'hace {{value}} min',
@@ -15,8 +11,6 @@ export default {
   daysAgo: 'hace {{value}} d',
   longAgo: 'hace tiempo',
 
-  commentsChannel: 'Comentarios',
-  takesChannel: 'Tomas nuevas',
   uploadsChannel: 'Subidas',
 
   uploadingTitle: 'Subiendo tus tomas',

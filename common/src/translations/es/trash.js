@@ -7,13 +7,12 @@ export default {
 
   emptyTitle: 'No hay nada eliminado',
   emptyMessage: 'Los álbumes, canciones y tomas que elimines se quedan aquí 30 días.',
-  offlineTitle: 'Disponible con conexión',
   offlineMessage: 'Conéctate para ver y restaurar lo que eliminaste.',
   offlineBanner: 'Sin conexión. Puede que falte algo en esta lista.',
 
   restore: 'Restaurar',
   restoreItem: 'Restaurar {{title}}',
-  restored: 'Se restauró «{{title}}»',
+  restored: 'Se ha restaurado «{{title}}»',
   restoreQueued: '«{{title}}» se restaurará cuando tengas conexión',
   notRestorable:
     'Esta toma no se puede restaurar porque su álbum se eliminó o ya no estás en él. ' +

@@ -1,6 +1,4 @@
 export default {
-  languageName: 'Español',
-  languageLinks: 'Idioma',
   legalLinks: 'Acerca de Takesheet',
   openInApp: 'Abrir en la app',
   copyCode: 'Copiar código',
@@ -15,9 +13,8 @@ export default {
       del teléfono o pégalo en la app.`
   },
   seat: {
-    title: 'Tu profe te ofrece una plaza',
-    body: 'Una plaza te da {{hours}} horas de almacenamiento y un álbum compartido con tu profe.',
-    codeLabel: 'Código de plaza'
+    title: 'Te ofrecen una plaza de estudiante',
+    body: 'Una plaza te da {{hours}} horas de audio y un álbum compartido con tu profe.'
   },
   signIn: {
     title: 'Termina de iniciar sesión',
@@ -28,15 +25,15 @@ export default {
   },
   errors: {
     inviteExpired: {
-      title: 'Este enlace ha caducado, pide uno nuevo',
-      body: 'Los enlaces duran un día. Cualquier miembro del álbum puede enviarte otro.'
+      title: '$t(errors.invite_expired)',
+      body: '$t(invite.refusals.invite_expired)'
     },
     inviteInvalid: {
-      title: 'Este enlace no es válido',
-      body: 'Puede estar incompleto o revocado. Cualquier miembro del álbum puede enviarte otro.'
+      title: '$t(errors.invite_invalid)',
+      body: '$t(invite.refusals.invite_invalid)'
     },
     seatsEnded: {
-      title: 'Estas plazas han finalizado',
+      title: 'Estas plazas han caducado',
       body: 'La suscripción de este enlace ya no está activa. Pregunta a tu profe.'
     },
     seatCodeInvalid: {
@@ -44,12 +41,12 @@ export default {
       body: 'Puede que lo hayan cambiado. Pide el actual a tu profe.'
     },
     signInCodeInvalid: {
-      title: 'Enlace no válido o caducado',
+      title: '$t(errors.sign_in_code_invalid)',
       body: 'Un enlace de acceso sirve una vez y dura {{minutes}} minutos. Pide otro en la app.'
     },
     malformedLink: {
       title: 'Este enlace está incompleto',
-      body: 'Copia el enlace entero del mensaje e inténtalo de nuevo.'
+      body: 'Copia el enlace entero del mensaje y vuelve a intentarlo.'
     },
     rateLimited: {
       title: 'Demasiadas solicitudes',

@@ -23,8 +23,8 @@ export default {
   deleteDetail: 'Kõigi liikmete jaoks',
 
   needsConnection: 'Vajab ühendust',
-  offlineNotice: 'Oled võrguta. See toiming vajab ühendust.',
-  shareOffline: 'Oled võrguta. Jagamine vajab ühendust.',
+  offlineNotice: 'Ühendust pole. See toiming vajab ühendust.',
+  shareOffline: 'Ühendust pole. Jagamine vajab ühendust.',
 
   download: 'Laadi album alla',
   startsWhenOnline: 'Algab ühenduse taastudes',
@@ -33,7 +33,7 @@ export default {
   stop: 'Peata',
   stopDownload: 'Peata allalaadimine',
   downloaded: 'Alla laaditud',
-  downloadedMessage: 'Kõik selle albumi võtted mängivad ka võrguta.',
+  downloadedMessage: 'Kõik selle albumi võtted mängivad ka ühenduseta.',
 
   members: 'Liikmed',
   membersDetail: 'Kõik saavad kuulata, kommenteerida ja võtteid lisada.',
@@ -42,18 +42,18 @@ export default {
   unnamedMember: 'Uus liige',
   remove: 'Eemalda',
   removeMember: 'Eemalda {{name}}',
-  removeTitle: 'Kas eemaldada {{name}}?',
+  removeTitle: 'Kas eemaldad liikme {{name}}?',
   removeMessage: 'Ta ei saa seda albumit enam kuulata. Tema võtted ja kommentaarid jäävad alles ' +
     'ning kõik seni jagatud lingid lakkavad töötamast.',
   leave: 'Lahku',
   leaveAlbum: 'Lahku albumist',
-  leaveTitle: 'Kas lahkuda albumist „{{title}}“?',
+  leaveTitle: 'Kas lahkud albumist „{{title}}“?',
   leaveMessage: 'Naasmiseks on vaja uut linki. Sinu võtted jäävad albumisse ja võtavad sinu ' +
     'mahtu, kuni kustutad need jaotises Maht ja pakett.',
   left: 'Lahkusid albumist „{{title}}“',
 
   revokeLinks: 'Tühista lingid',
-  revokeTitle: 'Kas tühistada kõik lingid?',
+  revokeTitle: 'Kas tühistad kõik lingid?',
   revokeMessage: 'Kõik seni jagatud lingid lakkavad töötamast. Liikmed jäävad alles ja uut linki ' +
     'saad jagada igal ajal.',
   linksRevoked: 'Lingid enam ei tööta.',

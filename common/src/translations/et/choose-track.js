@@ -8,8 +8,6 @@ export default {
   albumTitle: 'Albumi pealkiri',
   trackTitle: 'Loo pealkiri',
   takeName: 'Võtte nimi',
-  newAlbum: 'Uus album',
-  newTrack: 'Uus lugu',
   current: 'praegune',
   change: 'Vaheta',
   changeAlbum: 'Vaheta albumit',
@@ -20,7 +18,6 @@ export default {
   moreOptions_other: 'Veel {{count}}. Kasuta otsingut.',
   noMatches: 'Sellise nimega pole midagi.',
 
-  someone: 'Keegi',
   onlyYou: 'Seda kuuled ainult sina',
   audience_one: 'Seda kuuleb {{names}}',
   audience_other: 'Seda kuulevad {{names}}',

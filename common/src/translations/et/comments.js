@@ -24,7 +24,7 @@ export default {
   deletedBody: 'See kommentaar kustutati.',
   ownActions: 'Muuda oma kommentaari või kustuta see',
   ownTitle: 'Sinu kommentaar',
-  deleteTitle: 'Kas kustutada see kommentaar?',
+  deleteTitle: 'Kas kustutad selle kommentaari?',
   deleteComment: 'Kustuta kommentaar',
   deleteMessage: 'See kaob kõigi albumi liikmete jaoks. Vastused jäävad alles.',
 
@@ -41,6 +41,6 @@ export default {
 
   returnedTitle: 'Sinu kommentaari ei postitatud',
   copyText: 'Kopeeri tekst',
-  discarded: 'Kommentaar jäeti kõrvale',
-  copied: 'Kommentaar kopeeritud'
+  discarded: 'Kommentaar on ära visatud',
+  copied: 'Kommentaar on kopeeritud'
 }

@@ -1,16 +1,15 @@
 export default {
-  preparing: 'Toome sinu faile…',
+  preparing: 'Toon sinu faile…',
   unnamedFile: 'Nimeta fail',
-  newTakeCount_one: '{{count}} uus võte',
-  newTakeCount_other: '{{count}} uut võtet',
 
-  unsupportedTitle_one: 'Toetamata fail',
-  unsupportedTitle_other: 'Toetamata failid',
+  unsupportedTitle_one: 'Sobimatu fail',
+  unsupportedTitle_other: 'Sobimatud failid',
   rejectedTitle_one: 'Seda faili ei saa importida',
   rejectedTitle_other: '{{count}} faili ei saa importida',
   acceptedFormats: 'Takesheet impordib kuni 2 GiB suurusi m4a-, mp3-, wav- ja aiff-faile.',
   reasons: {
     unsupported: 'Pole üheski neist vormingutest',
+    video: 'See on video. Salvesta selle heli enne helifailina.',
     tooLarge: 'Suurem kui 2 GiB',
     unreadable: 'Kopeerimine ebaõnnestus. Kontrolli, et fail on alla laaditud ja telefonis ruumi.'
   },

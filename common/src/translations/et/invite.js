@@ -17,10 +17,9 @@ export default {
 
   paste: {
     title: 'Ava link või kood',
-    message: 'Kleebi kutse link või sisesta õpetaja kood.',
+    message: 'Kleebi kutselink või sisesta õpetaja kood.',
     label: 'Link või kood',
     paste: 'Kleebi',
-    submit: 'Jätka',
     empty: 'Kopeeri link või kood ja kleebi see siia.',
     notFound: 'See pole Takesheeti link ega kood. Kontrolli, kas kopeerisid selle tervenisti.'
   }

@@ -9,7 +9,7 @@ export default {
     sections: {
       storedData: {
         title: 'Mida me talletame',
-        body: `Sinu konto: e-posti aadress, nimi, pilt, keel ja seaded. Kui logid sisse Apple’i või
+        body: `Sinu konto: e-posti aadress, nimi, foto, keel ja seaded. Kui logid sisse Apple’i või
           Google’iga, siis ka nende antud tunnus ning Apple’i puhul tõend, millega saame selle
           ühenduse lõpetada.
 
@@ -26,7 +26,7 @@ export default {
       },
       audience: {
         title: 'Kes seda näeb',
-        body: `Albumi liikmed näevad selle võtteid ja kommentaare ning üksteise nimesid ja pilte,
+        body: `Albumi liikmed näevad selle võtteid ja kommentaare ning üksteise nimesid ja fotosid,
           kuid mitte e-posti aadresse. Nad saavad albumi heli eksportida. Samuti näevad nad, millist
           võtet sa seal viimati kuulasid, kui sa seda seadetes välja ei lülita.
 
@@ -34,7 +34,7 @@ export default {
           kaanepilti, koguarve ja liikmete nimesid ning saab albumiga liituda. Iga liige saab lingid
           varem tühistada.
 
-          Õpetaja, kelle kohta sa kasutad, näeb sinu nime ja pilti ning teie ühiste albumite
+          Õpetaja, kelle kohta sa kasutad, näeb sinu nime ja fotot ning teie ühiste albumite
           võtteid.
 
           Salvestised ei ole otspunktkrüpteeritud, seega on meil neile tehniline ligipääs. Kui
@@ -51,10 +51,10 @@ export default {
       device: {
         title: 'Sinu telefonis',
         body: `Mikrofoni kasutatakse ainult salvestamise ajal ja midagi ei laadita üles enne, kui
-          võtte alles jätad. Rakendus loeb ainult neid faile ja pilte, mille valid või sellega
+          võtte alles jätad. Rakendus loeb ainult neid faile ja fotosid, mille valid või sellega
           jagad.
 
-          Sinu kogu ja kuulatud võtted hoitakse telefonis võrguta kasutamiseks ning pealkirjad on
+          Sinu kogu ja kuulatud võtted hoitakse telefonis ühenduseta kasutamiseks ning pealkirjad on
           näha telefoni otsingus ja vidinates. Väljalogimine kustutab need, kuid saatmata võtted ja
           muudatused jäävad järgmist sisselogimist ootama.`
       },
@@ -68,7 +68,7 @@ export default {
       },
       choices: {
         title: 'Sinu valikud',
-        body: `Rakenduses saad muuta oma nime ja pilti, eksportida iga enda üles laaditud võtte
+        body: `Rakenduses saad muuta oma nime ja fotot, eksportida iga enda üles laaditud võtte
           originaali, teavitused välja lülitada ja konto kustutada. Oma andmete koopia saamiseks või
           nende kasutamise vaidlustamiseks kirjuta meile. Võid esitada kaebuse ka
           andmekaitseasutusele.`
@@ -137,7 +137,7 @@ export default {
       erasedData: {
         title: 'Mis kustutatakse',
         body: `Kõik sinu üles laaditud võtted kõigis albumites koos nende kommentaaridega. Sinu
-          e-posti aadress, nimi, pilt, seaded, seansid, teavituste tunnused, kuulamisajalugu,
+          e-posti aadress, nimi, foto, seaded, seansid, teavituste tunnused, kuulamisajalugu,
           ostukirjed ja kohad. Albumid, mille ainus liige oled; kui albumis on endise liikme
           võtteid, kustutatakse see {{retentionDays}} päeva pärast.`
       },

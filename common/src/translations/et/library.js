@@ -1,6 +1,5 @@
 export default {
   title: 'Kogu',
-  settings: 'Seaded',
   newAlbum: 'Uus album',
   create: 'Loo',
   importAudio: 'Impordi heli',
@@ -20,7 +19,7 @@ export default {
   shareAlbum: 'Jaga albumit {{title}}',
   newCount_one: '{{count}} uus',
   newCount_other: '{{count}} uut',
-  pending: 'Sünkroonimata',
+  pending: 'Veel saatmata',
 
   emptyTitle: 'Loo album või salvesta võte',
   emptyMessage: 'Albumis on sinu lood. Jaga seda ning bänd saab lisada võtteid ja kommentaare.',

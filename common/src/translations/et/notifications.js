@@ -4,7 +4,5 @@ export default {
   take: '{{name}} lisas uue võtte: {{takeName}}',
   takeBatch_one: '{{name}} lisas {{count}} võtte',
   takeBatch_other: '{{name}} lisas {{count}} võtet',
-  toast: '{{title}}\n{{body}}',
-  open: 'Ava',
-  unnamedMember: 'Keegi'
+  toast: '{{title}}\n{{body}}'
 }

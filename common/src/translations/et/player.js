@@ -1,10 +1,9 @@
 export default {
-  openPlayer: 'Avab pleieri',
+  openPlayer: 'Avab mängija',
   nextTrack: 'Järgmine lugu',
   previousTrack: 'Eelmine lugu',
   skipBack: '5 sekundit tagasi',
   skipForward: '5 sekundit edasi',
-  takes: 'Võtted',
   mainTake: '{{name}}, põhivõte',
   showControls: 'Näita kõiki nuppe',
   chooseOutput: 'Esita teises seadmes',
@@ -49,13 +48,12 @@ export default {
   },
 
   blockers: {
-    offline: 'Saadaval võrguühendusega',
-    overQuota: 'Salvestusruum on täis. Esitus on peatatud.',
+    offline: 'Saadaval ühendusega',
+    overQuota: '$t(offline.banner.overQuota)',
     needsUpload: 'Saab kuulata pärast üleslaadimist',
     notReady: 'See võte on alles teel.',
-    failed: 'Seda võtet ei õnnestunud esitamiseks ette valmistada.'
+    failed: '$t(errors.conversion_failed)'
   },
-  fixStorage: 'Lahenda',
   practiceAfterUpload: 'Kordus ja klõps töötavad, kui võte on üles laaditud.',
   nothingToPlay: 'Esitamiseks pole veel võtteid.',
   playbackFailed: 'Seda võtet ei õnnestunud esitada. Proovi uuesti.',

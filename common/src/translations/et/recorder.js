@@ -9,19 +9,17 @@ export default {
   stop: 'Lõpeta',
 
   tempo: 'Tempo',
-  bpm: '{{tempoBpm}} BPM',
   dragHint: 'BPM · muutmiseks lohista',
   slower: 'Aeglasemalt',
   faster: 'Kiiremini',
   tapTempo: 'Koputa tempo',
-  click: 'Klõps',
   countIn: 'Sisselugemine',
   countInOff: 'Väljas',
   barCount_one: '{{count}} takt',
   barCount_other: '{{count}} takti',
   headphoneWarnings: {
     silent: 'Kõrvaklappe pole. Pärast sisselugemist klõps ainult vilgub ega jää võttesse.',
-    aloud: 'Kõrvaklappe pole. Klõps kõlab kõlarist ja jääb võttesse kuulda.'
+    aloud: 'Kõrvaklappe pole. Klõps kõlab kõlarist ja jääb võttesse.'
   },
   playAloud: 'Mängi kõlarist',
   keepSilent: 'Vaigista',
@@ -42,8 +40,6 @@ export default {
 
   listenBack: 'Kuula üle',
   listenBackTotal: 'Kuula üle · {{duration}}',
-  position: 'Asukoht',
-  positionValue: '{{position}}, kokku {{duration}}',
   keep: 'Jäta alles',
   keepHint: 'Enne seda ei laadita midagi üles.',
   later: 'Hiljem',

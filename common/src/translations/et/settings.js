@@ -2,11 +2,11 @@ export default {
   title: 'Seaded',
 
   editProfile: 'Muuda profiili',
-  profileDetail: 'Sinu albumite liikmed näevad sinu nime ja pilti.',
+  profileDetail: 'Sinu albumite liikmed näevad sinu nime ja fotot.',
   name: 'Sinu nimi',
   changeName: 'Muuda nime',
-  choosePhoto: 'Vali pilt',
-  removePhoto: 'Eemalda pilt',
+  choosePhoto: 'Vali foto',
+  removePhoto: 'Eemalda foto',
   noEmail: 'E-post puudub',
 
   plan: 'Pakett',
@@ -30,7 +30,7 @@ export default {
   phoneLanguage: 'Nagu telefonis',
   downloads: 'Allalaaditud võtted',
   noDownloads: 'Pole',
-  downloadsMessage: 'Kuulatud ja allalaaditud võtted jäävad telefoni ning mängivad ka võrguta.',
+  downloadsMessage: 'Kuulatud ja allalaaditud võtted jäävad telefoni ning mängivad ka ühenduseta.',
   clearDownloadsMessage:
     'Eemaldamine vabastab ruumi. Albumid ja üles laadimata võtted jäävad puutumata.',
   clearDownloads: 'Eemalda allalaadimised',
@@ -38,7 +38,7 @@ export default {
 
   account: 'Konto',
   signOut: 'Logi välja',
-  signOutTitle: 'Kas logida välja?',
+  signOutTitle: 'Kas logid välja?',
   signOutMessage: 'Allalaadimised eemaldatakse sellest telefonist. Albumid jäävad sinu kontole.',
   signOutAnyway: 'Logi siiski välja',
   editCount_one: '{{count}} muudatus',
@@ -47,7 +47,7 @@ export default {
   unsentMessage: 'Saatmata asjad jäävad telefoni ja laaditakse üles, kui siin uuesti sisse logid.',
 
   deleteAccount: 'Kustuta konto',
-  deletionTitle: 'Kas kustutada konto?',
+  deletionTitle: 'Kas kustutad konto?',
   deletionDetail: 'Seda ei saa tagasi võtta.',
   subscriptionNote: {
     ios: 'See ei tühista tellimust. Tühista see App Store’is.',
@@ -57,14 +57,12 @@ export default {
     heading: 'Kustub jäädavalt',
     takes: 'Kõik sinu lisatud võtted koos kommentaaridega, ka jagatud albumites',
     albums: 'Albumid, mille ainus liige oled sina',
-    profile: 'Sinu nimi, pilt, e-post ja kohad',
+    profile: 'Sinu nimi, foto, e-post ja kohad',
     unsent_one: '{{count}} võte, mis on ainult selles telefonis',
     unsent_other: '{{count}} võtet, mis on ainult selles telefonis'
   },
   commentsRemain: 'Sinu kommentaarid teiste võtetele jäävad alles ilma sinu nimeta.',
   confirmDeletion: 'Kustuta minu konto',
 
-  about: 'Teave',
-  privacy: 'Privaatsus',
-  terms: 'Tingimused'
+  about: 'Teave'
 }

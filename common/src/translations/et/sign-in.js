@@ -8,18 +8,16 @@ export default {
   sendEmail: 'Saada sisselogimislink',
   or: 'või',
   providers: { apple: 'Logi sisse Apple’iga', google: 'Logi sisse Google’iga' },
-  hasLink: 'Mul on link või kood',
-  pasteMessage: 'Kleebi sisselogimislink või -kood, kutse link või õpetaja kood.',
+  pasteMessage: 'Kleebi sisselogimislink või -kood, kutselink või õpetaja kood.',
   legalNote: 'Reklaamideta. Jälgimiseta.\nSisse logides nõustud tingimustega.',
 
   checkEmail: 'Vaata oma postkasti',
   checkEmailMessage:
     'Ava link selles telefonis või kleebi see siia. Link on ühekordne ja kehtib {{minutes}} min.',
-  submitCode: 'Logi sisse',
   resend: 'Saada uuesti',
   resent: 'Saatsime uuesti. Vaata ka rämpsposti.',
   changeAddress: 'Muuda aadressi',
-  signingIn: 'Sisselogimine…',
+  signingIn: 'Login sisse…',
   signedInAs: 'Sisse logitud kontoga {{email}}',
 
   sessionExpired: 'Seanss lõppes. Logi uuesti sisse; saatmata asjad on selles telefonis alles.',
@@ -32,6 +30,5 @@ export default {
 
   nameTitle: 'Kuidas bänd sind kutsub?',
   nameMessage: 'Sinu albumite liikmed näevad seda nime, mitte sinu e-posti aadressi.',
-  submitName: 'Jätka',
   useAnotherAccount: 'Kasuta teist kontot'
 }

@@ -43,12 +43,11 @@ export default {
   moved: '„{{name}}“ on teisaldatud',
   splitTake: 'Eralda uueks looks',
   split: '„{{name}}“ on nüüd eraldi lugu',
-  open: 'Ava',
   export: 'Ekspordi heli',
   exportAac: 'AAC-koopia',
   exportAacDetail: 'Väike m4a, mis mängib kõikjal',
   exportOriginal: 'Originaal',
   exportOriginalDetail: 'Fail, mille salvestasid või importisid',
-  preparingExport: 'Faili valmistatakse ette…',
+  preparingExport: 'Valmistan faili ette…',
   deleteTake: 'Kustuta võte'
 }

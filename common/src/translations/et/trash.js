@@ -7,9 +7,8 @@ export default {
 
   emptyTitle: 'Midagi pole kustutatud',
   emptyMessage: 'Kustutatud albumid, lood ja võtted püsivad siin 30 päeva.',
-  offlineTitle: 'Saadaval võrguühendusega',
   offlineMessage: 'Kustutatu vaatamiseks ja taastamiseks loo ühendus.',
-  offlineBanner: 'Ühendus puudub. Loend võib olla puudulik.',
+  offlineBanner: 'Ühendust pole. Loend võib olla puudulik.',
 
   restore: 'Taasta',
   restoreItem: 'Taasta {{title}}',
@@ -19,7 +18,7 @@ export default {
     'Seda võtet ei saa taastada, sest selle album on kustutatud või sa pole enam selle liige. ' +
     'Heli säilitamiseks ekspordi see.',
   erase: 'Kustuta kohe',
-  eraseTitle: 'Kas kustutada „{{title}}“ jäädavalt?',
+  eraseTitle: 'Kas kustutad „{{title}}“ jäädavalt?',
   eraseMessage: 'Heli ja kommentaarid kaovad kõigi jaoks. Seda ei saa tagasi võtta.',
   confirmErase: 'Kustuta jäädavalt'
 }

@@ -1,6 +1,4 @@
 export default {
-  languageName: 'Eesti',
-  languageLinks: 'Keel',
   legalLinks: 'Takesheeti teave',
   openInApp: 'Ava rakenduses',
   copyCode: 'Kopeeri kood',
@@ -16,8 +14,7 @@ export default {
   },
   seat: {
     title: 'Õpetaja pakub sulle kohta',
-    body: 'Koht annab sulle {{hours}} tundi salvestusruumi ja õpetajaga jagatud albumi.',
-    codeLabel: 'Kohakood'
+    body: 'Koht annab sulle {{hours}} tundi heli ja õpetajaga jagatud albumi.'
   },
   signIn: {
     title: 'Vii sisselogimine lõpule',
@@ -28,12 +25,12 @@ export default {
   },
   errors: {
     inviteExpired: {
-      title: 'See link on aegunud, küsi uus',
-      body: 'Lingid kehtivad ühe päeva. Iga albumi liige saab sulle uue saata.'
+      title: '$t(errors.invite_expired)',
+      body: '$t(invite.refusals.invite_expired)'
     },
     inviteInvalid: {
-      title: 'See link ei kehti',
-      body: 'See võib olla poolik või tühistatud. Iga albumi liige saab sulle uue saata.'
+      title: '$t(errors.invite_invalid)',
+      body: '$t(invite.refusals.invite_invalid)'
     },
     seatsEnded: {
       title: 'Need kohad enam ei kehti',
@@ -44,7 +41,7 @@ export default {
       body: 'See võib olla välja vahetatud. Küsi õpetajalt kehtivat koodi.'
     },
     signInCodeInvalid: {
-      title: 'Link on vigane või aegunud',
+      title: '$t(errors.sign_in_code_invalid)',
       body: 'Sisselogimislink on ühekordne ja kehtib {{minutes}} minutit. Küsi rakenduses uus.'
     },
     malformedLink: {
@@ -56,7 +53,7 @@ export default {
       body: 'Oota mõni minut ja laadi leht uuesti.'
     },
     unavailable: {
-      title: 'Lehte ei saanud laadida',
+      title: 'Lehte ei õnnestunud laadida',
       body: 'Viga on meie poolel. Laadi leht hetke pärast uuesti.'
     }
   }

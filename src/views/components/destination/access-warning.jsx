@@ -12,7 +12,7 @@ export function AccessWarning ({ sourceAlbum, targetAlbum }) {
   if (members.length === 0) return null
 
   const names = formatNameList(
-    members.map(member => member.displayName ?? t('chooseTrack.someone'))
+    members.map(member => member.displayName ?? t('common.someone'))
   )
   return (
     <Banner

@@ -32,7 +32,7 @@ export function AlbumOptions ({ form }) {
     <View role='radiogroup' aria-label={t('chooseTrack.chooseAlbum')}>
       <RadioRow
         icon='plus'
-        label={t('chooseTrack.newAlbum')}
+        label={t('library.newAlbum')}
         isSelected={!form.album}
         onPress={() => chooseAlbum(null)}
       />

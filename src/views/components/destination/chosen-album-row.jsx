@@ -20,7 +20,7 @@ export function ChosenAlbumRow ({ album, onChange }) {
         : <IconTile icon='plus' size={SIZES.smallControl} />}
       <View accessible style={styles.text}>
         <Text variant='bodyBold' numberOfLines={1}>
-          {album?.title ?? t('chooseTrack.newAlbum')}
+          {album?.title ?? t('library.newAlbum')}
         </Text>
         <Text variant='detail' colour='textMuted'>{audienceText}</Text>
       </View>

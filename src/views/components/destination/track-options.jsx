@@ -32,7 +32,7 @@ export function TrackOptions ({ form, currentTrackId, isCurrentTrackHidden }) {
       {currentTrack && !isCurrentTrackHidden && renderTrack(currentTrack)}
       <RadioRow
         icon='plus'
-        label={t('chooseTrack.newTrack')}
+        label={t('album.newTrack')}
         isSelected={isNewTrack}
         onPress={() => form.changeValues({ trackId: null, focusedField: 'trackTitle' })}
       />

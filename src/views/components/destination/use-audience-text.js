@@ -14,7 +14,7 @@ export function useAudienceText (album) {
 
   if (otherMembers.length === 0) return t('chooseTrack.onlyYou')
   const names = formatNameList(
-    otherMembers.map(member => getFirstName(member.displayName ?? t('chooseTrack.someone')))
+    otherMembers.map(member => getFirstName(member.displayName ?? t('common.someone')))
   )
   return t('chooseTrack.audience', { names, count: otherMembers.length })
 }

@@ -12,11 +12,12 @@ import { Text } from '../text/text.jsx'
 
 const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 8000
+const CLOSE_BUTTON_INSET = SIZES.touchTarget + SPACING.sm
 const ENTERING_ANIMATION = FadeIn.duration(FADE_DURATION_MS)
 
 /**
  * A message above the mini player, and above the record button with `hasRecordButton`; or with
- * `isAtTop` or an open keyboard, below the page header. It calls `onDismiss` after `durationMs` or
+ * `isAtTop` or an open keyboard, over the page's title. It calls `onDismiss` after `durationMs` or
  * after its action. Give each toast its own `key`.
  */
 export function Toast ({
@@ -31,8 +32,8 @@ export function Toast ({
 }) {
   const styles = useStyles(createStyles)
   const bottom = useBottomInset({ hasRecordButton })
-  const top = useSafeAreaInsets().top + SIZES.control
-  const position = useIsKeyboardVisible() || isAtTop ? { top } : { bottom }
+  const topPosition = { top: useSafeAreaInsets().top, left: CLOSE_BUTTON_INSET }
+  const position = useIsKeyboardVisible() || isAtTop ? topPosition : { bottom }
   const handleTimeout = useEffectEvent(() => onDismiss?.())
   useAnnouncement(joinSpokenParts([message, actionLabel]))
 

@@ -54,10 +54,12 @@ export function ColourPicker ({ value, onChange, style }) {
 }
 
 const createStyles = ({ colours }) => StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -SWATCH_MARGIN },
+  // On a 320 pt screen, seven touch targets extend a little further into the page margins.
+  row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -SWATCH_MARGIN },
   option: {
     flex: 1,
     justifyContent: 'center',
+    minWidth: SIZES.touchTarget,
     maxWidth: 64,
     minHeight: SIZES.touchTarget,
     padding: SWATCH_MARGIN

@@ -7,7 +7,7 @@ import { Fieldset, Text } from '#views/components/index.js'
 /** Names the files of a batch, each of which becomes a take. */
 export function ImportSummary ({ drafts }) {
   const { t } = useTranslation()
-  const legend = t('imports.newTakeCount', { count: drafts.length })
+  const legend = t('common.newTakeCount', { count: drafts.length })
 
   return (
     <Fieldset isPadded legend={legend} style={styles.summary}>

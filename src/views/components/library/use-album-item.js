@@ -21,13 +21,15 @@ export function useAlbumItem (albumId) {
   const totals = formatAlbumTotals(t, summary)
   const isShared = album.members.length > 1
   const memberText = isShared && t('common.memberCount', { count: album.members.length })
-  const spokenParts = [album.title, ...Object.values(totals), memberText, pendingText]
+  const { newText, trackText, takeText, durationText } = totals
+  const spokenParts = [
+    album.title, newText, trackText, takeText, pendingText, durationText, memberText
+  ]
 
   return {
     ...totals,
     album,
     isShared,
-    newCount: summary.newCount,
     pendingText,
     spokenLabel: joinSpokenParts(spokenParts),
     handlePress: () => pushPage(getAlbumPath(albumId))

@@ -12,8 +12,16 @@ export function LegalLinks ({ style }) {
 
   return (
     <View style={[styles.row, style]}>
-      <TextLink role='link' label={t('settings.privacy')} onPress={() => openWebPage('/privacy')} />
-      <TextLink role='link' label={t('settings.terms')} onPress={() => openWebPage('/terms')} />
+      <TextLink
+        role='link'
+        label={t('legal.privacy.title')}
+        onPress={() => openWebPage('/privacy')}
+      />
+      <TextLink
+        role='link'
+        label={t('legal.terms.title')}
+        onPress={() => openWebPage('/terms')}
+      />
     </View>
   )
 }

@@ -21,7 +21,7 @@ export function PasteLinkSheet ({ isVisible, tokenType = 'invite', message, onCl
       <Text variant='paragraph' colour='textMuted'>{message ?? t('invite.paste.message')}</Text>
       <PasteLinkForm
         tokenType={tokenType}
-        submitLabel={t('invite.paste.submit')}
+        submitLabel={t('common.continue')}
         onSubmit={handleSubmit}
       />
     </Sheet>

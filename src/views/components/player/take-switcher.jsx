@@ -50,7 +50,7 @@ export const TakeSwitcher = memo(function TakeSwitcher ({ trackId, takeId }) {
   )
 
   return (
-    <View role='radiogroup' aria-label={t('player.takes')} style={styles.row}>
+    <View role='radiogroup' aria-label={t('track.takes')} style={styles.row}>
       <FlashList
         {...FLASH_LIST_DEFAULTS}
         ref={listRef}

@@ -74,10 +74,10 @@ export function ListenBack ({ record }) {
   const times = { position: formatDuration(wholeSecondsMs), duration: formatDuration(durationMs) }
   const hasStarted = isPlaying || wholeSecondsMs > 0
   const sliderProps = getAdjustableProps({
-    label: t('recorder.position'),
+    label: t('player.waveform'),
     value: wholeSecondsMs / SECOND_MS,
     maxValue: durationMs / SECOND_MS,
-    valueText: t('recorder.positionValue', times),
+    valueText: t('player.position', times),
     onAdjust: direction => dispatch(seekBy(direction * SKIP_DISTANCE_MS))
   })
 

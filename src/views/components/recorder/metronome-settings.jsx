@@ -30,7 +30,7 @@ export function MetronomeSettings () {
       />
       <SwitchRow
         icon='metronome'
-        label={t('recorder.click')}
+        label={t('player.click')}
         isOn={isRecorderClickOn}
         onChange={isOn => dispatch(setPreferences({ isRecorderClickOn: isOn }))}
         style={styles.clickRow}

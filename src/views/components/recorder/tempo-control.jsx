@@ -64,7 +64,7 @@ export function TempoControl ({ tempoBpm, onChange }) {
     label: t('recorder.tempo'),
     value: tempoBpm,
     maxValue: MAX_TEMPO_BPM,
-    valueText: t('recorder.bpm', { tempoBpm }),
+    valueText: t('player.tempo', { tempoBpm }),
     onAdjust: stepTempo
   })
 

@@ -1,23 +1,29 @@
 import { StyleSheet, View } from 'react-native'
 import { BORDER_WIDTH, OPACITY, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
+import { Decoration } from '../artwork/decoration.jsx'
 import { Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
 import { Text } from '../text/text.jsx'
 
+export const ROW_AVATAR_SIZE = 44
+
 /**
  * A row of content. `leading`, `titleAccessory` and `trailing` are part of the press target.
  * `leadingAction` and `trailingAction` hold buttons of their own, outside that target, where a
- * screen reader can reach them. `children` go below `detail`. Other props go to Touchable.
+ * screen reader can reach them. `children` go below `detail`. `avatar` is a leading picture of
+ * ROW_AVATAR_SIZE. Other props go to Touchable.
  */
 export function ListRow ({
   title,
   titleLineCount = 1,
   detail,
+  avatar,
   leading,
   titleAccessory,
   trailing,
   leadingAction,
   trailingAction,
+  canWrapAccessory = false,
   hasChevron = false,
   isActive = false,
   isPending = false,
@@ -34,9 +40,10 @@ export function ListRow ({
   ]
   const content = (
     <>
+      {avatar && <View style={styles.avatarSpacer} />}
       {leading && <View style={isPending && styles.pending}>{leading}</View>}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, canWrapAccessory && styles.wrapping]}>
           <Text
             variant='bodyBold'
             colour={isActive ? 'accentText' : restingColour}
@@ -66,6 +73,7 @@ export function ListRow ({
         </Touchable>
       )}
       {!onPress && <View accessible style={bodyStyle}>{content}</View>}
+      {avatar && <Decoration style={styles.avatar}>{avatar}</Decoration>}
       {trailingAction && <View style={styles.trailingAction}>{trailingAction}</View>}
     </View>
   )
@@ -89,11 +97,14 @@ const createStyles = ({ colours }) => StyleSheet.create({
     paddingLeft: PAGE_MARGIN,
     paddingRight: PAGE_MARGIN
   },
+  avatarSpacer: { width: ROW_AVATAR_SIZE, height: ROW_AVATAR_SIZE },
+  avatar: { top: 0, bottom: 0, left: PAGE_MARGIN, justifyContent: 'center' },
   afterAction: { paddingLeft: 0 },
   beforeAction: { paddingRight: SPACING.xs },
   pending: { opacity: OPACITY.pending },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap' },
   title: { flexShrink: 1 },
   trailingAction: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 }
 })

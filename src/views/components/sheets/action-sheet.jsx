@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react'
+import { Fragment, useCallback, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Divider } from '../rows/divider.jsx'
@@ -8,7 +8,7 @@ import { Sheet } from './sheet.jsx'
 /**
  * A Sheet that lists `actions`, which are MenuRow props; falsy entries are skipped. `children` go
  * above them. Choosing one closes the sheet, and runs its `onPress` once the sheet is gone, so an
- * action can open a system dialog.
+ * action can open a system dialog. An action with `endsGroup` has a divider below it.
  */
 export function ActionSheet ({ actions, onClose, children, ...sheetProps }) {
   const chosenActionRef = useRef(null)
@@ -31,8 +31,11 @@ export function ActionSheet ({ actions, onClose, children, ...sheetProps }) {
     <Sheet {...sheetProps} onClose={onClose} onHidden={runChosenAction}>
       {children && <View style={styles.header}>{children}</View>}
       <Divider />
-      {actions.filter(Boolean).map(action => (
-        <MenuRow key={action.label} {...action} onPress={() => chooseAction(action)} />
+      {actions.filter(Boolean).map(({ endsGroup, ...action }) => (
+        <Fragment key={action.label}>
+          <MenuRow {...action} onPress={() => chooseAction(action)} />
+          {endsGroup && <Divider />}
+        </Fragment>
       ))}
     </Sheet>
   )

@@ -39,7 +39,7 @@ export function TakeMenu ({ take, extraActions, onOpenSheet, ...sheetProps }) {
   }
 
   const actions = [
-    ...extraActions,
+    ...extraActions.map(action => ({ ...action, endsGroup: action === extraActions.at(-1) })),
     isUploader && progressState === 'failed' && {
       icon: 'refresh', label: t('common.retry'), onPress: () => dispatch(retryUpload(takeId))
     },

@@ -4,22 +4,20 @@ import { useSelector } from 'react-redux'
 
 import { selectAlbumDownload } from '#core/albums/index.js'
 import {
-  BORDER_WIDTH, countColumns, countWrappedLines, getHitSlop, OPACITY, PAGE_MARGIN, SPACING,
-  TEXT_STYLES, useStyles
+  BORDER_WIDTH, countColumns, countWrappedLines, OPACITY, PAGE_MARGIN, SPACING, TEXT_STYLES,
+  useStyles
 } from '#styles/index.js'
-import { Icon, ItemHeading, Text, Touchable } from '#views/components/index.js'
+import { Icon, ItemHeading, Text } from '#views/components/index.js'
 import { AlbumCover } from '#views/components/library/album-cover.jsx'
 import { formatAlbumTotals } from '#views/components/library/album-texts.js'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
-import { MemberAvatarRow } from '#views/components/library/member-avatar.jsx'
 import { usePendingText } from '#views/components/library/use-pending-text.js'
 
 import { AlbumButtons } from './album-buttons.jsx'
 import { DownloadProgress } from './download-progress.jsx'
+import { MembersButton } from './members-button.jsx'
 import { useCoverSize } from './use-cover-size.js'
 
-const AVATAR_SIZE = 28
-const MAX_AVATAR_COUNT = 5
 const MAX_LINE_COUNT_BESIDE_COVER = 3
 
 function fitsBesideCover (title, coverSize, { width, fontScale }) {
@@ -52,7 +50,6 @@ function AlbumTotals ({ album, summary }) {
 }
 
 export function AlbumHeader ({ album, summary, onOpenSheet }) {
-  const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const coverSize = useCoverSize()
   const pendingText = usePendingText(album.id)
@@ -70,18 +67,7 @@ export function AlbumHeader ({ album, summary, onOpenSheet }) {
           {isTitleBesideCover && heading}
           <AlbumTotals album={album} summary={summary} />
           {pendingText && <Text variant='detail' colour='textMuted'>{pendingText}</Text>}
-          <Touchable
-            aria-label={t('common.memberCount', { count: album.members.length })}
-            hitSlop={getHitSlop(AVATAR_SIZE)}
-            onPress={() => onOpenSheet('members')}
-            style={styles.members}
-          >
-            <MemberAvatarRow
-              members={album.members}
-              size={AVATAR_SIZE}
-              maxTileCount={MAX_AVATAR_COUNT}
-            />
-          </Touchable>
+          <MembersButton members={album.members} onPress={() => onOpenSheet('members')} />
         </View>
       </View>
       <AlbumButtons
@@ -108,6 +94,5 @@ const createStyles = ({ colours }) => StyleSheet.create({
   text: { flex: 1, justifyContent: 'flex-end' },
   totals: { marginTop: SPACING.xs },
   durationLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  downloaded: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  members: { alignSelf: 'flex-start', marginTop: SPACING.md }
+  downloaded: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs }
 })

@@ -43,10 +43,10 @@ export const TrackRow = memo(function TrackRow ({
   ]
   const spokenParts = [
     track.title,
-    track.colour !== 'none' && t(`common.colours.${track.colour}`),
     newCount > 0 && t('track.new'),
     ...details,
-    openCommentCount > 0 && t('common.openCommentCount', { count: openCommentCount })
+    openCommentCount > 0 && t('common.openCommentCount', { count: openCommentCount }),
+    track.colour !== 'none' && t(`common.colours.${track.colour}`)
   ]
   const swipeActions = [
     { icon: 'palette-outline', label: t('common.colour'), onPress: () => onColour(trackId) },

@@ -1,4 +1,5 @@
 import { describeInvite } from '@takesheet/common/invite-text.js'
+import { MAX_MEMBERS_PER_ALBUM } from '@takesheet/common/limits.js'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -62,11 +63,18 @@ function RefusedInvite ({ refusalCode }) {
 function JoinFooter ({ preview, isBusy, errorMessage, onJoin }) {
   const { t } = useTranslation()
   const { termsText } = describeInvite(t, preview)
+  const isFull = preview.members.length >= MAX_MEMBERS_PER_ALBUM
 
   return (
     <>
-      <ErrorText message={errorMessage} align='center' />
-      <Button variant='accent' label={t('invite.join')} isBusy={isBusy} onPress={onJoin} />
+      <ErrorText message={isFull ? t('errors.too_many_members') : errorMessage} align='center' />
+      <Button
+        variant='accent'
+        label={t('invite.join')}
+        isBusy={isBusy}
+        isDisabled={isFull}
+        onPress={onJoin}
+      />
       <BalancedText variant='detail' colour='textMuted'>{termsText}</BalancedText>
     </>
   )

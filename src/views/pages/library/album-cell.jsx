@@ -31,14 +31,14 @@ export const AlbumCell = memo(function AlbumCell ({ albumId, moveActions }) {
         >
           {album.title}
         </Text>
-        <DetailLine parts={[trackText, takeText]} />
-        <View style={styles.lastLine}>
-          <Text variant='detail' colour='textMuted'>{durationText}</Text>
-          {item.isShared && <MemberAvatarRow members={album.members} />}
-        </View>
-        {pendingText && <Text variant='detail' colour='textMuted'>{pendingText}</Text>}
         {newText && <Badge label={newText} style={styles.badge} />}
+        <DetailLine parts={[trackText, takeText]} />
+        {pendingText && <Text variant='detail' colour='textMuted'>{pendingText}</Text>}
       </Touchable>
+      <View aria-hidden style={styles.lastLine}>
+        <Text variant='detail' colour='textMuted'>{durationText}</Text>
+        {item.isShared && <MemberAvatarRow members={album.members} />}
+      </View>
       <View style={styles.coverOverlay}>
         {/* The key keeps a recycled cell from showing another album's spinner. */}
         <ShareAlbumButton key={albumId} isOnCover album={album} />

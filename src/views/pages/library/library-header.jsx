@@ -42,7 +42,7 @@ export function LibraryHeader ({ hasAlbums, onNewAlbum }) {
       )}
       <IconButton
         icon='cog-outline'
-        label={t('library.settings')}
+        label={t('settings.title')}
         onPress={() => pushPage(SETTINGS_PATH)}
       />
     </View>

@@ -6,14 +6,13 @@ import { selectAlbumsOfMember } from '#core/albums/index.js'
 import { selectAlbum, selectAlbumSummary } from '#core/library/index.js'
 import { getAlbumPath, getPersonPath, getTrackPath } from '#core/navigation/index.js'
 import { splitByMatches } from '#core/search/index.js'
-import { ColourMark, ListRow, Text } from '#views/components/index.js'
+import { ColourMark, ListRow, ROW_AVATAR_SIZE, Text } from '#views/components/index.js'
 import { AlbumCover } from '#views/components/library/album-cover.jsx'
 import { formatAlbumTotals } from '#views/components/library/album-texts.js'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
 import { useNavigation } from '#views/navigation/index.js'
 
-const LEADING_SIZE = 44
 // A match near the end of a long title would be cut off from a single line.
 const MAX_TITLE_LINE_COUNT = 4
 
@@ -52,7 +51,7 @@ export function AlbumResult ({ entry, words }) {
       entry={entry}
       words={words}
       details={[trackText, takeText]}
-      leading={<AlbumCover album={album} size={LEADING_SIZE} />}
+      leading={<AlbumCover album={album} size={ROW_AVATAR_SIZE} />}
       path={getAlbumPath(entry.id)}
     />
   )
@@ -71,7 +70,7 @@ export function TrackResult ({ entry, words }) {
       entry={entry}
       words={words}
       details={[album.title, t('common.takeCount', { count: summary.takeCount })]}
-      leading={<AlbumCover album={album} size={LEADING_SIZE} />}
+      leading={<AlbumCover album={album} size={ROW_AVATAR_SIZE} />}
       titleAccessory={<ColourMark colour={summary.track.colour} />}
       path={getTrackPath(entry.id)}
     />
@@ -87,7 +86,7 @@ export function PersonResult ({ entry, words }) {
       entry={entry}
       words={words}
       details={[t('library.sharedAlbumCount', { count: albumCount })]}
-      leading={<MemberAvatar member={entry.member} size={LEADING_SIZE} />}
+      avatar={<MemberAvatar member={entry.member} size={ROW_AVATAR_SIZE} />}
       path={getPersonPath(entry.id)}
     />
   )

@@ -32,7 +32,7 @@ function NoItemsState ({ hasLoaded, errorMessage, refetchItems }) {
     return (
       <ErrorState
         icon='cloud-off-outline'
-        title={t('trash.offlineTitle')}
+        title={t('player.blockers.offline')}
         message={t('trash.offlineMessage')}
         isRetrying={!errorMessage}
         onRetry={refetchItems}

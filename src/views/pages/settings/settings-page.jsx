@@ -40,8 +40,8 @@ export function SettingsPage () {
         <GeneralSection user={user} />
         <AccountSection />
         <Fieldset legend={t('settings.about')}>
-          <WebPageRow label={t('settings.privacy')} path='/privacy' />
-          <WebPageRow label={t('settings.terms')} path='/terms' />
+          <WebPageRow label={t('legal.privacy.title')} path='/privacy' />
+          <WebPageRow label={t('legal.terms.title')} path='/terms' />
         </Fieldset>
       </View>
     </PageLayout>

@@ -46,7 +46,7 @@ export function CodeStep ({ email }) {
     <SignInLayout notice={<SignInNotice />} introduction={introduction}>
       <PasteLinkForm
         tokenType='sign-in'
-        submitLabel={t('signIn.submitCode')}
+        submitLabel={t('common.signIn')}
         isBusy={codeAttempt?.isPending}
         onSubmit={link => dispatch(openLink(link))}
       />

@@ -47,7 +47,7 @@ export function DisplayNamePage () {
         // A corrected name can be submitted at once, without counting as a double press.
         key={validationError}
         variant='accent'
-        label={t('signIn.submitName')}
+        label={t('common.continue')}
         onPress={handleSubmit}
       />
       <TextLink label={t('signIn.useAnotherAccount')} onPress={() => dispatch(signOut())} />

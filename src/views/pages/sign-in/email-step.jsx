@@ -115,7 +115,7 @@ export function EmailStep ({ emailText, onChangeEmailText, onPasteLink }) {
         icon='link-variant'
         variant='detailBold'
         colour='textPrimary'
-        label={t('signIn.hasLink')}
+        label={t('library.pasteLink')}
         onPress={onPasteLink}
       />
       <Text variant='detail' colour='textMuted' align='center'>{t('signIn.legalNote')}</Text>

@@ -10,6 +10,7 @@ import { deleteTakeWithUndo } from '#core/takes/index.js'
 import { BORDER_WIDTH, OPACITY, PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
 import { IconButton, PlayButton, SwipeableRow } from '#views/components/index.js'
 
+import { TakeActivity } from './take-activity.jsx'
 import { TakeNotice } from './take-notice.jsx'
 import { TakeSummary } from './take-summary.jsx'
 import { useTakeStatus } from './use-take-status.js'
@@ -51,6 +52,7 @@ export const TakeRow = memo(function TakeRow ({ take, isMain, sheetsRef }) {
             screenReaderActions={swipeActions}
             onPress={() => dispatch(showTake({ takeId }))}
           />
+          <TakeActivity take={take} />
           <PlayButton
             variant={isCurrent ? 'accent' : 'outline'}
             label={isPlaying ? t('track.pauseTake', { name }) : t('track.playTake', { name })}

@@ -1,0 +1,67 @@
+// The loading and error states of pages whose content is not stored, and the crash screen.
+import { randomUUID } from 'node:crypto'
+
+import { HTTP_STATUS_BY_ERROR_CODE } from '@takesheet/common/error-codes.js'
+import { buildAppLink, LINK_TOKEN_LENGTH } from '@takesheet/common/links.js'
+
+import { getFocusedPage, getPageButton } from '#test/helpers/e2e/library.js'
+import { createTestUser } from '#test/helpers/server/index.js'
+
+const SERVER_ERROR_RESPONSE = {
+  status: HTTP_STATUS_BY_ERROR_CODE.internal_error,
+  json: { code: 'internal_error' }
+}
+
+async function openEmptyLibrary ({ harness, t, openPhone }) {
+  const { user } = await createTestUser(harness.server)
+  const phone = await openPhone(user)
+  await phone.page.getByText(t('library.emptyTitle')).waitFor()
+  return phone
+}
+
+async function captureLoading ({ t, captureScreen }, phone, name) {
+  await getFocusedPage(phone).getByRole('progressbar', { name: t('common.loading') }).waitFor()
+  await captureScreen(phone, name)
+}
+
+async function captureError ({ t, captureScreen }, phone, name) {
+  await getPageButton(phone, t('common.retry')).waitFor()
+  await captureScreen(phone, name)
+}
+
+export async function captureLinkedPages (scene) {
+  const phone = await openEmptyLibrary(scene)
+  for (const pageName of ['album', 'track']) {
+    await phone.updateSettings({ isOffline: false, isStalled: true })
+    await phone.restartApp({ link: buildAppLink(`${pageName}s`, randomUUID()) })
+    await captureLoading(scene, phone, `${pageName}-loading`)
+    await phone.goOffline()
+    await captureError(scene, phone, `${pageName}-offline`)
+  }
+}
+
+export async function captureRecentlyDeleted (scene) {
+  const { t } = scene
+  const phone = await openEmptyLibrary(scene)
+  await phone.updateSettings({ isStalled: true })
+  await getPageButton(phone, t('settings.title')).tap()
+  await getPageButton(phone, t('trash.title')).tap()
+  await captureLoading(scene, phone, 'deleted-loading')
+
+  await phone.goOffline()
+  await captureError(scene, phone, 'deleted-offline')
+
+  await phone.page.route('**/me/deleted', route => route.fulfill(SERVER_ERROR_RESPONSE))
+  await phone.goOnline()
+  await getFocusedPage(phone).getByText(t('common.errorTitle'), { exact: true }).waitFor()
+  await captureError(scene, phone, 'deleted-error')
+}
+
+export async function captureCrash (scene) {
+  const phone = await openEmptyLibrary(scene)
+  // The Invite page throws while it renders a preview that has no members.
+  await phone.page.route('**/invites/*', route => route.fulfill({ json: { album: {} } }))
+  await phone.openLink(buildAppLink('invite', 'x'.repeat(LINK_TOKEN_LENGTH)))
+  await phone.page.getByText(scene.t('common.crashMessage')).waitFor()
+  await scene.captureScreen(phone, 'crash')
+}
