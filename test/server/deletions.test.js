@@ -209,11 +209,13 @@ describe('restoring', () => {
     assert.deepEqual(await listTakeNames(creator), ['Creator take', 'Member take'])
   })
 
-  test("does not let a former member undo the band's deletion", async () => {
+  test('lets a former member restore their take after another member deleted it', async () => {
     const { creator, member, album, memberTake } = await createSharedTrack()
     await creator.client.delete(`/albums/${album.id}/members/${member.user.id}`)
     await creator.client.delete(`/takes/${memberTake.id}`)
 
-    assertApiError(await member.client.post(`/takes/${memberTake.id}/restore`), 404, 'not_found')
+    await member.client.post(`/takes/${memberTake.id}/restore`)
+
+    assert.deepEqual(await listTakeNames(creator), ['Creator take', 'Member take'])
   })
 })

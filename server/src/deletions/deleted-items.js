@@ -37,9 +37,8 @@ const DELETED_ITEMS_QUERY = `
     union all
     select 'take', takes.id, name, takes.album_id, tracks.title,
       takes.deletion_id, 1, duration_ms, uploader_id = :userId,
-      takes.album_id in (select id from restorable_albums)
-        or (takes.deletion_id in (table own_deletions) and tracks.deletion_id is null)
-    from takes join tracks on tracks.id = track_id
+      albums.deletion_id is null or albums.id in (select id from restorable_albums)
+    from takes join tracks on tracks.id = track_id join albums on albums.id = takes.album_id
     where takes.id in (table candidate_take_ids) and received_bytes = source_byte_count
       and (track_id, takes.deletion_id) not in (select id, deletion_id from restorable_tracks)
   )

@@ -1,6 +1,6 @@
 import { hasQuotaFor } from '@takesheet/common/plans.js'
 import { lockMemberAlbum } from '../albums/access.js'
-import { findAlbum, findMemberAlbum } from '../albums/queries.js'
+import { findAlbum } from '../albums/queries.js'
 import { getAlbumResponse } from '../albums/service.js'
 import { createNotFoundError } from '../http/api-error.js'
 import { assertAlbumCapacity } from '../members/add-member.js'
@@ -20,16 +20,13 @@ async function isDeletedBy (database, deletionId, userId) {
   return (await findDeletion(database, deletionId)).deletedBy === userId
 }
 
-async function canRestore (database, target, userId) {
+/** The user is a member of the target's album, or the uploader of its take. */
+async function canRestoreTarget (database, target, userId) {
   const { album, take } = target
   // Restoring anything brings its album back, which is for whoever deleted the album to decide.
   if (album.deletionId && !await isDeletedBy(database, album.deletionId, userId)) return false
 
-  const isDeleter = await isDeletedBy(database, getDeletionId(target), userId)
-  const isMember = Boolean(await findMemberAlbum(database, { albumId: album.id, userId }))
-  if (isMember) return isDeleter || take?.uploaderId === userId
-  // A former member can undo the deletion of their own take, and change nothing else.
-  return isDeleter && !(await findTrack(database, take.trackId)).deletionId
+  return take?.uploaderId === userId || isDeletedBy(database, getDeletionId(target), userId)
 }
 
 /** Users are locked before albums, so this precedes the target's own lock. */
@@ -53,7 +50,7 @@ async function assertUploaderQuotas (transaction, usages, userId) {
 async function restoreTarget (context, transaction, target, userId) {
   const { album } = target
   if (!getDeletionId(target)) return getCurrentRevisions(album)
-  if (!await canRestore(transaction, target, userId)) throw createNotFoundError()
+  if (!await canRestoreTarget(transaction, target, userId)) throw createNotFoundError()
 
   const usages = await listUsageByUploader(transaction, target)
   await assertUploaderQuotas(transaction, usages, userId)
