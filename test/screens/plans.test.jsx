@@ -128,12 +128,12 @@ describe('Storage & plan', () => {
     expect(screen.queryByRole('button', { name: 'Upgrade' })).toBeNull()
   })
 
-  test('says that a cancelled purchase cost nothing', async () => {
+  test('says that a purchase was cancelled', async () => {
     await renderPage(StoragePage, { outcomes: { [purchaseProduct.type]: { result: 'cancelled' } } })
 
     await pressButton('Upgrade')
 
-    expect(screen.getByText(/You weren't charged/)).toBeOnTheScreen()
+    expect(screen.getByText(/Purchase cancelled/)).toBeOnTheScreen()
   })
 
   test('a double press deletes one take, although the next row moves up', async () => {
@@ -158,7 +158,7 @@ describe('Seats', () => {
   })
 
   test.each([
-    ['seat_code_invalid', /That code isn't right/],
+    ['seat_code_invalid', /Check it with your teacher/],
     ['seats_full', /seats are taken/],
     ['seats_ended', /seats have ended/],
     ['own_seat_code', /your own code/],

@@ -2,6 +2,7 @@ import { formatSeatCode } from '@takesheet/common/seat-codes.js'
 import { all, call, getContext, put, select } from 'redux-saga/effects'
 
 import { sendRequest } from '#core/api/sagas.js'
+import { callSystemDialog } from '#core/device/system-dialog.js'
 import { requestSync } from '#core/library/index.js'
 import { syncLibrary } from '#core/library/sagas.js'
 import { showToast } from '#core/toasts/index.js'
@@ -46,7 +47,7 @@ function * openShareSheet () {
   const i18n = yield getContext('i18n')
   const { code, url } = yield select(selectSeatPool)
   const message = i18n.t('seats.shareMessage', { code: formatSeatCode(code) })
-  yield call(shareSheet.shareLink, { url, message })
+  yield call(callSystemDialog, shareSheet.shareLink, { url, message })
 }
 
 /** The sync brings both the new plan and the album. */

@@ -7,6 +7,7 @@ import { selectIsOnline } from '#core/device/index.js'
 import { selectTakeProgress } from '#core/takes/index.js'
 import { IconButton } from '#views/components/index.js'
 import { useTakeLocation } from '#views/components/sync/use-take-location.js'
+import { joinDetails } from '#views/components/text/text-parts.js'
 import { TakeNotice } from '#views/pages/track/take-notice.jsx'
 
 import { WaitingRow } from './waiting-row.jsx'
@@ -39,7 +40,7 @@ export const WaitingTakeRow = memo(function WaitingTakeRow ({ take, onOpenMenu }
       icon='waveform'
       title={take.name}
       detail={location}
-      statusText={statusParts.filter(Boolean).join(' · ')}
+      statusText={joinDetails(statusParts)}
       fraction={progress.fraction}
       action={menuButton}
     >

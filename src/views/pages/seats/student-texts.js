@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@takesheet/common/time.js'
 
+import { joinDetails } from '#views/components/text/text-parts.js'
+
 export function getStudentName (t, { displayName }) {
   return displayName ?? t('seats.unnamedStudent')
 }
@@ -9,6 +11,8 @@ export function describeUsage (t, { albumId, takeCount, durationMs }) {
   if (!albumId) return t('seats.noAlbum')
   if (takeCount === 0) return t('track.emptyTitle')
   const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS))
-  return [t('common.takeCount', { count: takeCount }), t('common.minutes', { value: minuteCount })]
-    .join(' · ')
+  return joinDetails([
+    t('common.takeCount', { count: takeCount }),
+    t('common.minutes', { value: minuteCount })
+  ])
 }

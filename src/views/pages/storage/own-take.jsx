@@ -8,6 +8,7 @@ import { getTrackPath, pushPage } from '#core/navigation/index.js'
 import { ActionSheet, IconButton, ListRow, Text } from '#views/components/index.js'
 import { useTakeLocation } from '#views/components/sync/use-take-location.js'
 import { ExportSheet } from '#views/components/takes/export-sheet.jsx'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 
 export const OwnTakeRow = memo(function OwnTakeRow ({ take, onOpenMenu, onDelete }) {
   const { t } = useTranslation()
@@ -24,7 +25,7 @@ export const OwnTakeRow = memo(function OwnTakeRow ({ take, onOpenMenu, onDelete
 
   return (
     <ListRow
-      aria-label={[take.name, location, duration].join(', ')}
+      aria-label={joinSpokenParts([take.name, location, duration])}
       title={take.name}
       detail={location}
       trailing={<Text>{duration}</Text>}
