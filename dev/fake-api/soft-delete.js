@@ -28,9 +28,7 @@ export function canRestoreRow (context, row, userId) {
   const album = getRowAlbum(context, row)
   const isDeleterOf = ({ id }) => context.deletionsById.get(id)?.deletedBy === userId
   if (context.deletionsById.has(album.id) && !isDeleterOf(album)) return false
-  if (findMember(album, userId)) return isDeleterOf(row) || row.uploaderId === userId
-  // A former member can only undo the deletion of their own take.
-  return row.uploaderId === userId && isDeleterOf(row) && !context.deletionsById.has(row.trackId)
+  return row.uploaderId === userId || (isDeleterOf(row) && Boolean(findMember(album, userId)))
 }
 
 function assertUploadersHaveQuota (context, takes, userId) {
