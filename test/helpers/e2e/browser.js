@@ -8,6 +8,17 @@ import which from 'which'
 import { CHROMIUM_PATH } from '#dev/environment.js'
 import { buildWav } from '#test/helpers/audio-files/wav.js'
 
+// The address bar's popups are web pages, which load for each context even when headless.
+const ADDRESS_BAR_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup']
+
+// Chromium reads only the last --disable-features, so this repeats what Playwright disables.
+const PLAYWRIGHT_FEATURES = [
+  'AimEnabled', 'AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose', 'HttpsFirstBalancedModeAutoEnable', 'HttpsUpgrades',
+  'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PaintHolding',
+  'PreconnectToSearch', 'ThirdPartyStoragePartitioning'
+]
+
 /** Launches Chromium with `microphoneWav` playing in a loop as its microphone. */
 export async function launchBrowser (microphoneWav = buildWav({ durationMs: 2000 })) {
   const directory = await mkdtemp(path.join(tmpdir(), 'takesheet-browser-'))
@@ -17,6 +28,7 @@ export async function launchBrowser (microphoneWav = buildWav({ durationMs: 2000
   const browser = await chromium.launch({
     executablePath: await which(CHROMIUM_PATH),
     args: [
+      `--disable-features=${[...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_FEATURES].join(',')}`,
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-audio-capture=${microphonePath}`,
       '--autoplay-policy=no-user-gesture-required'
