@@ -32,7 +32,7 @@ export default {
     failed: 'Failed'
   },
   spaceNotice: 'It uploads when your plan has room.',
-  makeRoom: 'Free up space',
+  makeRoom: 'Make room',
   destinationNotice: 'It was deleted from the album, but is safe on this phone.',
   chooseTrack: 'Choose track',
 

@@ -32,7 +32,7 @@ export default {
     failed: 'Ha fallado'
   },
   spaceNotice: 'Se subirá cuando haya espacio en tu plan.',
-  makeRoom: 'Liberar espacio',
+  makeRoom: 'Hacer espacio',
   destinationNotice: 'Se ha eliminado del álbum, pero está a salvo en este teléfono.',
   chooseTrack: 'Elegir canción',
 
