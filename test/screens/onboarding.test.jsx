@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Button, Platform, View } from 'react-native'
 
+import { MAX_MEMBERS_PER_ALBUM } from '@takesheet/common/limits.js'
+
 import { sendHttpRequest } from '#core/api/client.js'
 import { ApiError } from '#core/api/index.js'
 import { encodeStoredValue } from '#core/storage/index.js'
@@ -116,15 +118,28 @@ test('fills in the address after the session has expired', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(USER.email)
 })
 
-test('shows the expiry message when the invite expires before Join', async () => {
+async function openInvite ({ members = [USER], joinResponse }) {
   const album = { id: 'ep', title: 'Spring EP', trackCount: 1, takeCount: 1, durationMs: 1000 }
   const responsesByPath = {
-    [`/invites/${TOKEN}`]: { album, members: [USER], expiresAt: new Date().toISOString() },
-    [`/invites/${TOKEN}/join`]: new ApiError({ code: 'invite_expired', status: 410 })
+    [`/invites/${TOKEN}`]: { album, members, expiresAt: new Date().toISOString() },
+    [`/invites/${TOKEN}/join`]: joinResponse
   }
   const { controls } = await launchApp({ user: USER, responsesByPath })
   act(() => controls.emitLink(`takesheet://invite/${TOKEN}`))
   await finishAnimations()
+}
+
+test('says that an album is full before Join is pressed', async () => {
+  const members = Array.from({ length: MAX_MEMBERS_PER_ALBUM }, (_, index) => ({ id: `${index}` }))
+
+  await openInvite({ members })
+
+  expect(screen.getByText(/^This album is full/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Join album' })).toBeDisabled()
+})
+
+test('shows the expiry message when the invite expires before Join', async () => {
+  await openInvite({ joinResponse: new ApiError({ code: 'invite_expired', status: 410 }) })
 
   await pressControl('Join album')
 

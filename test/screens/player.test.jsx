@@ -9,7 +9,8 @@ import { selectOpenCommentDraft, showCommentDraft } from '#core/composer/index.j
 import { setOnline, setSystemDialogOpen } from '#core/device/index.js'
 import { loadAlbums, removeAlbum } from '#core/library/index.js'
 import {
-  reportPosition, selectLoop, setCurrentTake, setLoop, startPlayback, startScrub, toggleClick
+  reportPosition, seekBy, selectLoop, setCurrentTake, setLoop, startPlayback, startScrub,
+  toggleClick
 } from '#core/player/index.js'
 import { rejectMutation, selectMutations } from '#core/queue/index.js'
 import { startSession } from '#core/session/index.js'
@@ -68,6 +69,7 @@ async function renderPlayer (...actions) {
     setCurrentTake({ takeId, isPlaying: false })
   ]
   for (const action of [...setupActions, ...actions]) store.dispatch(action)
+  jest.spyOn(store, 'dispatch')
   renderView(
     <Provider store={store}>
       <StackNavigator routes={ROUTES} renderOverlay={page => <AppOverlay {...page} />} />
@@ -87,6 +89,15 @@ async function pressByRole (role, name) {
 }
 
 describe('the panel', () => {
+  test('a screen reader seeks on the waveform', async () => {
+    const store = await renderPlayer()
+
+    const event = { nativeEvent: { actionName: 'increment' } }
+    fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', event)
+
+    expect(store.dispatch).toHaveBeenCalledWith(seekBy(5000))
+  })
+
   test('a screen reader moves a loop handle', async () => {
     const store = await renderPlayer(setLoop({ startMs: 1000, endMs: 5000 }))
 
@@ -131,6 +142,14 @@ describe('the panel', () => {
 })
 
 describe('comments', () => {
+  test("another member's comment can be marked as done", async () => {
+    await renderComments(buildComment('late snare'))
+
+    await pressByRole('checkbox', 'Done')
+
+    expect(screen.getByRole('checkbox', { name: 'Done' })).toBeChecked()
+  })
+
   test('done comments can be hidden', async () => {
     await renderComments(buildComment('late snare'), buildComment('flat', { done: true }))
 

@@ -46,7 +46,7 @@ export function Inbox ({ onOpenLink }) {
   return (
     <section>
       <h2>Inbox</h2>
-      {emails.length === 0 && <p className='empty-state'>{emptyText}</p>}
+      {emails.length === 0 && <p className='note'>{emptyText}</p>}
       <ul>
         {emails
           .map((email, index) => <EmailRow key={index} email={email} onOpenLink={onOpenLink} />)

@@ -138,13 +138,10 @@ button:disabled { opacity: 0.4; }
   width: 28px;
   line-height: 28px;
   text-align: center;
-  color: var(--background);
-  background: var(--textPrimary);
+  color: var(--textOnAccent);
 }
 
-[aria-current='true'] .avatar { color: var(--textOnAccent); background: var(--accent); }
-
-.empty-state { padding-top: 12px; }
+.note { padding-top: 12px; }
 
 .email { gap: 8px; padding: 10px 0; }
 

@@ -1,13 +1,17 @@
+import { getAvatarColour } from '@takesheet/common/cover-art.js'
+
 import { TEST_LOGINS } from '#dev/seed/test-logins.js'
 
-function LoginRow ({ login: { email, displayName, description }, deviceId }) {
+function LoginRow ({ login: { id, email, displayName, description }, deviceId }) {
   const [loginDeviceId] = email.split('@')
   const href = `/?${new URLSearchParams({ device: loginDeviceId, signIn: email })}`
 
   return (
     <li className='login' aria-current={loginDeviceId === deviceId}>
       <a href={href}>
-        <span className='avatar' aria-hidden>{displayName[0]}</span>
+        <span className='avatar' aria-hidden style={{ background: getAvatarColour(id) }}>
+          {displayName[0]}
+        </span>
         <span><b>{displayName}</b><small>{description}</small></span>
       </a>
       <a
@@ -31,6 +35,9 @@ export function TestLogins ({ deviceId }) {
       <ul>
         {TEST_LOGINS.map(login => <LoginRow key={login.email} login={login} deviceId={deviceId} />)}
       </ul>
+      <p className='note'>
+        Click a name to sign in. ↗ opens a bandmate’s phone in another window.
+      </p>
     </section>
   )
 }

@@ -1,6 +1,8 @@
 import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PAGE_MARGIN, SPACING, useTheme } from '#styles/index.js'
+import { OverflowDivider } from '#views/components/rows/divider.jsx'
+import { useScrollOverflow } from '#views/hooks/use-scroll-overflow.js'
 import { useIsFocused } from '#views/navigation/navigation-context.js'
 import { useBottomInset } from './bottom-inset.jsx'
 
@@ -14,6 +16,7 @@ export function PageLayout ({ header, footer, isScrollable, hasDarkTop, contentS
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
   const bottomInset = useBottomInset()
+  const { hasOverflow, measureProps } = useScrollOverflow()
   const scrollPadding = { paddingBottom: footer ? SPACING.sm : bottomInset }
 
   return (
@@ -33,11 +36,13 @@ export function PageLayout ({ header, footer, isScrollable, hasDarkTop, contentS
           keyboardShouldPersistTaps='handled'
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.scrollContent, scrollPadding, contentStyle]}
+          {...measureProps}
         >
           {children}
         </ScrollView>
       )}
       {!isScrollable && <View style={[styles.fill, contentStyle]}>{children}</View>}
+      {footer && isScrollable && hasOverflow && <OverflowDivider />}
       {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
     </KeyboardAvoidingView>
   )

@@ -45,6 +45,21 @@ test('each plural has a singular and a plural form', () => {
   assert.deepEqual(expectedKeys.filter(key => !defaultMessages.has(key)), [])
 })
 
+for (const language of LANGUAGES) {
+  test(`${language} uses typographic quotation marks and apostrophes`, () => {
+    const messages = [...getMessages(language).values()]
+
+    assert.deepEqual(messages.filter(message => /['"]/.test(message)), [])
+  })
+}
+
+test('each nested message refers to an existing key', () => {
+  const messages = LANGUAGES.flatMap(language => [...getMessages(language).values()])
+  const nestedKeys = [...messages.join().matchAll(/\$t\((.+?)\)/g)].map(match => match[1])
+
+  assert.deepEqual(nestedKeys.filter(key => !defaultMessages.has(key)), [])
+})
+
 test('each error code of the API has a message', () => {
   const codes = Object.keys(HTTP_STATUS_BY_ERROR_CODE)
 

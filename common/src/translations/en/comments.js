@@ -40,6 +40,7 @@ export default {
   post: 'Post',
 
   returnedTitle: 'Your comment wasn’t posted',
+  targetGone: 'Its take or thread was deleted, or you no longer have access.',
   copyText: 'Copy text',
   discarded: 'Comment discarded',
   copied: 'Comment copied'

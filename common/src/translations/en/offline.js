@@ -10,14 +10,14 @@ export default {
     takesNeedSpace_other: '{{count}} takes are waiting for space.',
     stuckTakes_one: '{{count}} take needs your attention.',
     stuckTakes_other: '{{count}} takes need your attention.',
-    stuckEdits_one: "{{count}} change couldn't be sent.",
-    stuckEdits_other: "{{count}} changes couldn't be sent."
+    stuckEdits_one: '{{count}} change couldn’t be sent.',
+    stuckEdits_other: '{{count}} changes couldn’t be sent.'
   },
   fix: 'Fix',
 
   title: 'Waiting to send',
   explanation: 'Everything here is safe on this phone, and is sent as soon as it can be.',
-  noConnection: "You're offline.",
+  noConnection: 'You’re offline.',
   connecting: 'Connecting…',
   sections: { take: 'Takes', edit: 'Changes' },
   allSentTitle: 'Everything is sent',
@@ -28,10 +28,10 @@ export default {
     sending: 'Sending',
     waitingForTake: 'Waiting for its take',
     blocked: 'Waiting for an earlier change',
-    stuck: "Couldn't be sent"
+    stuck: 'Couldn’t be sent'
   },
   discardTitle: 'Discard this change?',
-  discardMessage: "It won't be sent, and the changes after it can go ahead.",
+  discardMessage: 'It won’t be sent, and the changes after it can go ahead.',
   discardDestinationMessage:
     'Changes that depend on it are lost too. Its takes stay on this phone until you choose ' +
     'another track for them.',

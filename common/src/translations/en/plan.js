@@ -32,8 +32,8 @@ export default {
   nothingToRestore: 'This store account has no active subscription.',
   purchased: 'Thank you. Your subscription is active.',
   pending: 'The payment is waiting for approval. Your plan changes as soon as it goes through.',
-  unverified: "Paid, but not confirmed yet. We'll keep trying, and you won't be charged twice.",
-  cancelled: "Purchase cancelled. You weren't charged.",
+  unverified: 'Paid, but not confirmed yet. We’ll keep trying, and you won’t be charged twice.',
+  cancelled: 'Purchase cancelled. You weren’t charged.',
 
   largestTakes: 'Your largest takes',
   noTakesTitle: 'Nothing to clear out',
@@ -47,16 +47,16 @@ export default {
   inFormerAlbum: '{{location}}. This album is no longer in your library.',
 
   noRoom: {
-    title_one: "This take doesn't fit",
-    title_other: "{{count}} takes don't fit",
-    message_one: "It's safe on this phone, and uploads as soon as there's room.",
-    message_other: "They're safe on this phone, and upload as soon as there's room."
+    title_one: 'This take doesn’t fit',
+    title_other: '{{count}} takes don’t fit',
+    message_one: 'It’s safe on this phone, and uploads as soon as there’s room.',
+    message_other: 'They’re safe on this phone, and upload as soon as there’s room.'
   },
   tooLong: {
     title_one: 'This take is longer than your whole plan',
     title_other: '{{count}} takes are longer than your whole plan',
-    message_one: "It's safe on this phone. Upgrade to upload it, or export a copy.",
-    message_other: "They're safe on this phone. Upgrade to upload them, or export copies."
+    message_one: 'It’s safe on this phone. Upgrade to upload it, or export a copy.',
+    message_other: 'They’re safe on this phone. Upgrade to upload them, or export copies.'
   },
   needed_one: 'This take: {{duration}}',
   needed_other: 'Together: {{duration}}',

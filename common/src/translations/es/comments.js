@@ -40,6 +40,7 @@ export default {
   post: 'Publicar',
 
   returnedTitle: 'Tu comentario no se ha publicado',
+  targetGone: 'Su toma o su hilo se ha eliminado, o ya no tienes acceso.',
   copyText: 'Copiar el texto',
   discarded: 'Comentario descartado',
   copied: 'Comentario copiado'

@@ -10,8 +10,8 @@ export default {
     takesNeedSpace_other: '{{count}} tomas esperan espacio.',
     stuckTakes_one: '{{count}} toma necesita tu atención.',
     stuckTakes_other: '{{count}} tomas necesitan tu atención.',
-    stuckEdits_one: 'No se pudo enviar {{count}} cambio.',
-    stuckEdits_other: 'No se pudieron enviar {{count}} cambios.'
+    stuckEdits_one: 'No se ha podido enviar {{count}} cambio.',
+    stuckEdits_other: 'No se han podido enviar {{count}} cambios.'
   },
   fix: 'Resolver',
 
@@ -28,7 +28,7 @@ export default {
     sending: 'Enviando',
     waitingForTake: 'Esperando a su toma',
     blocked: 'Esperando a un cambio anterior',
-    stuck: 'No se pudo enviar'
+    stuck: 'No se ha podido enviar'
   },
   discardTitle: '¿Descartar este cambio?',
   discardMessage: 'No se enviará, y los cambios siguientes podrán continuar.',
@@ -37,14 +37,14 @@ export default {
     'hasta que les elijas otra canción.',
 
   edits: {
-    createAlbum: 'Álbum nuevo',
+    createAlbum: 'Nuevo álbum',
     renameAlbum: 'Renombrar álbum',
     setCover: 'Portada nueva',
     removeCover: 'Quitar portada',
     reorderAlbums: 'Reordenar álbumes',
     deleteAlbum: 'Eliminar álbum',
     restoreAlbum: 'Restaurar álbum',
-    createTrack: 'Canción nueva',
+    createTrack: 'Nueva canción',
     renameTrack: 'Renombrar canción',
     updateTrack: 'Color de la canción',
     setMainTake: 'Marcar toma principal',

@@ -40,6 +40,7 @@ export default {
   post: 'Postita',
 
   returnedTitle: 'Sinu kommentaari ei postitatud',
+  targetGone: 'Selle võte või arutelu on kustutatud või sul pole enam ligipääsu.',
   copyText: 'Kopeeri tekst',
   discarded: 'Kommentaar on ära visatud',
   copied: 'Kommentaar on kopeeritud'

@@ -4,15 +4,20 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { openComposer } from '#core/composer/index.js'
-import { setPreferences } from '#core/preferences/index.js'
+import { selectPreference, setPreferences } from '#core/preferences/index.js'
 import { BORDER_WIDTH, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
-import { Button, ChoiceSheet, Text, TextLink } from '#views/components/index.js'
+import { Button, ChoiceSheet, IconButton, Text, TextLink } from '#views/components/index.js'
 import { preventLineBreaks } from '#views/components/text/text-parts.js'
 
 import { selectAreDoneCommentsHidden, selectCommentCounts } from './comment-items.js'
 
-/** The counts, which open the filter, and the button that comments at the playhead. */
-export const CommentsHeader = memo(function CommentsHeader ({ takeId }) {
+const RECORD_BUTTON_INSET = PAGE_MARGIN + SIZES.recordButton + SPACING.sm
+
+/**
+ * The counts, which open the filter, and the button that comments at the playhead. With
+ * `isBesideRecordButton`, it leaves room for the floating record button.
+ */
+export const CommentsHeader = memo(function CommentsHeader ({ takeId, isBesideRecordButton }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
@@ -21,9 +26,16 @@ export const CommentsHeader = memo(function CommentsHeader ({ takeId }) {
   const areDoneHidden = useSelector(selectAreDoneCommentsHidden)
   const openLabel = t('comments.openCount', { count: openCount })
   const doneLabel = t('comments.doneCount', { count: doneCount })
+  const side = useSelector(state => selectPreference(state, 'recordButtonSide'))
+  const insetStyle = side === 'left' ? styles.leftInset : styles.rightInset
+  const buttonProps = {
+    icon: 'comment-plus-outline',
+    label: t('comments.comment'),
+    onPress: () => dispatch(openComposer({ takeId }))
+  }
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isBesideRecordButton && insetStyle]}>
       {doneCount > 0 && (
         <TextLink
           variant='label'
@@ -38,12 +50,7 @@ export const CommentsHeader = memo(function CommentsHeader ({ takeId }) {
           {openCount > 0 ? openLabel : t('comments.title')}
         </Text>
       )}
-      <Button
-        isSmall
-        icon='comment-plus-outline'
-        label={t('comments.comment')}
-        onPress={() => dispatch(openComposer({ takeId }))}
-      />
+      {isBesideRecordButton ? <IconButton {...buttonProps} /> : <Button isSmall {...buttonProps} />}
       <ChoiceSheet
         isVisible={isFilterOpen}
         title={t('comments.title')}
@@ -70,5 +77,7 @@ const createStyles = ({ colours, isDark }) => StyleSheet.create({
     borderBottomWidth: BORDER_WIDTH,
     borderColor: colours.border
   },
+  leftInset: { paddingLeft: RECORD_BUTTON_INSET },
+  rightInset: { paddingRight: RECORD_BUTTON_INSET },
   counts: { flexShrink: 1, marginRight: 'auto', paddingRight: SPACING.sm }
 })

@@ -10,6 +10,10 @@ import { SPACING, useStyles } from '#styles/index.js'
 import { ConfirmSheet, Text } from '#views/components/index.js'
 import { useServices } from '#views/hooks/use-services.js'
 
+function getReasonKeys (errorCode) {
+  return errorCode === 'not_found' ? 'comments.targetGone' : getErrorMessageKeys(errorCode)
+}
+
 /** Hands the text of a refused or discarded comment back to its author. */
 export function ReturnedCommentSheet () {
   const { t } = useTranslation()
@@ -34,7 +38,7 @@ export function ReturnedCommentSheet () {
     <ConfirmSheet
       isVisible={Boolean(comment)}
       title={t('comments.returnedTitle')}
-      message={comment?.errorCode && t(getErrorMessageKeys(comment.errorCode))}
+      message={comment?.errorCode && t(getReasonKeys(comment.errorCode))}
       confirmLabel={t('comments.copyText')}
       cancelLabel={t('common.discard')}
       onConfirm={handleCopy}

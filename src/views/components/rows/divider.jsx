@@ -6,3 +6,8 @@ export function Divider ({ colour = 'divider', style }) {
   const { colours } = useTheme()
   return <View style={[{ height: BORDER_WIDTH, backgroundColor: colours[colour] }, style]} />
 }
+
+/** Marks where content scrolls under a footer. It takes no height, so it changes no layout. */
+export function OverflowDivider () {
+  return <Divider colour='border' style={{ marginTop: -BORDER_WIDTH }} />
+}

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import Animated, {
@@ -10,6 +9,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MOVE_DURATION_MS, MOVE_TIMING, PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
 import { useDismissGesture } from '#views/hooks/use-dismiss-gesture.js'
+import { useScrollOverflow } from '#views/hooks/use-scroll-overflow.js'
+import { OverflowDivider } from '../rows/divider.jsx'
 import { Text } from '../text/text.jsx'
 
 const DISMISS_DISTANCE = 100
@@ -19,9 +20,7 @@ const HEADER_HIT_SLOP = { top: 0, height: 60 }
 export function SheetPanel ({ title, detail, footer, isPadded, onClose, children }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
-  const [viewportHeight, setViewportHeight] = useState(0)
-  const [contentHeight, setContentHeight] = useState(0)
-  const isScrollable = Math.floor(contentHeight) > Math.ceil(viewportHeight)
+  const { hasOverflow, measureProps } = useScrollOverflow()
   const offset = useSharedValue(0)
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
@@ -35,7 +34,7 @@ export function SheetPanel ({ title, detail, footer, isPadded, onClose, children
     direction: 'down',
     offset,
     dismissDistance: DISMISS_DISTANCE,
-    hitSlop: isScrollable ? HEADER_HIT_SLOP : 0,
+    hitSlop: hasOverflow ? HEADER_HIT_SLOP : 0,
     onRelease: handleRelease
   })
 
@@ -58,14 +57,14 @@ export function SheetPanel ({ title, detail, footer, isPadded, onClose, children
               {Boolean(detail) && <Text variant='detail' colour='textMuted'>{detail}</Text>}
             </View>
             <ScrollView
-              scrollEnabled={isScrollable}
+              scrollEnabled={hasOverflow}
               keyboardShouldPersistTaps='handled'
-              onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-              onContentSizeChange={(width, height) => setContentHeight(height)}
               contentContainerStyle={isPadded && styles.paddedContent}
+              {...measureProps}
             >
               {children}
             </ScrollView>
+            {footer && hasOverflow && <OverflowDivider />}
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </GestureDetector>

@@ -75,7 +75,7 @@ function JoinFooter ({ preview, isBusy, errorMessage, onJoin }) {
         isDisabled={isFull}
         onPress={onJoin}
       />
-      <BalancedText variant='detail' colour='textMuted'>{termsText}</BalancedText>
+      {!isFull && <BalancedText variant='detail' colour='textMuted'>{termsText}</BalancedText>}
     </>
   )
 }

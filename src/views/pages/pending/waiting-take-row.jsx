@@ -8,7 +8,7 @@ import { selectTakeProgress } from '#core/takes/index.js'
 import { IconButton } from '#views/components/index.js'
 import { useTakeLocation } from '#views/components/sync/use-take-location.js'
 import { joinDetails } from '#views/components/text/text-parts.js'
-import { TakeNotice } from '#views/pages/track/take-notice.jsx'
+import { TakeNotice } from '#views/components/takes/take-notice.jsx'
 
 import { WaitingRow } from './waiting-row.jsx'
 

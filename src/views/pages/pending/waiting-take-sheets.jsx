@@ -38,7 +38,7 @@ export function WaitingTakeSheets ({ take, sheetName, onChangeSheet }) {
       icon: 'refresh', label: t('common.retry'), onPress: () => dispatch(retryUpload(takeId))
     },
     (hasTrack || needsDestination) && {
-      icon: 'swap-horizontal', label: t('chooseTrack.goneTitle'), onPress: chooseTrack
+      icon: 'swap-horizontal', label: t('track.chooseTrack'), onPress: chooseTrack
     },
     {
       icon: 'export-variant',

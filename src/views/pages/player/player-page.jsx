@@ -10,12 +10,13 @@ import { seekToComment, selectCurrentTake } from '#core/player/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { selectTakeDetails, selectTakeLoadErrorCode } from '#core/take-data/index.js'
 import { markTakeOpened } from '#core/takes/index.js'
+import { SIZES } from '#styles/index.js'
 import { CommentComposer } from '#views/components/comments/comment-composer.jsx'
 import { CommentList } from '#views/components/comments/comment-list.jsx'
 import { CommentsHeader } from '#views/components/comments/comments-header.jsx'
 import { PlayerNotice } from '#views/components/player/player-notice.jsx'
 import { PlayerPanel } from '#views/components/player/player-panel.jsx'
-import { PageLayout } from '#views/layouts/index.js'
+import { PageLayout, useBottomInset } from '#views/layouts/index.js'
 import { useIsFocused } from '#views/navigation/index.js'
 
 import { MissingTake } from './missing-take.jsx'
@@ -46,6 +47,8 @@ function Player ({ take }) {
   const activeCommentId = useSharedValue(undefined)
   const isComposing = useSelector(selectIsComposerOpen)
   const { isCollapsed, minContentHeight, handleScroll, expandPanel } = usePanelCollapse()
+  const recordButtonTop = useBottomInset() + SIZES.recordButton
+  const [isListShort, setIsListShort] = useState(false)
   useOpenedMark(take)
 
   // The composer and the scroll position belong to one take.
@@ -59,6 +62,11 @@ function Player ({ take }) {
     listRef.current.scrollToComment(comment.id)
   }, [dispatch])
 
+  // On a small phone, a banner pushes the comments' header down to the record button.
+  function handleListLayout ({ nativeEvent }) {
+    setIsListShort(nativeEvent.layout.height < recordButtonTop)
+  }
+
   return (
     <PageLayout hasDarkTop footer={isComposing && <CommentComposer />}>
       <PlayerPanel
@@ -71,15 +79,17 @@ function Player ({ take }) {
       />
       <View style={styles.comments}>
         {!isComposing && <PlayerNotice />}
-        {!isComposing && <CommentsHeader takeId={take.id} />}
-        <CommentList
-          key={take.id}
-          ref={listRef}
-          take={take}
-          activeCommentId={activeCommentId}
-          minContentHeight={minContentHeight}
-          onUserScroll={handleScroll}
-        />
+        {!isComposing && <CommentsHeader takeId={take.id} isBesideRecordButton={isListShort} />}
+        <View onLayout={handleListLayout} style={styles.comments}>
+          <CommentList
+            key={take.id}
+            ref={listRef}
+            take={take}
+            activeCommentId={activeCommentId}
+            minContentHeight={minContentHeight}
+            onUserScroll={handleScroll}
+          />
+        </View>
       </View>
     </PageLayout>
   )

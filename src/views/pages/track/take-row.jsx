@@ -9,9 +9,9 @@ import {
 import { deleteTakeWithUndo } from '#core/takes/index.js'
 import { BORDER_WIDTH, OPACITY, PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
 import { IconButton, PlayButton, SwipeableRow } from '#views/components/index.js'
+import { TakeNotice } from '#views/components/takes/take-notice.jsx'
 
 import { TakeActivity } from './take-activity.jsx'
-import { TakeNotice } from './take-notice.jsx'
 import { TakeSummary } from './take-summary.jsx'
 import { useTakeStatus } from './use-take-status.js'
 
