@@ -13,6 +13,9 @@ import { streamFfmpegOutput } from './run-ffmpeg.js'
 /** -1 dBFS, which leaves room for the encoder's overshoot. */
 const ATTENUATED_PEAK = 10 ** (-1 / 20)
 
+/** Silences NaN and infinite samples, which the encoder refuses. Too slow for every file. */
+const REPAIR_FILTER = "aeval='if(isnan(val(ch))+isinf(val(ch)),0,val(ch))':channel_layout=same"
+
 const ENCODER_ARGS = [
   '-c:a', 'aac', '-b:a', BIT_RATE,
   // Without noise substitution and intensity stereo, a decoded window equals a full decode.
@@ -33,9 +36,10 @@ function buildPanFilter (channelCount) {
   return `pan=stereo|c0<${[left, ...centre].join('+')}|c1<${[right, ...centre].join('+')}`
 }
 
-function buildMixFilter (source, trimStartMs) {
+function buildMixFilter (source, trimStartMs, inputFilters = []) {
   return [
     `[0:${source.streamIndex}]aformat=sample_fmts=fltp`,
+    ...inputFilters,
     buildPanFilter(source.channelCount),
     `aresample=${SAMPLE_RATE}`,
     `atrim=start_sample=${Math.round(trimStartMs * SAMPLES_PER_MS)}`
@@ -58,12 +62,23 @@ async function measureSource (source, args, signal) {
   }
 }
 
-/** Returns the gain that keeps the mix from clipping. Only float PCM can exceed full scale. */
-async function measureSafeGain (source, mixFilter, signal) {
-  if (!source.codec.startsWith('pcm_f')) return 1
-  const { windowPeaks } = await measureSource(source, ['-filter_complex', mixFilter], signal)
+/** Adds the gain that keeps the output of `mixFilter`, with its `windowPeaks`, from clipping. */
+function appendSafeGain (mixFilter, { windowPeaks }) {
   const maxPeak = findMaxPeak(windowPeaks)
-  return maxPeak > 1 ? ATTENUATED_PEAK / maxPeak : 1
+  return maxPeak > 1 ? `${mixFilter},volume=${ATTENUATED_PEAK / maxPeak}` : mixFilter
+}
+
+/** Only float PCM is measured first, because it can exceed full scale or hold NaN and infinity. */
+async function buildEncoderFilter ({ source, trimStartMs, signal }) {
+  const mixFilter = buildMixFilter(source, trimStartMs)
+  if (!source.codec.startsWith('pcm_f')) return mixFilter
+
+  const measureFilter = filter => measureSource(source, ['-filter_complex', filter], signal)
+  const measurement = await measureFilter(mixFilter)
+  if (measurement.windowLevels.every(Number.isFinite)) return appendSafeGain(mixFilter, measurement)
+
+  const repairingFilter = buildMixFilter(source, trimStartMs, [REPAIR_FILTER])
+  return appendSafeGain(repairingFilter, await measureFilter(repairingFilter))
 }
 
 /** Encodes the output of `filter` and measures it in the same ffmpeg run. */
@@ -77,9 +92,8 @@ function runEncoder ({ source, filter, outputPath, signal }, coder) {
 
 /** Returns `{ measurement, packetLayout }`. */
 export async function encodeAudio ({ source, outputPath, trimStartMs, signal }) {
-  const mixFilter = buildMixFilter(source, trimStartMs)
-  const gain = await measureSafeGain(source, mixFilter, signal)
-  const encoding = { source, filter: `${mixFilter},volume=${gain}`, outputPath, signal }
+  const filter = await buildEncoderFilter({ source, trimStartMs, signal })
+  const encoding = { source, filter, outputPath, signal }
 
   const measurement = await runEncoder(encoding, 'fast')
   if (measurement.durationMs === 0) {

@@ -17,12 +17,17 @@ function getChannelFrequencyHz (channelIndex) {
   return 300 * (channelIndex + 1)
 }
 
-/** Converts a WAV with its own tone in each channel, and returns `[left, right]`. */
-async function convertTones ({ amplitude = 0.4, ...wavOptions }) {
+/** Converts `buildWav(wavOptions)`, and returns `[left, right]`. */
+async function convertSignal (wavOptions) {
+  const { m4aBytes } = await convertBytes(buildWav(wavOptions))
+  return (await decodeChannels(m4aBytes)).map(samples => samples.subarray(...STEADY_SAMPLE_RANGE))
+}
+
+/** Converts a WAV with its own tone in each channel. */
+function convertTones ({ amplitude = 0.4, ...wavOptions }) {
   const getSample = (seconds, channelIndex) =>
     amplitude * getSineSample(seconds, getChannelFrequencyHz(channelIndex))
-  const { m4aBytes } = await convertBytes(buildWav({ ...wavOptions, getSample }))
-  return (await decodeChannels(m4aBytes)).map(samples => samples.subarray(...STEADY_SAMPLE_RANGE))
+  return convertSignal({ ...wavOptions, getSample })
 }
 
 /** Returns the amplitude of one source channel's tone on each side, to two decimals. */
@@ -112,6 +117,17 @@ test('keeps the level of float audio within full scale', async () => {
 
   assert.deepEqual(measureChannelLevels(channels, 0), [0.25, 0])
 })
+
+for (const invalidSample of [NaN, Infinity]) {
+  test(`keeps the audio of a float WAV that contains ${invalidSample}`, async () => {
+    const getSample = seconds =>
+      seconds === 0.1 ? invalidSample : 0.4 * getSineSample(seconds, getChannelFrequencyHz(0))
+
+    const channels = await convertSignal({ isFloat: true, getSample })
+
+    assert.deepEqual(measureChannelLevels(channels, 0), [0.4, 0.4])
+  })
+}
 
 for (const sampleCount of [3072, 3100]) {
   test(`converts ${sampleCount} samples, which end at the start of a packet`, async () => {
