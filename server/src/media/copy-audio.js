@@ -48,10 +48,10 @@ async function remuxPackets ({ source, outputPath, trimStartMs, signal }) {
     '-map', `0:${source.streamIndex}`, '-c:a', 'copy', ...buildTrimArgs(trimStartMs),
     ...buildM4aOutputArgs(outputPath)
   ], { signal })
-  const packetLayout = await readPacketLayout(outputPath, { signal })
+  const [packetLayout, measurement] = await Promise.all([
+    readPacketLayout(outputPath, { signal }), measureOutputFile(outputPath, { signal })
+  ])
   if (!packetLayout.isContiguous || !hasOutputBitRate(packetLayout)) return null
-
-  const measurement = await measureOutputFile(outputPath, { signal })
   return hasUndecodablePacket(packetLayout, measurement) ? null : { measurement, packetLayout }
 }
 
