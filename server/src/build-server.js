@@ -1,4 +1,6 @@
+import { constants } from 'node:zlib'
 import autoload from '@fastify/autoload'
+import compress from '@fastify/compress'
 import helmet from '@fastify/helmet'
 import fastify from 'fastify'
 import { MINUTE_MS } from '@takesheet/common/time.js'
@@ -16,6 +18,12 @@ import { registerIpRateLimit } from './rate-limits/ip-rate-limit.js'
 // Closes a stalled upload, while a slow one can take as long as it needs.
 const IDLE_CONNECTION_TIMEOUT_MS = 2 * MINUTE_MS
 
+const COMPRESSION_OPTIONS = {
+  encodings: ['gzip'],
+  zlibOptions: { level: constants.Z_BEST_SPEED },
+  globalDecompression: false
+}
+
 /** Registers the default export of every `<domain>/<fileName>` as a plugin. */
 function registerDomainPlugins (server, fileName) {
   return server.register(autoload, {
@@ -32,6 +40,7 @@ async function registerRequestPipeline (server) {
     reply.headers({ [REQUEST_ID_HEADER]: request.id, 'cache-control': 'no-store' })
   })
   await server.register(helmet, { crossOriginResourcePolicy: { policy: 'same-site' } })
+  await server.register(compress, COMPRESSION_OPTIONS)
   await registerIpRateLimit(server)
   registerAuthentication(server)
   registerBodyParsers(server)

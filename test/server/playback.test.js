@@ -128,6 +128,14 @@ describe('an export', () => {
     assert.ok(headers['content-disposition'].includes(encodeURI('Võte 1_2 _live_.m4a')))
   })
 
+  test('of the original is not compressed', async () => {
+    const url = `${takeUrl}/export?format=original`
+
+    const { headers } = await owner.client.get(url, { decompress: false })
+
+    assert.equal(headers['content-length'], String(owner.take.receivedBytes))
+  })
+
   test('of the original is refused to other members', async () => {
     const { client } = await createMember(testServer, owner)
 
@@ -148,6 +156,12 @@ describe('an export', () => {
 })
 
 describe("a take's analysis", () => {
+  test('is compressed in transit', async () => {
+    const { headers } = await owner.client.get(takeUrl, { decompress: false })
+
+    assert.equal(headers['content-encoding'], 'gzip')
+  })
+
   test('has a packet index that ends where the AAC copy ends', async () => {
     const { data } = await owner.client.get(`${takeUrl}/packet-index`)
 

@@ -22,7 +22,9 @@ export default async function registerPlaybackRoutes (server) {
     return createStreamUrl(context, getTakeAccess(request), request.sessionId)
   })
 
-  server.get('/takes/:id/export', { schema: exportTakeSchema }, async (request, reply) => {
+  // An original is sent as application/octet-stream, which counts as a compressible type.
+  const exportOptions = { compress: false, schema: exportTakeSchema }
+  server.get('/takes/:id/export', exportOptions, async (request, reply) => {
     const access = getTakeAccess(request)
     const { file, headers } = await authorizeExport(context, access, request.query.format)
     return sendFile(reply, file, headers)
