@@ -18,7 +18,8 @@ function createProject (platform) {
     resolver: 'react-native-reanimated/jest/resolver.js',
     roots: ['<rootDir>/test'],
     testMatch: ['<rootDir>/test/{screens,services}/**/*.test.{js,jsx}'],
-    transform: { '\\.(jsx|mjs)$': 'babel-jest' },
+    cacheDirectory: '<rootDir>/node_modules/.cache/jest',
+    transform: { '\\.(js|jsx|mjs|ts|tsx)$': '<rootDir>/test/helpers/jest/babel-transformer.cjs' },
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',

@@ -1,24 +1,65 @@
-// Runs the *.test.js files under the given directories. Node 20's runner has no glob support,
-// and given a directory under test/ it would also run the helper modules.
+// Usage: node cli/run-tests.js --processes=COUNT DIRECTORY...
+// Runs the *.test.js files under the directories with Node's test runner. Loading the server takes
+// longer than most files' tests, so the files are divided among COUNT parallel processes.
 import { spawnSync } from 'node:child_process'
-import { readdirSync } from 'node:fs'
-import { availableParallelism } from 'node:os'
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { parseArgs } from 'node:util'
 
-const MAX_CONCURRENCY = 4
+import { MINUTE_MS } from '@takesheet/common/time.js'
+
+import { dropRemainingDatabases } from '#test/helpers/server/test-database.js'
+
+const RUNNER_URL = import.meta.resolve('#test/helpers/run-test-files.js')
+// Each file has a timeout too, but that does not cover its loading or a blocked event loop.
+const PROCESS_TIMEOUT_MS = 20 * MINUTE_MS
 
 function listTestPaths (directory) {
   return readdirSync(directory, { recursive: true })
     .filter(path => path.endsWith('.test.js'))
     .map(path => join(directory, path))
+    .sort()
 }
 
-const concurrency = Math.min(availableParallelism(), MAX_CONCURRENCY)
-const { status } = spawnSync(process.execPath, [
+/** Node's runner starts one process for each file that it is given. Returns the files' paths. */
+function writeEntryFiles (outputDirectory, testPaths, processCount) {
+  return Array.from({ length: processCount }, (_, processIndex) => {
+    const assignedPaths = testPaths.filter((_, index) => index % processCount === processIndex)
+    const entryPath = join(outputDirectory, `process-${processIndex}.mjs`)
+    writeFileSync(entryPath, `
+      import { runTestFiles } from ${JSON.stringify(RUNNER_URL)}
+      await runTestFiles(${JSON.stringify(assignedPaths)})
+    `)
+    return entryPath
+  })
+}
+
+const { values: options, positionals: testDirectories } = parseArgs({
+  options: { processes: { type: 'string', default: '1' } },
+  allowPositionals: true
+})
+const testPaths = testDirectories.flatMap(listTestPaths)
+const temporaryDirectory = mkdtempSync(join(tmpdir(), 'takesheet-test-'))
+const entryPaths = writeEntryFiles(temporaryDirectory, testPaths, Number(options.processes))
+
+// Ctrl+C also reaches the test processes. This one continues, to clean up after them.
+process.on('SIGINT', () => { process.exitCode = 1 })
+
+const runnerArgs = [
   '--test',
   '--test-reporter=spec',
-  `--test-concurrency=${concurrency}`,
-  ...process.argv.slice(2).flatMap(listTestPaths)
-], { stdio: 'inherit' })
-
+  `--test-concurrency=${entryPaths.length}`,
+  `--test-timeout=${PROCESS_TIMEOUT_MS}`
+]
+const { status } = spawnSync(process.execPath, [...runnerArgs, ...entryPaths], {
+  env: { ...process.env, TMPDIR: temporaryDirectory },
+  stdio: 'inherit'
+})
 process.exitCode = status ?? 1
+
+try {
+  await dropRemainingDatabases(temporaryDirectory)
+} finally {
+  rmSync(temporaryDirectory, { recursive: true })
+}

@@ -3,6 +3,7 @@
 import { createDatabase, runWithSchemaLock } from './database/database.js'
 import { createJobQueue } from './jobs/job-queue.js'
 import { createMailer } from './mail/mailer.js'
+import { convertSource } from './media/convert-source.js'
 import { createRealtime } from './realtime/realtime.js'
 import { createStorage } from './storage/storage.js'
 import { createActiveUploads } from './uploads/active-uploads.js'
@@ -17,6 +18,7 @@ export async function createContext ({ config, log, ...injectedServices }) {
     log,
     storage,
     database,
+    convertSource,
     activeUploads: createActiveUploads(),
     mailer: createMailer(config, log),
     jobs: createJobQueue({ config, database, log }),

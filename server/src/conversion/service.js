@@ -1,6 +1,5 @@
 import { hasQuotaFor } from '@takesheet/common/plans.js'
 import { clampCommentTimes } from '../comments/queries.js'
-import { convertSource } from '../media/convert-source.js'
 import { MediaError } from '../media/media-error.js'
 import { enqueueTakeNotification } from '../notifications/service.js'
 import { getUsage } from '../quota/queries.js'
@@ -88,7 +87,7 @@ export async function convertTake (context, takeId, signal) {
   const sourcePath = storage.getPath(getSourceFile(take))
   try {
     await storage.useTemporaryPath(async outputPath => {
-      const result = await convertSource({
+      const result = await context.convertSource({
         sourcePath, outputPath, sourceType, trimStartMs, timeZone, signal
       })
       await completeConversion(context, take, { outputPath, result })

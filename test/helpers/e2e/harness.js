@@ -30,7 +30,9 @@ export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
 
   const pushRelay = createPushRelay()
   const [server, { browser, closeBrowser }] = await Promise.all([
-    startTestServer({ ...createFakePlatforms(pushRelay), ...serverOptions }),
+    startTestServer({
+      ...createFakePlatforms(pushRelay), shouldCacheConversions: false, ...serverOptions
+    }),
     launchBrowser(microphoneWav)
   ])
   const preview = await startPreviewServer({

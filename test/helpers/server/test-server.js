@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { createFakePushSender } from '#dev/server/fake-push-sender.js'
 import { buildServer } from '#server/build-server.js'
 import { loadConfig } from '#server/config.js'
+import { convertSourceWithCache } from './conversion-cache.js'
 import { startSmtpInbox } from './smtp-inbox.js'
 import { createTestDatabase } from './test-database.js'
 
@@ -34,12 +35,17 @@ export async function createTestEnvironment () {
   }
 }
 
-/** `prepareServer(server)` runs before `listen`, and the other options go to `buildServer`. */
-export async function startInProcessServer (variables, { prepareServer, ...services } = {}) {
+/**
+ * `prepareServer(server)` runs before `listen`. With `shouldCacheConversions` false, ffmpeg runs
+ * for every upload. The other options go to `buildServer`.
+ */
+export async function startInProcessServer (variables, options = {}) {
+  const { prepareServer, shouldCacheConversions = true, ...services } = options
   const config = loadConfig(variables)
   const pushes = []
   const pushSender = createFakePushSender({ onMessage: push => pushes.push(push) })
   const server = await buildServer({ config, pushSender, ...services })
+  if (shouldCacheConversions) server.context.convertSource = convertSourceWithCache
   await prepareServer?.(server)
   const baseUrl = await server.listen({ host: config.host, port: config.port })
 
