@@ -225,6 +225,19 @@ test('restores a deleted unsent take after a restart', async () => {
   assert.ok(await waitForTakeStatus(app, id, 'ready'))
 })
 
+test('resumes the upload of a deleted take when it is restored elsewhere', async () => {
+  const { app, client, album, track } = await startOwnerApp()
+  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'noResponse', { faultCount: 1 })
+  const { id } = keepTake(app, track)
+  await waitUntil('the first chunk', () => countChunkRequests(app) === 1)
+  app.dispatch(deleteTakeWithUndo({ albumId: album.id, takeId: id, title: 'Take 1' }))
+  await app.waitForSync()
+
+  await client.post(`/takes/${id}/restore`, {})
+
+  assert.ok(await waitForTakeStatus(app, id, 'ready'))
+})
+
 test('uploads nothing of a draft', async () => {
   const { app } = await startOwnerApp()
   addDraft(app)

@@ -70,6 +70,12 @@ function * reconcileKeptRecord (record) {
   if (yield select(selectIsDestinationRestored, record)) yield put(clearUploadFailure(record.id))
 }
 
+/** Another member can restore a take that the user deleted before its upload ended. */
+function * reconcileDeletedRecord ({ id }) {
+  const isRestored = Boolean(yield select(selectTake, id))
+  if (isRestored) yield put(updateUploadRecord({ id, changes: { deletedAt: null } }))
+}
+
 const RECONCILE_SAGA_BY_STAGE = {
   kept: reconcileKeptRecord,
   sent: reconcileSentRecord,
@@ -88,8 +94,9 @@ function * reconcileRecords () {
   for (const id of Object.keys(yield select(selectUploadRecordsById))) {
     if (!(yield select(selectIsLibraryCurrent))) return
     const record = yield select(selectUploadRecord, id)
-    const reconcileRecord = RECONCILE_SAGA_BY_STAGE[record?.stage]
-    if (!reconcileRecord || record.deletedAt) continue
+    const reconcileRecord =
+      record?.deletedAt ? reconcileDeletedRecord : RECONCILE_SAGA_BY_STAGE[record?.stage]
+    if (!reconcileRecord) continue
     yield call(reconcileRecord, record, findTake(yield select(selectConfirmedAlbums), id))
   }
 }
