@@ -7,16 +7,12 @@ import {
 import { downloadAlbum } from '#core/downloads/index.js'
 import { selectAlbum } from '#core/library/index.js'
 import { LIBRARY_PATH, selectNavigationRequest } from '#core/navigation/index.js'
-import { startAppSuite } from '#test/helpers/app/index.js'
+import { runOperation, startAppSuite } from '#test/helpers/app/index.js'
 import {
   createInvite, createMember, createReadyTake, createTestUser, createUserWithTrack
 } from '#test/helpers/server/index.js'
 
 const { testServer, startApp } = await startAppSuite()
-
-function runOperation (app, action) {
-  return new Promise(resolve => app.dispatch({ ...action, meta: { onSettled: resolve } }))
-}
 
 async function createSharedAlbum () {
   const owner = await createUserWithTrack(testServer)

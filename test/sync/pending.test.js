@@ -12,10 +12,10 @@ import { discardMutation } from '#core/queue/index.js'
 import { markTakeOpened } from '#core/takes/index.js'
 import { updateTrack } from '#core/tracks/index.js'
 import {
-  failRequests, fetchSnapshot, keepTake, startAppSuite, waitForTakeStatus
+  failRequests, keepTake, startAppSuite, waitForTakeStatus
 } from '#test/helpers/app/index.js'
 import { insertUsage } from '#test/helpers/billing/fixtures.js'
-import { createUserWithTrack } from '#test/helpers/server/index.js'
+import { createUserWithTrack, getSnapshot } from '#test/helpers/server/index.js'
 
 const SERVER_ERROR = { status: 500, body: JSON.stringify({ code: 'internal_error' }) }
 
@@ -108,7 +108,7 @@ test('discarding a stuck edit sends the next one', async () => {
   app.dispatch(discardMutation({ mutation }))
   await app.waitForSync()
 
-  const snapshot = await fetchSnapshot(client, album.id)
+  const snapshot = await getSnapshot(client, album.id)
   assert.deepEqual([snapshot.album.title, snapshot.tracks[0].title], [album.title, 'Outro'])
 })
 

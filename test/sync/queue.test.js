@@ -13,21 +13,14 @@ import { discardMutation, selectLastMutationFailure, selectMutations } from '#co
 import { selectTakeDetails, setOpenTake } from '#core/take-data/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { createTrack, deleteTrackWithUndo, setMainTake, updateTrack } from '#core/tracks/index.js'
+import { failRequests, keepTake, startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import {
-  failRequests, fetchSnapshot, keepTake, startAppSuite, waitForStorage
-} from '#test/helpers/app/index.js'
-import {
-  createComment, createMember, createUploadingTake, createUserWithTrack, waitUntil
+  createComment, createMember, createUploadingTake, createUserWithTrack, getSnapshot, waitUntil
 } from '#test/helpers/server/index.js'
 
-const { testServer, startApp } = await startAppSuite()
+const { testServer, startApp, startOwnerApp } = await startAppSuite()
 
 const SERVER_ERROR = { status: 500, body: JSON.stringify({ code: 'internal_error' }) }
-
-async function startOwnerApp (createOwner = createUserWithTrack) {
-  const owner = await createOwner(testServer)
-  return { ...owner, app: await startApp(owner) }
-}
 
 function pressUndo (app) {
   app.dispatch(app.selectState(selectToast).button.action)
@@ -55,7 +48,7 @@ test('sends offline edits in order after a restart', async () => {
   app.setConnected(true)
   await app.waitForSync()
 
-  const { tracks } = await fetchSnapshot(client, albumId)
+  const { tracks } = await getSnapshot(client, albumId)
   assert.deepEqual(tracks.map(track => track.title), ['Night Bus'])
 })
 
@@ -90,7 +83,7 @@ test('sends the next edit after the user discards one that keeps failing', async
   app.dispatch(discardMutation({ mutation: app.selectState(selectMutations)[0] }))
   await app.waitForSync()
 
-  assert.equal((await fetchSnapshot(client, album.id)).album.title, 'Spring EP')
+  assert.equal((await getSnapshot(client, album.id)).album.title, 'Spring EP')
 })
 
 test('keeps a pending edit visible over a newer snapshot', async () => {
@@ -146,7 +139,7 @@ test('keeps the later of two stars when the first is on an unsent take', async (
   app.setConnected(true)
   await app.waitForSync()
 
-  assert.equal((await fetchSnapshot(client, album.id)).tracks[0].mainTakeId, take.id)
+  assert.equal((await getSnapshot(client, album.id)).tracks[0].mainTakeId, take.id)
 })
 
 test('loads an album whose snapshot needs a minute to arrive', async context => {
@@ -182,7 +175,7 @@ test('restores a confirmed delete on Undo', async () => {
   pressUndo(app)
   await app.waitForSync()
 
-  assert.equal((await fetchSnapshot(client, album.id)).tracks.length, 1)
+  assert.equal((await getSnapshot(client, album.id)).tracks.length, 1)
 })
 
 test('shares an album whose creation is still queued', async () => {

@@ -20,12 +20,7 @@ import {
   createMember, createReadyTake, createTake, createUserWithTrack, uploadTake
 } from '#test/helpers/server/index.js'
 
-const { testServer, startApp } = await startAppSuite()
-
-async function startOwnerApp () {
-  const owner = await createReadyTake(testServer, { durationMs: 200 })
-  return { ...owner, app: await startApp(owner) }
-}
+const { testServer, startApp, startOwnerApp } = await startAppSuite()
 
 function deleteTake (app, { albumId, id, name }) {
   app.dispatch(deleteTakeWithUndo({ albumId, takeId: id, title: name }))
@@ -61,7 +56,7 @@ function restoreItem (app, id) {
 }
 
 test("lists a deleted unsent take before the server's older items", async () => {
-  const { app, client, track, take } = await startOwnerApp()
+  const { app, client, track, take } = await startOwnerApp(createReadyTake)
   await client.delete(`/takes/${take.id}`)
   await refreshItems(app)
 
@@ -71,7 +66,7 @@ test("lists a deleted unsent take before the server's older items", async () => 
 })
 
 test('describes a queued delete as the server will', async () => {
-  const { app, take } = await startOwnerApp()
+  const { app, take } = await startOwnerApp(createReadyTake)
   const readItem = () => ({ ...app.selectState(selectDeletedItems)[0], deletedAt: null })
 
   deleteTake(app, take)
@@ -83,7 +78,7 @@ test('describes a queued delete as the server will', async () => {
 })
 
 test('restoring cancels a delete that is still queued', async () => {
-  const { app, track } = await startOwnerApp()
+  const { app, track } = await startOwnerApp(createReadyTake)
   app.setConnected(false)
   app.dispatch(deleteTrackWithUndo(track.id))
 
@@ -94,7 +89,7 @@ test('restoring cancels a delete that is still queued', async () => {
 })
 
 test('restoring a take also restores its track, whose delete was queued later', async () => {
-  const { app, track, take } = await startOwnerApp()
+  const { app, track, take } = await startOwnerApp(createReadyTake)
   app.setConnected(false)
   deleteTake(app, take)
   app.dispatch(deleteTrackWithUndo(track.id))
@@ -107,7 +102,7 @@ test('restoring a take also restores its track, whose delete was queued later', 
 })
 
 test('a restored album leaves the list without another fetch', async () => {
-  const { app, album } = await startOwnerApp()
+  const { app, album } = await startOwnerApp(createReadyTake)
   app.dispatch(deleteAlbumWithUndo(album.id))
   await app.waitForSync()
   await refreshItems(app)
@@ -119,7 +114,7 @@ test('a restored album leaves the list without another fetch', async () => {
 })
 
 test('a take stays listed when there is no room to restore it', async () => {
-  const { app, client, track, take } = await startOwnerApp()
+  const { app, client, track, take } = await startOwnerApp(createReadyTake)
   await client.delete(`/takes/${take.id}`)
   await createTake(client, { trackId: track.id, durationMs: getLimitMs('free') })
   await refreshItems(app)
@@ -131,7 +126,7 @@ test('a take stays listed when there is no room to restore it', async () => {
 })
 
 test('a restored unsent take uploads', async () => {
-  const { app, track } = await startOwnerApp()
+  const { app, track } = await startOwnerApp(createReadyTake)
   const { id } = deleteUnsentTake(app, track)
 
   restoreItem(app, id)
@@ -142,7 +137,7 @@ test('a restored unsent take uploads', async () => {
 })
 
 test('erasing an unsent take deletes its file', async () => {
-  const { app, track } = await startOwnerApp()
+  const { app, track } = await startOwnerApp(createReadyTake)
   const { id, filePath } = deleteUnsentTake(app, track)
 
   app.dispatch(eraseDeletedTake({ takeId: id, title: 'Unsent' }))
@@ -168,7 +163,7 @@ test('exports the original of an own take whose album someone else deleted', asy
 })
 
 test("asks for another destination only after the Undo of the user's own delete", async () => {
-  const { app, track } = await startOwnerApp()
+  const { app, track } = await startOwnerApp(createReadyTake)
   await deleteDestination(app, track)
 
   const recordsDuringUndo = app.selectState(selectRecordsNeedingDestination)
@@ -179,7 +174,7 @@ test("asks for another destination only after the Undo of the user's own delete"
 })
 
 test('never asks for another destination when the delete is undone', async () => {
-  const { app, track } = await startOwnerApp()
+  const { app, track } = await startOwnerApp(createReadyTake)
   const takeId = await deleteDestination(app, track)
   const toast = app.selectState(selectToast)
   const askedRecords = []

@@ -7,14 +7,9 @@ import { selectMutations } from '#core/queue/index.js'
 import { selectSessionStatus, signOut } from '#core/session/index.js'
 import { createSession } from '#server/auth/service.js'
 import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
-import { createUserWithTrack, waitUntil } from '#test/helpers/server/index.js'
+import { waitUntil } from '#test/helpers/server/index.js'
 
-const { testServer, startApp } = await startAppSuite()
-
-async function startOwnerApp () {
-  const owner = await createUserWithTrack(testServer)
-  return { ...owner, app: await startApp(owner) }
-}
+const { testServer, startOwnerApp } = await startAppSuite()
 
 async function completeSignOut (app) {
   app.dispatch(signOut())

@@ -16,15 +16,13 @@ import {
 } from '#core/sign-in/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { createFakeIdentityVerifier } from '#dev/server/fake-identity-verifier.js'
-import { failRequests, keepTake, startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
+import {
+  failRequests, keepTake, runOperation, startAppSuite, waitForStorage
+} from '#test/helpers/app/index.js'
 import { createInvite, createTestUser, createUserWithTrack } from '#test/helpers/server/index.js'
 
 const identityVerifier = createFakeIdentityVerifier()
 const { testServer, startApp } = await startAppSuite({ identityVerifier })
-
-function runOperation (app, action) {
-  return new Promise(resolve => app.dispatch({ ...action, meta: { onSettled: resolve } }))
-}
 
 function waitForSessionStatus (app, expectedStatus) {
   return app.waitForState(state => selectSessionStatus(state) === expectedStatus)

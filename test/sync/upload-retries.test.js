@@ -15,15 +15,10 @@ import {
   createAlbum, createTrack, createUserWithTrack, getBytes, waitUntil
 } from '#test/helpers/server/index.js'
 
-const { testServer, startApp } = await startAppSuite()
+const { testServer, startApp, startOwnerApp } = await startAppSuite()
 
 const CHUNK_PATTERN = /PUT .*\/source/
 const LIMIT_MS = getLimitMs('free')
-
-async function startOwnerApp () {
-  const owner = await createUserWithTrack(testServer)
-  return { ...owner, app: await startApp(owner) }
-}
 
 /** Returns the id of a one-second take whose first chunk gets no response. */
 async function startStalledUpload ({ app, track }) {

@@ -13,23 +13,18 @@ import {
 } from '#core/uploads/index.js'
 import { createSession } from '#server/auth/service.js'
 import {
-  addDraft, failRequests, fetchSnapshot, keepTake, startAppSuite, waitForStorage, waitForTakeStatus
+  addDraft, failRequests, keepTake, startAppSuite, waitForStorage, waitForTakeStatus
 } from '#test/helpers/app/index.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
   createAlbum, createMember, createTestUser, createTrack, createUploadingTake, createUserWithTrack,
-  waitUntil
+  getSnapshot, waitUntil
 } from '#test/helpers/server/index.js'
 
-const { testServer, startApp } = await startAppSuite()
+const { testServer, startApp, startOwnerApp } = await startAppSuite()
 
 const TWO_CHUNK_AUDIO = { durationMs: 6000, bytes: buildWav({ durationMs: 6000 }) }
 const CHUNK_PATTERN = /PUT .*\/source/
-
-async function startOwnerApp () {
-  const owner = await createUserWithTrack(testServer)
-  return { ...owner, app: await startApp(owner) }
-}
 
 function countChunkRequests (app) {
   return app.proxy.requestLines.filter(line => CHUNK_PATTERN.test(line)).length
@@ -59,7 +54,7 @@ async function chooseAnotherDestination (app, client) {
   const track = await createTrack(client, { albumId: album.id })
   app.dispatch(keepUpload({ id, albumId: album.id, trackId: track.id, name: 'Rescued' }))
   return waitUntil('the take to be ready', async () => {
-    const { takes } = await fetchSnapshot(client, album.id)
+    const { takes } = await getSnapshot(client, album.id)
     return takes.find(take => take.status === 'ready')
   })
 }
@@ -107,7 +102,7 @@ test('creates the take once when the response to its creation is lost', async ()
 
   await waitForTakeStatus(app, keepTake(app, track).id, 'ready')
 
-  assert.equal((await fetchSnapshot(client, album.id)).takes.length, 1)
+  assert.equal((await getSnapshot(client, album.id)).takes.length, 1)
 })
 
 test('uploads a waiting take after the session expires and the user signs in again', async () => {

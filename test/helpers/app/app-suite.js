@@ -1,7 +1,9 @@
 import { after, afterEach } from 'node:test'
 import { setImmediate as waitForEventLoop } from 'node:timers/promises'
 
-import { getResponseData, startTestServer } from '#test/helpers/server/index.js'
+import {
+  createUserWithTrack, getResponseData, startTestServer
+} from '#test/helpers/server/index.js'
 
 import { startTestApp } from './test-app.js'
 
@@ -18,7 +20,13 @@ export async function startAppSuite (serverOptions) {
     return app
   }
 
-  return { testServer, startApp }
+  /** Returns what the fixture `createOwner` returns, and that user's `app`. */
+  async function startOwnerApp (createOwner = createUserWithTrack) {
+    const owner = await createOwner(testServer)
+    return { ...owner, app: await startApp(owner) }
+  }
+
+  return { testServer, startApp, startOwnerApp }
 }
 
 /** The fakes' storage settles within one turn of the event loop. */
