@@ -1,9 +1,8 @@
 // The loading and error states of pages whose content is not stored, and the crash screen.
-import { randomUUID } from 'node:crypto'
-
 import { HTTP_STATUS_BY_ERROR_CODE } from '@takesheet/common/error-codes.js'
 import { buildAppLink, LINK_TOKEN_LENGTH } from '@takesheet/common/links.js'
 
+import { createStudent, createTeacher } from '#test/helpers/billing/fixtures.js'
 import { getFocusedPage, getPageButton } from '#test/helpers/e2e/library.js'
 import { createTestUser } from '#test/helpers/server/index.js'
 
@@ -19,6 +18,11 @@ async function openEmptyLibrary ({ harness, t, openPhone }) {
   return phone
 }
 
+/** A route that is never continued leaves its requests pending. */
+function holdRequests ({ page }, urlPattern) {
+  return page.route(urlPattern, () => {})
+}
+
 async function captureLoading ({ t, captureScreen }, phone, name) {
   await getFocusedPage(phone).getByRole('progressbar', { name: t('common.loading') }).waitFor()
   await captureScreen(phone, name)
@@ -29,21 +33,27 @@ async function captureError ({ t, captureScreen }, phone, name) {
   await captureScreen(phone, name)
 }
 
-export async function captureLinkedPages (scene) {
-  const phone = await openEmptyLibrary(scene)
-  for (const pageName of ['album', 'track']) {
-    await phone.updateSettings({ isOffline: false, isStalled: true })
-    await phone.restartApp({ link: buildAppLink(`${pageName}s`, randomUUID()) })
-    await captureLoading(scene, phone, `${pageName}-loading`)
-    await phone.goOffline()
-    await captureError(scene, phone, `${pageName}-offline`)
-  }
+// Seats can lead to a student's album before the library holds it. Links wait for the library.
+export async function captureAlbum (scene) {
+  const { harness: { server }, t, openPhone } = scene
+  const teacher = await createTeacher(server)
+  const phone = await openPhone(teacher.user)
+  await holdRequests(phone, '**/albums/*')
+  await createStudent(server, teacher, { displayName: 'Tõnu' })
+  await phone.restartApp()
+  await getPageButton(phone, t('settings.title')).tap()
+  await getPageButton(phone, t('settings.seats')).tap()
+  await getFocusedPage(phone).getByText('Tõnu').tap()
+  await captureLoading(scene, phone, 'album-loading')
+
+  await phone.goOffline()
+  await captureError(scene, phone, 'album-offline')
 }
 
 export async function captureRecentlyDeleted (scene) {
   const { t } = scene
   const phone = await openEmptyLibrary(scene)
-  await phone.updateSettings({ isStalled: true })
+  await holdRequests(phone, '**/me/deleted')
   await getPageButton(phone, t('settings.title')).tap()
   await getPageButton(phone, t('trash.title')).tap()
   await captureLoading(scene, phone, 'deleted-loading')

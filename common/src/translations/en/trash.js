@@ -2,7 +2,7 @@ export default {
   title: 'Recently deleted',
   explanation: 'Kept for 30 days, then erased. Nothing here counts towards your plan.',
   trackIn: 'Track in {{albumTitle}}',
-  daysLeft_one: 'last day',
+  daysLeft_one: 'Last day',
   daysLeft_other: '{{count}} days left',
 
   emptyTitle: 'Nothing deleted',

@@ -40,7 +40,7 @@ export default {
   unsupported_image: 'No se puede leer esa foto. Usa un JPEG o PNG.',
   range_not_satisfiable: 'No se ha podido cargar esa parte de la toma.',
   conversion_failed: 'No se ha podido preparar esta toma para reproducirla.',
-  beat_detection_failed: 'Esta vez no se ha podido detectar el pulso.',
+  beat_detection_failed: 'No se ha podido detectar el pulso.',
   rate_limited: 'Demasiados intentos. Espera un minuto y vuelve a intentarlo.',
   too_many_sign_in_emails:
     'Enviamos hasta 5 correos de acceso cada 15 minutos. Usa el último o espera un poco.',

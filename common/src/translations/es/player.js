@@ -60,6 +60,6 @@ export default {
   practiceFailed: 'El bucle y el clic han fallado. La toma sigue sin ellos.',
   audioUnavailable: 'No se puede reproducir mientras una llamada u otra app usa el sonido.',
   moved: '«{{name}}» se ha movido a «{{title}}».',
-  goneTitle: 'Esta toma ya no está aquí',
+  goneTitle: 'Esta toma ya no está',
   openOtherTake: 'Abrir «{{name}}»'
 }

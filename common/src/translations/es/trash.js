@@ -2,8 +2,8 @@ export default {
   title: 'Eliminado recientemente',
   explanation: 'Se guarda 30 días y luego se borra. Nada de esto cuenta para tu plan.',
   trackIn: 'Canción de {{albumTitle}}',
-  daysLeft_one: 'último día',
-  daysLeft_other: 'quedan {{count}} días',
+  daysLeft_one: 'Último día',
+  daysLeft_other: 'Quedan {{count}} días',
 
   emptyTitle: 'No hay nada eliminado',
   emptyMessage: 'Los álbumes, canciones y tomas que elimines se quedan aquí 30 días.',

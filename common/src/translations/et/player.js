@@ -60,6 +60,6 @@ export default {
   practiceFailed: 'Kordus ja klõps lakkasid töötamast. Võte mängib ilma nendeta.',
   audioUnavailable: 'Esitada ei saa, kuni heli kasutab kõne või teine rakendus.',
   moved: '„{{name}}“ teisaldati loo „{{title}}“ alla.',
-  goneTitle: 'Seda võtet pole enam siin',
+  goneTitle: 'Seda võtet enam pole',
   openOtherTake: 'Ava „{{name}}“'
 }

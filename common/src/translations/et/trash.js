@@ -2,8 +2,8 @@ export default {
   title: 'Hiljuti kustutatud',
   explanation: 'Säilib 30 päeva ja kustub siis jäädavalt. Miski siin ei võta sinu paketis ruumi.',
   trackIn: 'Lugu albumis {{albumTitle}}',
-  daysLeft_one: 'viimane päev',
-  daysLeft_other: 'veel {{count}} päeva',
+  daysLeft_one: 'Viimane päev',
+  daysLeft_other: 'Veel {{count}} päeva',
 
   emptyTitle: 'Midagi pole kustutatud',
   emptyMessage: 'Kustutatud albumid, lood ja võtted püsivad siin 30 päeva.',
@@ -17,7 +17,7 @@ export default {
   notRestorable:
     'Seda võtet ei saa taastada, sest selle album on kustutatud või sa pole enam selle liige. ' +
     'Heli säilitamiseks ekspordi see.',
-  erase: 'Kustuta kohe',
+  erase: 'Kustuta kohe jäädavalt',
   eraseTitle: 'Kas kustutad „{{title}}“ jäädavalt?',
   eraseMessage: 'Heli ja kommentaarid kaovad kõigi jaoks. Seda ei saa tagasi võtta.',
   confirmErase: 'Kustuta jäädavalt'

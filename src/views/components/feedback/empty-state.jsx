@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 import { IconTile } from '../artwork/icon-tile.jsx'
 import { RecordSleeve } from '../artwork/record-sleeve.jsx'
 import { BalancedText } from '../text/balanced-text.jsx'
 
 /**
  * Centres a drawing, `title`, `message` and buttons (`children`) in the free space of a scrolling
- * parent. The drawing is `icon` on a tile, or else the record sleeve.
+ * parent. The drawing is `icon` on a tile, or else the record sleeve. It is small with
+ * `isCompact` and on a short screen.
  */
 export function EmptyState ({ icon, title, message, isCompact = false, style, children }) {
-  const drawingHeight = isCompact ? 72 : 128
+  const isSmall = useIsCompact() || isCompact
+  const drawingHeight = isSmall ? 72 : 128
 
   return (
     <View style={[styles.container, style]}>
@@ -17,7 +20,7 @@ export function EmptyState ({ icon, title, message, isCompact = false, style, ch
         ? <IconTile icon={icon} size={drawingHeight} />
         : <RecordSleeve height={drawingHeight} />}
       <View style={styles.text}>
-        <BalancedText role='heading' variant={isCompact ? 'bodyBold' : 'title'}>
+        <BalancedText role='heading' variant={isSmall ? 'bodyBold' : 'title'}>
           {title}
         </BalancedText>
         {Boolean(message) && (

@@ -77,7 +77,7 @@ export function ImportSheets ({ hasRecordButton }) {
         title={t('imports.discardTitle', { count })}
         message={t('imports.discardMessage', { count })}
         confirmLabel={t('common.discard')}
-        cancelLabel={t('chooseTrack.title')}
+        cancelLabel={t('track.chooseTrack')}
         onConfirm={handleDiscard}
         onClose={() => setIsConfirmingDiscard(false)}
       />

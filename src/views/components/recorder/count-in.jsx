@@ -5,8 +5,7 @@ import { useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { DisplayText, Text } from '#views/components/index.js'
-
-import { useIsCompact } from './use-is-compact.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 
 const NUMBER_SIZE = 220
 const COMPACT_NUMBER_SIZE = 176

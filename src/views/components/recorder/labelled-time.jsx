@@ -5,8 +5,7 @@ import { formatDuration } from '@takesheet/common/time.js'
 import { SPACING } from '#styles/index.js'
 import { DisplayText, Icon, Text } from '#views/components/index.js'
 import { formatTenths } from '#views/components/player/format-position.js'
-
-import { useIsCompact } from './use-is-compact.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 
 const TIME_SIZE = 66
 const COMPACT_TIME_SIZE = 55

@@ -17,12 +17,12 @@ import { SPACING } from '#styles/index.js'
 import { PlayButton, Waveform } from '#views/components/index.js'
 import { getAdjustableProps } from '#views/components/player/adjustable-props.js'
 import { SKIP_DISTANCE_MS } from '#views/components/player/transport-controls.jsx'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import { usePlaybackPosition, useWholeSecondsMs } from '#views/hooks/use-playback-progress.js'
 
 import { LabelledTime } from './labelled-time.jsx'
 import { QuotaNotice } from './quota-notice.jsx'
-import { useIsCompact } from './use-is-compact.js'
 
 const REGULAR_SIZES = { waveformHeight: 160, buttonSize: 64 }
 const COMPACT_SIZES = { waveformHeight: 80, buttonSize: 56 }

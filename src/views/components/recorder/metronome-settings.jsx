@@ -6,10 +6,10 @@ import { COUNT_IN_BAR_OPTIONS } from '#audio/index.js'
 import { selectPreferences, setPreferences } from '#core/preferences/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { SegmentedControl, SwitchRow, Text } from '#views/components/index.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 
 import { HeadphoneWarning } from './headphone-warning.jsx'
 import { TempoControl } from './tempo-control.jsx'
-import { useIsCompact } from './use-is-compact.js'
 
 /** The Recorder before a recording: tempo, click and count-in. */
 export function MetronomeSettings () {

@@ -3,8 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { MOVE_TIMING, useStyles } from '#styles/index.js'
 import { Touchable } from '#views/components/index.js'
-
-import { useIsCompact } from './use-is-compact.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 
 const SIZE = 88
 const COMPACT_SIZE = 72

@@ -10,12 +10,12 @@ import { clampTempo } from '#audio/index.js'
 import { SIZES } from '#styles/index.js'
 import { DisplayText, Fieldset, Text } from '#views/components/index.js'
 import { getAdjustableProps } from '#views/components/player/adjustable-props.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 import { RepeatingButton } from './repeating-button.jsx'
 import { TapTempoButton } from './tap-tempo-button.jsx'
 import { POINTS_PER_BPM, TempoRuler } from './tempo-ruler.jsx'
-import { useIsCompact } from './use-is-compact.js'
 
 const NUMBER_SIZE = 88
 const COMPACT_NUMBER_SIZE = 55

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { pickImportFiles } from '#core/imports/index.js'
@@ -10,14 +9,10 @@ import { SyncErrorState } from '#views/components/library/sync-error-state.jsx'
 
 import { LibrarySkeleton } from './library-skeleton.jsx'
 
-// In a shorter window, the record button would cover the last button of the full-size state.
-const MIN_FULL_SIZE_HEIGHT = 700
-
 /** Shows why no album is listed: the library is loading, failed to load, or is empty. */
 export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT
   const hasSynced = useSelector(selectHasSynced)
   const errorCode = useSelector(selectSyncErrorCode)
 
@@ -26,7 +21,7 @@ export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
   if (!hasSynced) {
     return (
       <PlaceholderScrollView>
-        <SyncErrorState isCompact={isCompact} errorCode={errorCode} title={t('library.errorTitle')}>
+        <SyncErrorState errorCode={errorCode} title={t('library.errorTitle')}>
           <Button icon='plus' label={t('library.newAlbum')} onPress={onNewAlbum} />
         </SyncErrorState>
       </PlaceholderScrollView>
@@ -36,7 +31,6 @@ export function LibraryPlaceholder ({ onNewAlbum, onPasteLink }) {
   return (
     <PlaceholderScrollView>
       <EmptyState
-        isCompact={isCompact}
         title={t('library.emptyTitle')}
         message={t('library.emptyMessage')}
       >

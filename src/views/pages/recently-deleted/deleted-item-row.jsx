@@ -7,6 +7,7 @@ import { countDaysLeft, restoreDeletedItem } from '#core/trash/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { IconTile } from '#views/components/artwork/icon-tile.jsx'
 import { Cover, Divider, IconButton, Text, Touchable } from '#views/components/index.js'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 
 import { describeItem } from './describe-item.js'
 
@@ -25,7 +26,7 @@ export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu }
     <>
       <View style={styles.row}>
         <Touchable
-          aria-label={[item.title, description, daysLeft].join(', ')}
+          aria-label={joinSpokenParts([item.title, description, daysLeft])}
           feedback='highlight'
           onPress={() => onOpenMenu(item)}
           style={styles.body}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import { SPACING } from '#styles/index.js'
 import { Button, Text } from '#views/components/index.js'
-import { useIsCompact } from '#views/components/recorder/use-is-compact.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 
 /** Discard lies clear of where the stop button was, so a second press on Stop cannot reach it. */
 export function ReviewButtons ({ onKeep, onDiscard }) {

@@ -64,7 +64,7 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
           {isNew && <Badge label={t('track.new')} />}
         </View>
         <Text variant='detail' colour='textMuted'>
-          {detail}{' '}
+          {detail}&nbsp;
           {isDownloaded && <Icon name='arrow-down-circle' size={13} colour='textMuted' />}
         </Text>
       </View>
