@@ -25,7 +25,7 @@ export async function captureAlbum (scene) {
   const { t, openPhone, captureScreen } = scene
   const phone = await openPhone(MARA)
   await openAlbum(phone, 'Spring EP')
-  await getPageButton(phone, t('album.playTrack', { title: 'Night Bus' })).tap()
+  await getPageButton(phone, `02, ${t('album.playTrack', { title: 'Night Bus' })}`).tap()
   await captureScreen(phone, 'playing')
 
   await getPageButton(phone, t('album.actions')).tap()

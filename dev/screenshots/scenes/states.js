@@ -18,9 +18,11 @@ async function openEmptyLibrary ({ harness, t, openPhone }) {
   return phone
 }
 
-/** A route that is never continued leaves its requests pending. */
-function holdRequests ({ page }, urlPattern) {
-  return page.route(urlPattern, () => {})
+/** Leaves matching requests pending, and returns the list that collects their routes. */
+async function holdRequests ({ page }, urlPattern) {
+  const heldRoutes = []
+  await page.route(urlPattern, route => heldRoutes.push(route))
+  return heldRoutes
 }
 
 async function captureLoading ({ t, captureScreen }, phone, name) {
@@ -53,12 +55,13 @@ export async function captureAlbum (scene) {
 export async function captureRecentlyDeleted (scene) {
   const { t } = scene
   const phone = await openEmptyLibrary(scene)
-  await holdRequests(phone, '**/me/deleted')
+  const heldRoutes = await holdRequests(phone, '**/me/deleted')
   await getPageButton(phone, t('settings.title')).tap()
   await getPageButton(phone, t('trash.title')).tap()
   await captureLoading(scene, phone, 'deleted-loading')
 
   await phone.goOffline()
+  await Promise.all(heldRoutes.map(route => route.abort()))
   await captureError(scene, phone, 'deleted-offline')
 
   await phone.page.route('**/me/deleted', route => route.fulfill(SERVER_ERROR_RESPONSE))

@@ -48,7 +48,7 @@ export default {
   },
 
   blockers: {
-    offline: 'Saadaval ühendusega',
+    offline: 'Vajab ühendust',
     overQuota: '$t(offline.banner.overQuota)',
     needsUpload: 'Saab kuulata pärast üleslaadimist',
     notReady: 'See võte on alles teel.',

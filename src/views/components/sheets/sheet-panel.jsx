@@ -7,7 +7,9 @@ import Animated, {
   withTiming
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { MOVE_DURATION_MS, MOVE_TIMING, PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
+import {
+  BORDER_WIDTH, MOVE_DURATION_MS, MOVE_TIMING, PAGE_MARGIN, SPACING, useStyles
+} from '#styles/index.js'
 import { useDismissGesture } from '#views/hooks/use-dismiss-gesture.js'
 import { useScrollOverflow } from '#views/hooks/use-scroll-overflow.js'
 import { OverflowDivider } from '../rows/divider.jsx'
@@ -73,10 +75,16 @@ export function SheetPanel ({ title, detail, footer, isPadded, onClose, children
   )
 }
 
-const createStyles = ({ colours }) => StyleSheet.create({
+const createStyles = ({ colours, isDark }) => StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   gestureRoot: { flexShrink: 1 },
-  panel: { flexShrink: 1, backgroundColor: colours.surfaceRaised },
+  panel: {
+    flexShrink: 1,
+    // In the dark theme, the dimmed page is almost the colour of the panel.
+    borderTopWidth: isDark ? BORDER_WIDTH : 0,
+    borderColor: colours.border,
+    backgroundColor: colours.surfaceRaised
+  },
   handle: {
     alignSelf: 'center',
     width: 36,

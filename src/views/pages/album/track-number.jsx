@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { playAlbum, selectIsPlaying, togglePlayback } from '#core/player/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Icon, Text, Touchable } from '#views/components/index.js'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 
 const COLUMN_WIDTH = 50
 
@@ -13,9 +14,9 @@ export function TrackNumber ({ summary: { track, takeCount }, number, isCurrent 
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const isPlaying = useSelector(state => isCurrent && selectIsPlaying(state))
-  const numberText = (
-    <Text variant='detail' colour='textMuted'>{String(number).padStart(2, '0')}</Text>
-  )
+  const paddedNumber = String(number).padStart(2, '0')
+  const numberText = <Text variant='detail' colour='textMuted'>{paddedNumber}</Text>
+  const actionLabel = t(isPlaying ? 'album.pauseTrack' : 'album.playTrack', { title: track.title })
   if (takeCount === 0) return <View style={styles.column}>{numberText}</View>
 
   function handlePress () {
@@ -25,7 +26,7 @@ export function TrackNumber ({ summary: { track, takeCount }, number, isCurrent 
 
   return (
     <Touchable
-      aria-label={t(isPlaying ? 'album.pauseTrack' : 'album.playTrack', { title: track.title })}
+      aria-label={joinSpokenParts([paddedNumber, actionLabel])}
       feedback='highlight'
       onPress={handlePress}
       style={styles.column}
