@@ -10,7 +10,7 @@ const NAME_SEPARATOR = ' & '
 const MAX_NAME_LENGTH = Math.floor((MAX_ALBUM_TITLE_LENGTH - NAME_SEPARATOR.length) / 2)
 const TITLE_WITHOUT_NAMES = 'Takesheet'
 
-function buildTitle (users) {
+export function buildTitle (users) {
   const names = users
     .filter(user => user.displayName)
     .map(user => truncateText(user.displayName, MAX_NAME_LENGTH).trimEnd())
