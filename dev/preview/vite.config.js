@@ -29,7 +29,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       input: ['index.html', 'phone.html'].map(name => path.join(import.meta.dirname, name)),
       moduleTypes: MODULE_TYPES,
-      checks: { moduleLevelDirective: false }
+      checks: { bundlerTimings: false, moduleLevelDirective: false }
     }
   }
 }))

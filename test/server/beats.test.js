@@ -11,7 +11,7 @@ import {
 } from '#test/helpers/beats/signals.js'
 import {
   assertApiError, backdateRows, connectSocket, createMember, createReadyTake, createUploadingTake,
-  getSnapshot, putSource, startTestServer, waitUntil
+  getSnapshot, putSource, startInProcessServer, startTestServer, waitUntil
 } from '#test/helpers/server/index.js'
 import { createTestCluster } from '#test/helpers/server/test-cluster.js'
 
@@ -153,7 +153,7 @@ describe('a failed detection', () => {
 
   test('is restarted by another worker after its worker is killed', async t => {
     const cluster = await createTestCluster()
-    const api = await startTestServer({ environment: { ...cluster.variables, SERVER_ROLE: 'api' } })
+    const api = await startInProcessServer({ ...cluster.variables, SERVER_ROLE: 'api' })
     t.after(api.stopServer)
     t.after(cluster.removeCluster)
     const owner = await createReadyTakeWithoutWorker(api)

@@ -6,17 +6,15 @@ import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
-  assertApiError, createTestUser, createUploadingTake, createUserWithTrack,
-  getResponseData
+  assertApiError, createTestUser, createUploadingTake, createUserWithTrack, getResponseData,
+  startTestServer
 } from '#test/helpers/server/index.js'
-import { createTestCluster } from '#test/helpers/server/test-cluster.js'
 
 const OPERATOR_EMAIL = 'operator@example.com'
 const REMOVE_COMMAND_PATH = fileURLToPath(import.meta.resolve('#server/remove.js'))
 
-const cluster = await createTestCluster()
-after(() => cluster.removeCluster())
-const testServer = await cluster.startProcess({ OPERATOR_EMAIL })
+const testServer = await startTestServer({ environment: { OPERATOR_EMAIL } })
+after(testServer.stopServer)
 
 function postReport ({ client, album }) {
   return client.post(`/albums/${album.id}/reports`, { reason: 'Not their song' })
@@ -28,7 +26,7 @@ test('mails the album, the reporter and the reason to the operator', async () =>
   await getResponseData(postReport({ client, album }))
 
   assert.equal(
-    cluster.inbox.findLastMessage(OPERATOR_EMAIL).text,
+    testServer.inbox.findLastMessage(OPERATOR_EMAIL).text,
     `Album: ${album.id} "Demos"\nReporter: ${user.id} "Test User"\n\nNot their song\n`
   )
 })
@@ -50,8 +48,8 @@ test("refuses a user's eleventh report within an hour", async () => {
 describe("the operator's remove command", () => {
   async function runRemoveCommand (type, id) {
     const args = [REMOVE_COMMAND_PATH, type, id]
-    await promisify(execFile)(process.execPath, args, { env: cluster.variables })
-    await waitForDueJobs(cluster)
+    await promisify(execFile)(process.execPath, args, { env: testServer.variables })
+    await waitForDueJobs(testServer)
   }
 
   test('erases an album without leaving it in Recently deleted', async () => {

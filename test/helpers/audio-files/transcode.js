@@ -52,5 +52,6 @@ export function buildAudioFile (format, { ffmpegArgs = [], ...wavOptions } = {})
 export async function decodeChannels (fileBytes) {
   const pcmBytes = await transcodeBytes(fileBytes, ['-f', 'f32le'])
   const samples = new Float32Array(new Uint8Array(pcmBytes).buffer)
-  return [0, 1].map(channelIndex => samples.filter((_, index) => index % 2 === channelIndex))
+  return [0, 1].map(channelIndex =>
+    new Float32Array(samples.length / 2).map((_, index) => samples[2 * index + channelIndex]))
 }

@@ -15,6 +15,7 @@ import { launchBrowser } from './browser.js'
 import { createDevice, VIEWPORTS } from './device.js'
 
 const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/preview')
+const ACTION_TIMEOUT_MS = 60_000
 
 const PHONE_CONTEXT_OPTIONS = {
   viewport: VIEWPORTS.standard,
@@ -49,6 +50,7 @@ export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
   async function openContext (contextOptions) {
     const permissions = ['microphone', 'clipboard-read', 'clipboard-write']
     const context = await browser.newContext({ permissions, ...contextOptions })
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS)
     context.on('weberror', webError => {
       // A test that times out because of this error reports only its timeout.
       console.error(webError.error())

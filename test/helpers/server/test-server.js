@@ -63,7 +63,8 @@ export async function startInProcessServer (variables, options = {}) {
 /** Starts the API and the worker in a new environment, whose variables `environment` overrides. */
 export async function startTestServer ({ environment, ...options } = {}) {
   const { inbox, variables, removeEnvironment } = await createTestEnvironment()
-  const testServer = await startInProcessServer({ ...variables, ...environment }, options)
+  Object.assign(variables, environment)
+  const testServer = await startInProcessServer(variables, options)
 
   async function stopServer () {
     try {
@@ -73,5 +74,5 @@ export async function startTestServer ({ environment, ...options } = {}) {
     }
   }
 
-  return { ...testServer, inbox, stopServer }
+  return { ...testServer, inbox, variables, stopServer }
 }
