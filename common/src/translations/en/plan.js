@@ -2,8 +2,8 @@ export default {
   names: { free: 'Free plan', pro: 'Pro plan', seat: 'Student seat' },
   ofLimit: 'of {{limit}}',
   used: '{{used}} of {{limit}} used',
-  note: 'Only audio you uploaded counts.\nAdding members is always free.',
-  seatNote: 'Only audio you uploaded counts.\nYour teacher pays for this seat.',
+  note: 'Only audio you uploaded counts. Adding members is always free.',
+  seatNote: 'Only audio you uploaded counts. Your teacher pays for this seat.',
   overLimit: 'Playback and uploads are paused until you free {{duration}}. Nothing is deleted.',
   missingSpace: 'Free up {{duration}} to upload what is waiting.',
 
