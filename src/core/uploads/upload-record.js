@@ -55,7 +55,7 @@ export function buildLocalTake (record) {
     openCommentCount: 0,
     lastCommentAt: null,
     lastCommentAuthorId: null,
-    isOpened: true,
+    isOpened: false,
     seenCommentAt: null
   }
 }

@@ -7,8 +7,11 @@ import fc from 'fast-check'
 
 import { addAlbum } from '#core/albums/index.js'
 import { dismissReturnedComment, selectReturnedComment } from '#core/comments/index.js'
+import { restoreDeletedTake } from '#core/takes/index.js'
 import { createTrack } from '#core/tracks/index.js'
-import { keepUpload, selectUnsentRecords, selectUploadPrompt } from '#core/uploads/index.js'
+import {
+  keepUpload, selectDeletedRecords, selectUnsentRecords, selectUploadPrompt
+} from '#core/uploads/index.js'
 import { startAppSuite, startTestApp } from '#test/helpers/app/index.js'
 import { createMember, createUserWithTrack, waitUntil } from '#test/helpers/server/index.js'
 
@@ -60,6 +63,13 @@ function chooseNewDestination (app) {
   app.dispatch(keepUpload({ ...destination, id: prompt.id, name: 'Rescued' }))
 }
 
+/** A take that was deleted before its upload ended stays on its phone, with its comments. */
+function restoreUnsentTakes ({ app }) {
+  for (const { id, albumId, name } of app.selectState(selectDeletedRecords)) {
+    app.dispatch(restoreDeletedTake({ albumId, takeId: id, title: name }))
+  }
+}
+
 async function sendRemainingWork ({ app }) {
   app.proxy.chooseFault = () => undefined
   app.setConnected(true)
@@ -93,9 +103,12 @@ async function runSteps (members, steps) {
       pickItem: items => items[choice % items.length]
     })
   }
-  await Promise.all(members.map(sendRemainingWork))
-  members.forEach(({ app }) => history.collectReturnedComments(app))
   return history
+}
+
+async function assertAppsConverge (members) {
+  await Promise.all(members.map(sendRemainingWork))
+  await retryAssertion(() => Promise.all(members.map(assertAppEqualsServer)))
 }
 
 async function checkSequence (steps) {
@@ -106,7 +119,10 @@ async function checkSequence (steps) {
   })))
   try {
     const history = await runSteps(members, [FIRST_STEP, ...steps])
-    await retryAssertion(() => Promise.all(members.map(assertAppEqualsServer)))
+    await assertAppsConverge(members)
+    members.forEach(restoreUnsentTakes)
+    await assertAppsConverge(members)
+    members.forEach(({ app }) => history.collectReturnedComments(app))
     await assertTakesPresentOnce(testServer.database, members, history)
     await assertCommentsPresentOnce(testServer.database, members, history)
   } finally {
