@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
-import { Provider } from 'react-redux'
 
 import { renameAlbum } from '#core/albums/index.js'
 import { setOnline } from '#core/device/index.js'
@@ -10,12 +9,12 @@ import {
 } from '#core/library/index.js'
 import { getAlbumPath, getPersonPath, LIBRARY_PATH } from '#core/navigation/index.js'
 import { selectPreference, setPreferences } from '#core/preferences/index.js'
-import { startSession } from '#core/session/index.js'
-import { createAppStore } from '#core/store.js'
 import { selectToast } from '#core/toasts/index.js'
 import { updateTrack } from '#core/tracks/index.js'
 import { indexById } from '#core/utils/entities.js'
-import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
+import { dispatchActions, pressControl } from '#test/helpers/jest/interactions.js'
+import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
+import { renderWithStore } from '#test/helpers/jest/render-with-store.jsx'
 import { requestSystemBack } from '#test/helpers/jest/system-back.js'
 import { buildStoredAlbum, buildStoredTake, JAVI, MARA } from '#test/helpers/library-entities.js'
 import { usePendingText } from '#views/components/library/use-pending-text.js'
@@ -44,32 +43,14 @@ const SPRING_EP = buildStoredAlbum({
 const DEMOS = buildStoredAlbum({ id: 'demos', title: 'Demos', sortIndex: 1 })
 const LOAD_ACTIONS = [loadAlbums(indexById([SPRING_EP, DEMOS])), finishSync()]
 
-/** Renders the pages on the real reducers, without sagas, and returns the store. */
-async function renderPages (actions = LOAD_ACTIONS, paths = [LIBRARY_PATH]) {
-  const { store } = createAppStore({})
-  store.dispatch(startSession({ token: 'token', user: MARA }))
-  actions.forEach(action => store.dispatch(action))
-  jest.spyOn(store, 'dispatch')
-  renderView(
-    <Provider store={store}><StackNavigator routes={ROUTES} initialPaths={paths} /></Provider>
-  )
-  await finishAnimations()
-  return store
+function renderPages (actions = LOAD_ACTIONS, paths = [LIBRARY_PATH]) {
+  const stack = <StackNavigator routes={ROUTES} initialPaths={paths} />
+  return renderWithStore(stack, { user: MARA, actions })
 }
 
 function renderAlbumPage (fields) {
   const actions = [loadAlbums(indexById([{ ...SPRING_EP, ...fields }, DEMOS])), finishSync()]
   return renderPages(actions, [LIBRARY_PATH, getAlbumPath(SPRING_EP.id)])
-}
-
-async function dispatchActions (store, ...actions) {
-  act(() => actions.forEach(action => store.dispatch(action)))
-  await finishAnimations()
-}
-
-async function pressControl (name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await finishAnimations()
 }
 
 async function runScreenReaderAction (name, actionName) {

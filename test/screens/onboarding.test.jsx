@@ -5,7 +5,9 @@ import { MAX_MEMBERS_PER_ALBUM } from '@takesheet/common/limits.js'
 
 import { sendHttpRequest } from '#core/api/client.js'
 import { ApiError } from '#core/api/index.js'
+import { SESSION_SECRET_NAME } from '#core/session/secrets.js'
 import { encodeStoredValue } from '#core/storage/index.js'
+import { pressControl } from '#test/helpers/jest/interactions.js'
 import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
 import { createFakeServices } from '#test/helpers/services/index.js'
 import { App } from '#views/app.jsx'
@@ -37,16 +39,11 @@ async function launchApp ({ user, responsesByPath = {}, deviceState } = {}) {
     return response
   })
   const services = createFakeServices({ serverUrl: 'https://server.test', platform: Platform.OS })
-  const secret = user ? encodeStoredValue({ token: 'token', user }) : null
-  Object.assign(services.device, { secret }, deviceState)
+  const { secrets } = Object.assign(services.device, deviceState)
+  if (user) secrets.set(SESSION_SECRET_NAME, encodeStoredValue({ token: 'token', user }))
   render(<App services={{ ...services, components: COMPONENTS }} />)
   await finishAnimations()
   return services
-}
-
-async function pressControl (name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await finishAnimations()
 }
 
 async function submitEmail (text) {

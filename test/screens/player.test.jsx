@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Platform } from 'react-native'
-import { Provider } from 'react-redux'
 
 import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
 
-import { receiveComment, receiveComments, selectReturnedComment } from '#core/comments/index.js'
+import {
+  receiveComment, receiveComments, selectReturnedComment, setCommentDone
+} from '#core/comments/index.js'
 import { selectOpenCommentDraft, showCommentDraft } from '#core/composer/index.js'
 import { setOnline, setSystemDialogOpen } from '#core/device/index.js'
 import { loadAlbums, removeAlbum } from '#core/library/index.js'
@@ -13,12 +14,12 @@ import {
   toggleClick
 } from '#core/player/index.js'
 import { rejectMutation, selectMutations } from '#core/queue/index.js'
-import { startSession } from '#core/session/index.js'
-import { createAppStore } from '#core/store.js'
 import { receiveTakeDetails } from '#core/take-data/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { buildLocalTake } from '#core/uploads/index.js'
-import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
+import { pressControl } from '#test/helpers/jest/interactions.js'
+import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
+import { renderWithStore } from '#test/helpers/jest/render-with-store.jsx'
 import { AppOverlay } from '#views/components/app/app-overlay.jsx'
 import { StackNavigator } from '#views/navigation/index.js'
 import { PlayerPage } from '#views/pages/player/player-page.jsx'
@@ -60,32 +61,14 @@ function buildComment (body, fields) {
   return { id: body, takeId, body, atMs: 83_000, authorName: 'Javi', done: false, ...fields }
 }
 
-/** Renders the Player on the real reducers, without sagas, after dispatching `actions`. */
-async function renderPlayer (...actions) {
-  const { store } = createAppStore({})
-  const setupActions = [
-    startSession({ token: 'token', user: USER }),
-    loadAlbums({ album: ALBUM }),
-    setCurrentTake({ takeId, isPlaying: false })
-  ]
-  for (const action of [...setupActions, ...actions]) store.dispatch(action)
-  jest.spyOn(store, 'dispatch')
-  renderView(
-    <Provider store={store}>
-      <StackNavigator routes={ROUTES} renderOverlay={page => <AppOverlay {...page} />} />
-    </Provider>
-  )
-  await finishAnimations()
-  return store
+function renderPlayer (...actions) {
+  const stack = <StackNavigator routes={ROUTES} renderOverlay={page => <AppOverlay {...page} />} />
+  const setupActions = [loadAlbums({ album: ALBUM }), setCurrentTake({ takeId, isPlaying: false })]
+  return renderWithStore(stack, { user: USER, actions: [...setupActions, ...actions] })
 }
 
 function renderComments (...comments) {
   return renderPlayer(receiveComments({ takeId, comments }))
-}
-
-async function pressByRole (role, name) {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await finishAnimations()
 }
 
 describe('the panel', () => {
@@ -110,7 +93,7 @@ describe('the panel', () => {
   test('only Android lists the cast settings', async () => {
     await renderPlayer()
 
-    await pressByRole('button', 'More actions')
+    await pressControl('More actions')
 
     expect(Boolean(screen.queryByText('Cast settings'))).toBe(Platform.OS === 'android')
   })
@@ -118,10 +101,10 @@ describe('the panel', () => {
   test('the click settings change the take to double time', async () => {
     const details = receiveTakeDetails({ takeId, peaks: [1], beats: [0, 500, 1000] })
     const store = await renderPlayer(details, toggleClick())
-    await pressByRole('button', 'More actions')
-    await pressByRole('button', 'Click settings')
+    await pressControl('More actions')
+    await pressControl('Click settings')
 
-    await pressByRole('radio', 'Double time')
+    await pressControl('Double time', 'radio')
 
     expect(selectMutations(store.getState())[0].payload.changes.beatRateMultiplier).toBe(2)
   })
@@ -143,9 +126,16 @@ describe('the panel', () => {
 
 describe('comments', () => {
   test("another member's comment can be marked as done", async () => {
-    await renderComments(buildComment('late snare'))
+    const store = await renderComments(buildComment('late snare'))
 
-    await pressByRole('checkbox', 'Done')
+    await pressControl('Done', 'checkbox')
+
+    const expectedAction = setCommentDone({ takeId, commentId: 'late snare', done: true })
+    expect(store.dispatch).toHaveBeenCalledWith(expectedAction)
+  })
+
+  test('a done comment has a checked box', async () => {
+    await renderComments(buildComment('late snare', { done: true }))
 
     expect(screen.getByRole('checkbox', { name: 'Done' })).toBeChecked()
   })
@@ -153,8 +143,8 @@ describe('comments', () => {
   test('done comments can be hidden', async () => {
     await renderComments(buildComment('late snare'), buildComment('flat', { done: true }))
 
-    await pressByRole('button', /1\sopen/)
-    await pressByRole('radio', 'Hide done comments')
+    await pressControl(/1\sopen/)
+    await pressControl('Hide done comments', 'radio')
 
     expect(screen.queryByText('flat')).toBeNull()
     expect(screen.getByText('late snare')).toBeOnTheScreen()
@@ -202,7 +192,7 @@ describe('the composer', () => {
   test('a nudge stops at the start of the take', async () => {
     const store = await renderPlayer(showCommentDraft({ takeId, atMs: 400, body: '' }))
 
-    await pressByRole('button', 'One second earlier')
+    await pressControl('One second earlier')
 
     expect(selectOpenCommentDraft(store.getState()).atMs).toBe(0)
   })
@@ -210,7 +200,7 @@ describe('the composer', () => {
   test('a screen reader speaks the nudged time', async () => {
     await renderPlayer(showCommentDraft({ takeId, atMs: 83_000, body: '' }))
 
-    await pressByRole('button', 'One second earlier')
+    await pressControl('One second earlier')
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1:22')
   })
@@ -236,7 +226,7 @@ describe('the composer', () => {
 
   test('discarding a returned comment can be undone', async () => {
     const store = await renderPlayer(COMMENT_REJECTION)
-    await pressByRole('button', 'Discard')
+    await pressControl('Discard')
 
     await act(async () => store.dispatch(selectToast(store.getState()).button.action))
 

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { BackHandler, Platform, View } from 'react-native'
 import { getAnimatedStyle } from 'react-native-reanimated'
-import { Provider } from 'react-redux'
 
 import { RECORDER_PATH } from '#core/navigation/index.js'
 import { selectPreference, setPreferences } from '#core/preferences/index.js'
@@ -9,11 +8,11 @@ import {
   enterCapturePhase, enterReviewPhase, selectIsRecorderBusy, selectStopReason, setBeatClock,
   setHeadphones, setMicrophoneDenied, showRecorder
 } from '#core/recorder/index.js'
-import { startSession } from '#core/session/index.js'
-import { createAppStore } from '#core/store.js'
 import { addUploadRecord, selectDraftRecords } from '#core/uploads/index.js'
 import { buildUploadRecord } from '#core/uploads/upload-record.js'
-import { advanceTime, finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
+import { pressControl } from '#test/helpers/jest/interactions.js'
+import { advanceTime, finishAnimations } from '#test/helpers/jest/render-view.jsx'
+import { renderWithStore } from '#test/helpers/jest/render-with-store.jsx'
 import { createFakeServices } from '#test/helpers/services/index.js'
 import { FloatingRecordButton } from '#views/components/recorder/floating-record-button.jsx'
 import { ServicesProvider } from '#views/hooks/use-services.js'
@@ -30,29 +29,19 @@ const REVIEW_ACTION = enterReviewPhase({ recordId: DRAFT.id })
 const CLICK_ON_ACTION = setPreferences({ isRecorderClickOn: true })
 const ROUTES = [{ path: '/', Component: View }, { path: RECORDER_PATH, Component: RecorderPage }]
 
-/** Renders `element` on the real reducers after `actions`, without sagas. */
-async function renderWithState (element, actions = []) {
+/** Returns the store and the fake services. */
+async function renderWithState (element, actions) {
   const services = createFakeServices()
-  const { store } = createAppStore(services)
-  store.dispatch(startSession({ token: 'token', user: USER }))
-  for (const action of actions) store.dispatch(action)
-  renderView(
-    <Provider store={store}>
-      <ServicesProvider services={services}>{element}</ServicesProvider>
-    </Provider>
+  const store = await renderWithStore(
+    <ServicesProvider services={services}>{element}</ServicesProvider>,
+    { user: USER, actions }
   )
-  await finishAnimations()
   return { store, ...services }
 }
 
 function renderRecorder (...actions) {
   const stack = <StackNavigator routes={ROUTES} initialPaths={['/', RECORDER_PATH]} />
   return renderWithState(stack, [addUploadRecord(DRAFT), showRecorder(), ...actions])
-}
-
-async function pressButton (name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await finishAnimations()
 }
 
 async function reportProgress (controls, report) {
@@ -63,7 +52,7 @@ async function reportProgress (controls, report) {
 test('without microphone access, explains why and opens Settings', async () => {
   const { device } = await renderRecorder(setMicrophoneDenied(true))
 
-  await pressButton('Open Settings')
+  await pressControl('Open Settings')
 
   expect(screen.getByText(/needs it to record your takes/)).toBeOnTheScreen()
   expect(device.openedSystemScreens).toHaveLength(1)
@@ -72,7 +61,7 @@ test('without microphone access, explains why and opens Settings', async () => {
 test('the faster arrow is disabled at 300 BPM', async () => {
   await renderRecorder(setPreferences({ lastTempo: 299 }))
 
-  await pressButton('Faster')
+  await pressControl('Faster')
 
   expect(screen.getByText('300')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Faster' })).toBeDisabled()
@@ -135,7 +124,7 @@ test('says so once the take outgrows the minutes left', async () => {
 test('Close stops a running recording and stays on the page', async () => {
   const { store } = await renderRecorder(RECORDING_ACTION)
 
-  await pressButton('Close')
+  await pressControl('Close')
 
   expect(selectStopReason(store.getState())).toBe('requested')
   expect(selectIsRecorderBusy(store.getState())).toBe(true)
@@ -155,7 +144,7 @@ test("the system's back request stops a running recording and stays on the page"
 test('closing before keep or discard frees the Recorder and leaves the draft', async () => {
   const { store } = await renderRecorder(REVIEW_ACTION)
 
-  await pressButton('Close')
+  await pressControl('Close')
 
   expect(selectIsRecorderBusy(store.getState())).toBe(false)
   expect(selectDraftRecords(store.getState())).toEqual([DRAFT])
@@ -163,7 +152,7 @@ test('closing before keep or discard frees the Recorder and leaves the draft', a
 
 test('dismissing the choose-track sheet returns to keep or discard', async () => {
   const { store } = await renderRecorder(REVIEW_ACTION)
-  await pressButton('Keep')
+  await pressControl('Keep')
 
   fireEvent.press(screen.getByLabelText('Dismiss', { hidden: true }))
   await finishAnimations()

@@ -2,7 +2,7 @@
 // are built from the routes' schemas.
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import { subscribe } from 'node:diagnostics_channel'
+import { subscribe, unsubscribe } from 'node:diagnostics_channel'
 import { after, describe, test } from 'node:test'
 import cors from '@fastify/cors'
 import { createFakeIdentityVerifier } from '#dev/server/fake-identity-verifier.js'
@@ -34,18 +34,22 @@ const EXTREME_VALUES = [
 ]
 
 const routes = []
-subscribe('fastify.initialization', ({ fastify }) => {
+
+function collectRoutes ({ fastify }) {
   fastify.addHook('onRoute', ({ method, url, config = {}, schema = {} }) => {
     if (['HEAD', 'OPTIONS'].includes(method)) return
     routes.push({ name: `${method} ${url}`, method, url, schema, isPublic: config.isPublic })
   })
-})
+}
 
+subscribe('fastify.initialization', collectRoutes)
 const testServer = await startTestServer({
   identityVerifier: createFakeIdentityVerifier(),
   receiptVerifier: createFakeReceiptVerifier(),
   prepareServer: server => server.register(cors)
 })
+unsubscribe('fastify.initialization', collectRoutes)
+
 const owner = await addComment(await createReadyTake(testServer))
 await putPicture(owner.client, `/albums/${owner.album.id}/cover`)
 await putPicture(owner.client, '/me/avatar')

@@ -17,6 +17,15 @@ function mockEmittingModule (resultByMethodName) {
   return mockAsyncMethods({ ...resultByMethodName, addListener: null, removeListeners: null })
 }
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10
+
+// react-native-modal calls InteractionManager, which React Native 0.86 deprecates.
+const printWarning = console.warn
+console.warn = (...values) => {
+  if (!/^InteractionManager has been deprecated/.test(values[0])) printWarning(...values)
+}
+
 Object.assign(NativeModules, {
   SourceCode: { getConstants: jest.fn(() => ({ scriptURL: 'http://localhost:8081/' })) },
   LaunchQueue: mockEmittingModule({ drainUrls: [], getLaunchToken: 'launch-token' }),
