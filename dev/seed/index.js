@@ -30,7 +30,6 @@ function getRecordedAt (takeId, daysAgo) {
 
 async function uploadTake (client, { id, trackId, song, take }) {
   const tempoBpm = take.tempoBpm ?? song.tempoBpm
-  const { wavBytes, durationMs } = synthesizeTake(song, { ...take, tempoBpm })
   const { data: { status } } = await client.post('/takes', {
     id,
     trackId,
@@ -38,10 +37,10 @@ async function uploadTake (client, { id, trackId, song, take }) {
     sourceType: 'recording',
     recordedAt: getRecordedAt(id, take.daysAgo),
     timeZone: 'UTC',
-    durationMs,
     tempoBpm
   })
   if (status !== 'uploading') return
+  const { wavBytes } = synthesizeTake(song, { ...take, tempoBpm })
   await client.put(`/takes/${id}/source`, wavBytes, {
     headers: { 'content-type': 'application/octet-stream' }
   })

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native'
-import { SIZES } from '#styles/index.js'
 import { advanceTime, renderView } from '#test/helpers/jest/render-view.jsx'
 import {
   AvatarRow,
@@ -126,6 +125,6 @@ test('a toast moves to the top while the keyboard is open', () => {
 
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }))
 
-  expect(screen.getByTestId('toast')).toHaveStyle({ top: SIZES.control })
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: 0 })
   act(() => DeviceEventEmitter.emit('keyboardDidHide'))
 })
