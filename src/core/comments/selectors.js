@@ -24,18 +24,29 @@ export const selectCommentsById = createSelector(
 // The replies are separate arguments, so a thread keeps its identity while they keep theirs.
 const buildThread = weakMapMemoize((comment, ...replies) => ({ comment, replies }))
 
+function compareOldestFirst (first, second) {
+  return compareStrings(first.createdAt, second.createdAt)
+}
+
+function groupRepliesByParentId (comments) {
+  const replies = comments.filter(comment => comment.parentId && !comment.isDeleted)
+  const repliesByParentId = {}
+  for (const reply of replies.sort(compareOldestFirst)) {
+    repliesByParentId[reply.parentId] ??= []
+    repliesByParentId[reply.parentId].push(reply)
+  }
+  return repliesByParentId
+}
+
 function buildThreads (commentsById) {
   const comments = Object.values(commentsById)
-    .sort((first, second) => compareStrings(first.createdAt, second.createdAt))
-  const parents = comments.filter(comment => !comment.parentId)
-  const repliesByParentId = Object.fromEntries(parents.map(comment => [comment.id, []]))
-  for (const comment of comments) {
-    if (!comment.isDeleted) repliesByParentId[comment.parentId]?.push(comment)
-  }
-  return parents
-    .filter(comment => !comment.isDeleted || repliesByParentId[comment.id].length > 0)
-    .sort((first, second) => first.done - second.done || first.atMs - second.atMs)
-    .map(comment => buildThread(comment, ...repliesByParentId[comment.id]))
+  const repliesByParentId = groupRepliesByParentId(comments)
+  // The server lists comments in this order, so the sort has little to move.
+  const parents = comments
+    .filter(comment => !comment.parentId && (!comment.isDeleted || repliesByParentId[comment.id]))
+    .sort((first, second) => first.atMs - second.atMs || compareOldestFirst(first, second))
+  return [...parents.filter(comment => !comment.done), ...parents.filter(comment => comment.done)]
+    .map(comment => buildThread(comment, ...repliesByParentId[comment.id] ?? []))
 }
 
 /** A take's `{ comment, replies }` in time order, with the done ones last. */

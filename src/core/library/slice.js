@@ -1,4 +1,4 @@
-import { createAction, createSlice, isAnyOf, original } from '@reduxjs/toolkit'
+import { createAction, createSlice, freeze, isAnyOf, original } from '@reduxjs/toolkit'
 
 import { retryRequests, setNetworkStatus, setOnline } from '#core/device/index.js'
 import {
@@ -50,9 +50,10 @@ export const librarySlice = createSlice({
     syncCount: 0,
     syncErrorCode: null
   },
+  // A shallow `freeze` keeps Immer from visiting every value of every take's waveform.
   reducers: {
     loadAlbums (state, { payload: albumsById }) {
-      state.albumsById = albumsById
+      state.albumsById = freeze(albumsById)
       for (const { id, revision } of Object.values(albumsById)) state.latestRevisions[id] = revision
     },
     /** Fetches the user and the album list again. */
@@ -69,7 +70,7 @@ export const librarySlice = createSlice({
     },
     receiveSnapshotAlbum (state, { payload: album }) {
       if (album.revision < state.latestRevisions[album.id]) return
-      state.albumsById[album.id] = album
+      state.albumsById[album.id] = freeze(album)
       state.latestRevisions[album.id] = album.revision
     },
     /** Payload: `{ [albumId]: revision }`, from an event or a write response. */

@@ -1,5 +1,6 @@
 // Decides what the system shows outside the app. src/services/system-integration.js documents the
 // result's fields.
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { getCoverArt } from '@takesheet/common/cover-art.js'
 import { buildAppLink } from '@takesheet/common/links.js'
 import { compareStrings } from '@takesheet/common/text.js'
@@ -32,14 +33,18 @@ function buildCover (album, photoUrisByAlbumId) {
   }
 }
 
+/** Returns undefined without a `ready` take. Memoized, so that an edit rereads only its album. */
+const findNewestReadyTake = weakMapMemoize(takesById =>
+  Object.values(takesById).filter(take => take.status === 'ready').sort(compareNewestFirst)[0]
+)
+
 /** Returns the albums that have a `ready` take, the one with the newest take first. */
 function listPlayableAlbums (albumsById) {
-  const albumIds = Object.values(albumsById)
-    .flatMap(album => Object.values(album.takesById))
-    .filter(take => take.status === 'ready')
+  return Object.values(albumsById)
+    .map(album => findNewestReadyTake(album.takesById))
+    .filter(Boolean)
     .sort(compareNewestFirst)
-    .map(take => take.albumId)
-  return [...new Set(albumIds)].map(albumId => albumsById[albumId])
+    .map(take => albumsById[take.albumId])
 }
 
 /** Returns undefined once the entry's take, track or album has left the library. */
