@@ -16,8 +16,14 @@ import { ChooseTrackSheet } from '#views/components/destination/choose-track-she
 import { ImportSheets } from '#views/components/imports/import-sheets.jsx'
 import { StackNavigator } from '#views/navigation/index.js'
 import { TrackPage } from '#views/pages/track/track-page.jsx'
+import { useTakeStatus } from '#views/pages/track/use-take-status.js'
 
 jest.useFakeTimers()
+// Every row calls this hook with its take, so the calls show which rows have rendered.
+jest.mock('#views/pages/track/use-take-status.js', () => {
+  const actualModule = jest.requireActual('#views/pages/track/use-take-status.js')
+  return { useTakeStatus: jest.fn(actualModule.useTakeStatus) }
+})
 
 const TIMESTAMP = '2026-01-05T20:14:00.000Z'
 const MARA = { id: 'mara', displayName: 'Mara', plan: 'free', usedMs: 0 }
@@ -92,6 +98,17 @@ describe('TrackPage', () => {
     )
 
     expect(screen.getByText(/Uploading 62%/)).toBeOnTheScreen()
+  })
+
+  test("an upload's progress renders only its own row", async () => {
+    const record = buildRecord({ name: 'Take 2', stage: 'kept' })
+    const store = await renderTrackPage([buildTake()])
+    await dispatchActions(store, addUploadRecord(record))
+    useTakeStatus.mockClear()
+
+    await dispatchActions(store, setUploadProgress({ id: record.id, progress: 0.5 }))
+
+    expect(useTakeStatus.mock.calls.map(([take]) => take.id)).toEqual([record.id])
   })
 
   test('labels an uncached take while offline', async () => {
