@@ -32,6 +32,8 @@ function createProject (platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // On a cold cache, every worker transforms the same 1,300 modules.
+  maxWorkers: 2,
   // React Native loads its modules lazily, so the first test waits for Babel on a cold cache.
   testTimeout: 120_000
 }
