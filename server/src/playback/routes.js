@@ -6,12 +6,17 @@ import {
 } from './schemas.js'
 import { authorizeExport, authorizeStream, createStreamUrl, getMemberAnalysis } from './service.js'
 
+/** gzip is slow on audio and on base64 of binary data, and saves comparatively little. */
+function buildBinaryOptions (schema) {
+  return { schema, compress: false }
+}
+
 export default async function registerPlaybackRoutes (server) {
   const { context } = server
 
   server.get(
     '/takes/:id/stream',
-    { config: { authenticatesInHandler: true }, schema: streamTakeSchema },
+    { ...buildBinaryOptions(streamTakeSchema), config: { authenticatesInHandler: true } },
     async (request, reply) => {
       const { file, headers } = await authorizeStream(context, request)
       return sendFile(reply, file, headers)
@@ -22,19 +27,17 @@ export default async function registerPlaybackRoutes (server) {
     return createStreamUrl(context, getTakeAccess(request), request.sessionId)
   })
 
-  // An original is sent as application/octet-stream, which counts as a compressible type.
-  const exportOptions = { compress: false, schema: exportTakeSchema }
-  server.get('/takes/:id/export', exportOptions, async (request, reply) => {
+  server.get('/takes/:id/export', buildBinaryOptions(exportTakeSchema), async (request, reply) => {
     const access = getTakeAccess(request)
     const { file, headers } = await authorizeExport(context, access, request.query.format)
     return sendFile(reply, file, headers)
   })
 
-  server.get('/takes/:id/packet-index', { schema: getPacketIndexSchema }, request => {
+  server.get('/takes/:id/packet-index', buildBinaryOptions(getPacketIndexSchema), request => {
     return getMemberAnalysis(context, getTakeAccess(request), 'packetIndex')
   })
 
-  server.get('/takes/:id/fine-peaks', { schema: getFinePeaksSchema }, request => {
+  server.get('/takes/:id/fine-peaks', buildBinaryOptions(getFinePeaksSchema), request => {
     return getMemberAnalysis(context, getTakeAccess(request), 'finePeaks')
   })
 }
