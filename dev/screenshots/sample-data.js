@@ -14,5 +14,5 @@ export const LONG_NAME = 'María de los Ángeles Õunapuu-Kõrgesaar'
 /** Returns a WAV file of the seeded band, for the microphone and for uploads. */
 export function buildSongWav () {
   const song = SONGS_BY_TITLE['Night Bus']
-  return synthesizeTake(song, { form: 'verse chorus', tempoBpm: song.tempoBpm }).wavBytes
+  return synthesizeTake(song, { form: 'verse chorus', tempoBpm: song.tempoBpm })
 }

@@ -40,7 +40,7 @@ async function uploadTake (client, { id, trackId, song, take }) {
     tempoBpm
   })
   if (status !== 'uploading') return
-  const { wavBytes } = synthesizeTake(song, { ...take, tempoBpm })
+  const wavBytes = synthesizeTake(song, { ...take, tempoBpm })
   await client.put(`/takes/${id}/source`, wavBytes, {
     headers: { 'content-type': 'application/octet-stream' }
   })

@@ -17,7 +17,7 @@ const sourceDirectory = await mkdtemp(path.join(tmpdir(), 'takesheet-canned-take
 const sourcePath = path.join(sourceDirectory, 'source.wav')
 
 try {
-  const { wavBytes } = synthesizeTake(song, { form: 'intro verse chorus outro', tempoBpm })
+  const wavBytes = synthesizeTake(song, { form: 'intro verse chorus outro', tempoBpm })
   await writeFile(sourcePath, wavBytes)
   await rm(outputPath, { force: true })
   const { durationMs, peaks, thumbnailPeaks, finePeaks, packetIndex } =

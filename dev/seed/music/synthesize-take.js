@@ -78,14 +78,11 @@ function masterMix (mix) {
   return samples
 }
 
-/** Returns `{ wavBytes, durationMs }` of one performance of `song`. The result is repeatable. */
+/** Returns the WAV bytes of one performance of `song`. The result is repeatable. */
 export function synthesizeTake (song, { form, lineup, tempoBpm }) {
   const stepSeconds = MINUTE_MS / tempoBpm / STEPS_PER_BEAT / SECOND_MS
   const mix = mixNotes(arrangeSong(song, { form, lineup }), stepSeconds)
   addRoomEchoes(mix)
   const format = { sampleRate: SYNTHESIS_SAMPLE_RATE, channelCount: CHANNEL_COUNT }
-  return {
-    wavBytes: encodeWav(masterMix(mix), format),
-    durationMs: Math.round(mix.length / CHANNEL_COUNT / SYNTHESIS_SAMPLE_RATE * SECOND_MS)
-  }
+  return encodeWav(masterMix(mix), format)
 }

@@ -6,6 +6,8 @@ import { useFormatters } from '#views/hooks/use-formatters.js'
 import { Icon } from '../text/icon.jsx'
 import { Text } from '../text/text.jsx'
 
+const ROW_TILE_SIZE = 18
+const ROW_TILE_GAP = 2
 const MIN_FONT_SIZE = 11
 const FONT_SIZE_RATIO = 0.42
 const ICON_SIZE_RATIO = 0.7
@@ -47,8 +49,15 @@ export function Avatar ({ userId, name, source, size = 28, label, style }) {
   )
 }
 
+/** Returns the width to reserve for an AvatarRow of the default size. */
+export function getAvatarRowWidth (memberCount, maxTileCount) {
+  // The overflow tile can be up to two tiles wide.
+  const tileCount = Math.min(memberCount, maxTileCount + 1)
+  return tileCount * (ROW_TILE_SIZE + ROW_TILE_GAP)
+}
+
 /** Shows `members`, each `{ id, displayName, source }`, in at most `maxTileCount` tiles. */
-export function AvatarRow ({ members, size = 18, maxTileCount = 4, style }) {
+export function AvatarRow ({ members, size = ROW_TILE_SIZE, maxTileCount = 4, style }) {
   const { colours } = useTheme()
   const { formatNameList } = useFormatters()
   const shownCount = members.length > maxTileCount ? maxTileCount - 1 : members.length
@@ -71,7 +80,7 @@ export function AvatarRow ({ members, size = 18, maxTileCount = 4, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 2 },
+  row: { flexDirection: 'row', gap: ROW_TILE_GAP },
   tile: { alignItems: 'center', justifyContent: 'center' },
   overflow: { paddingHorizontal: 2 }
 })

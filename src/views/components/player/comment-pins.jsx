@@ -23,7 +23,9 @@ const ROW_GAP = 6
 const STEM_HEIGHT = 12
 const PIN_SLOP = getHitSlop(PIN_SIZE)
 // The waveform is directly below, so the target extends mostly upward.
-const PIN_HIT_SLOP = { top: 2 * PIN_SLOP - ROW_GAP, bottom: ROW_GAP, right: PIN_SLOP }
+const PIN_HIT_SLOP = {
+  top: 2 * PIN_SLOP - ROW_GAP, bottom: ROW_GAP, left: PIN_SLOP, right: PIN_SLOP
+}
 const MAX_SHOWN_COUNT = 99
 const ACTIVE_CHECK_INTERVAL_MS = 200
 
@@ -54,7 +56,7 @@ function Pin ({ albumId, group, isCovered, onPress }) {
     <Touchable
       isRepeatable
       aria-label={label}
-      hitSlop={{ ...PIN_HIT_SLOP, left: Math.min(PIN_SLOP, group.leftGap / 2) }}
+      hitSlop={PIN_HIT_SLOP}
       onPress={onPress}
       style={[styles.pin, { left: group.left }, isDone && styles.done, isCovered && styles.covered]}
     >

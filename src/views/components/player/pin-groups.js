@@ -3,16 +3,16 @@ import { clampNumber } from '@takesheet/common/numbers.js'
 import { convertTimeToX, isInViewport } from './viewport.js'
 
 export const PIN_SIZE = 22
-const PIN_GAP = 2
+/** The width of a touch target. */
+const MIN_PIN_DISTANCE = 44
 const MAX_CAPTION_WIDTH = 220
 const ACTIVE_DURATION_MS = 4000
 /** An engine can report a position slightly before the one that it was told to seek to. */
 const SEEK_TOLERANCE_MS = 100
 
 /**
- * Returns a `{ x, left, leftGap, comments }` for each visible pin: the x of its first comment, the
- * left edge of its tile and the distance to the previous tile. `comments` are in time order. Pins
- * that would overlap merge into one.
+ * Returns a `{ x, left, comments }` for each visible pin: the x of its first comment and the left
+ * edge of its tile. `comments` are in time order. Pins whose touch targets would overlap merge.
  */
 export function groupPins (comments, scale) {
   const groups = []
@@ -20,9 +20,8 @@ export function groupPins (comments, scale) {
     const x = convertTimeToX(scale, comment.atMs)
     const left = clampNumber(x - PIN_SIZE / 2, 0, scale.width - PIN_SIZE)
     const lastGroup = groups.at(-1)
-    const leftGap = lastGroup ? left - lastGroup.left - PIN_SIZE : Infinity
-    if (leftGap < PIN_GAP) lastGroup.comments.push(comment)
-    else groups.push({ x, left, leftGap, comments: [comment] })
+    if (lastGroup && left - lastGroup.left < MIN_PIN_DISTANCE) lastGroup.comments.push(comment)
+    else groups.push({ x, left, comments: [comment] })
   }
   return groups
 }

@@ -16,6 +16,7 @@ export const ROW_AVATAR_SIZE = 44
 export function ListRow ({
   title,
   titleLineCount = 1,
+  titleLineStyle,
   detail,
   avatar,
   leading,
@@ -43,7 +44,7 @@ export function ListRow ({
       {avatar && <View style={styles.avatarSpacer} />}
       {leading && <View style={isPending && styles.pending}>{leading}</View>}
       <View style={styles.text}>
-        <View style={[styles.titleLine, canWrapAccessory && styles.wrapping]}>
+        <View style={[styles.titleLine, canWrapAccessory && styles.wrapping, titleLineStyle]}>
           <Text
             variant='bodyBold'
             colour={isActive ? 'accentText' : restingColour}
