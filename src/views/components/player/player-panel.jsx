@@ -22,8 +22,8 @@ import { MIN_SPAN_MS } from './viewport.js'
 
 /** Below this window height, the regular panel would leave no room for a comment. */
 const MIN_REGULAR_HEIGHT = 740
-const REGULAR_SIZES = { readout: 44, waveform: 130, playButton: 60 }
-const COMPACT_SIZES = { readout: 33, waveform: 72, playButton: 44 }
+const REGULAR_SIZES = { readout: 44, waveform: 130, composingWaveform: 130, playButton: 60 }
+const COMPACT_SIZES = { readout: 33, waveform: 72, composingWaveform: 58, playButton: 44 }
 
 /** The dark half of the Player. Collapsed, it keeps the waveform and the play button. */
 export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinProps }) {
@@ -76,7 +76,7 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
           key={take.id}
           take={take}
           zoom={zoom}
-          height={sizes.waveform}
+          height={isComposing ? sizes.composingWaveform : sizes.waveform}
           isCollapsed={areControlsHidden}
           positionMs={positionMs}
           scrubPositionMs={scrubPositionMs}
