@@ -8,7 +8,7 @@ export { createBufferPlayer } from './buffer-player.js'
 export { createTrimEstimator } from './downbeat-alignment.js'
 export {
   advancePosition, countLoopBars, createDefaultLoop, createDraggedLoop, createFullLoop,
-  isInsideLoop, MIN_LOOP_DURATION_MS, moveLoopEdge
+  MIN_LOOP_DURATION_MS, moveLoopEdge
 } from './loop-rules.js'
 export { createMetronome } from './metronome.js'
 export { createScrubber } from './scrubber.js'

@@ -15,7 +15,7 @@ export function createFullLoop (durationMs) {
   return { startMs: 0, endMs: durationMs, isFull: true }
 }
 
-export function isInsideLoop (loop, positionMs) {
+function isInsideLoop (loop, positionMs) {
   'worklet'
   return positionMs >= loop.startMs && positionMs < loop.endMs
 }
