@@ -3,14 +3,13 @@ import { test } from 'node:test'
 
 import { getTranslator } from '#server/i18n.js'
 import { assertNear } from '#test/helpers/audio/measurements.js'
-import { buildWav } from '#test/helpers/audio-files/index.js'
+import { buildAudioFile } from '#test/helpers/audio-files/index.js'
 import { VIEWPORTS, setUpHarness } from '#test/helpers/e2e/index.js'
 import { openPlayer } from '#test/helpers/e2e/player.js'
 import {
   createComment, createMember, createReadyTake, uploadTake, waitUntil
 } from '#test/helpers/server/index.js'
 
-const DURATION_MS = 100_000
 // The click zooms to six bars, at 120 BPM.
 const CLICK_SPAN_MS = 12_000
 // About two points of the waveform.
@@ -18,9 +17,10 @@ const TOLERANCE_MS = 600
 
 const t = getTranslator('en')
 const harness = await setUpHarness()
-const bytes = buildWav({ durationMs: DURATION_MS, sampleRate: 8000, channelCount: 1 })
+// About 100 s in the phone's format, which the server copies. Encoding that much takes seconds.
+const bytes = Buffer.concat(Array(10).fill(await buildAudioFile('aac', { durationMs: 10_000 })))
 const owner = await createReadyTake(harness.server, { bytes })
-const takeId = owner.take.id
+const { id: takeId, durationMs: takeDurationMs } = owner.take
 await createComment(owner.client, { takeId, atMs: 20_000, body: 'Keep this harmony!' })
 await createComment(owner.client, { takeId, atMs: 60_000, body: 'Too busy?' })
 
@@ -53,7 +53,7 @@ test('5. Pinned comment', async () => {
     harness.server.database('pushTokens').where({ userId: member.user.id }).first()
   )
 
-  await first.phone.doubleTapAt(first.player.waveform, { x: 83_500 / DURATION_MS })
+  await first.phone.doubleTapAt(first.player.waveform, { x: 83_500 / takeDurationMs })
   await first.player.commentField.fill('late snare')
   await first.player.getButton('comments.post').tap()
 
@@ -160,7 +160,7 @@ test('a pinch zooms in around the fingers', async () => {
   await phone.pinchElement(player.waveform, { scale: 5 })
 
   const overview = player.getSlider('player.overview')
-  const startMs = await waitForSlider(overview, DURATION_MS / 4)
+  const startMs = await waitForSlider(overview, takeDurationMs / 4)
   const maxStartMs = Number(await overview.getAttribute('aria-valuemax'))
   assertNear(startMs, maxStartMs / 2, 2000)
 })
@@ -172,8 +172,8 @@ test('dragging the overview pans the waveform, from anywhere in its 44 pt target
 
   await phone.dragElement(overview, { from: { x: 0.5, y: 0.05 }, to: { x: 0.8, y: 0.05 } })
 
-  const spanMs = DURATION_MS - Number(await overview.getAttribute('aria-valuemax'))
-  const expectedStartMs = 0.8 * DURATION_MS - spanMs / 2
+  const spanMs = takeDurationMs - Number(await overview.getAttribute('aria-valuemax'))
+  const expectedStartMs = 0.8 * takeDurationMs - spanMs / 2
   const startMs = await waitForSlider(overview, expectedStartMs - TOLERANCE_MS)
   assertNear(startMs, expectedStartMs, TOLERANCE_MS)
   assert.equal((await overview.boundingBox()).height, 44)

@@ -1,17 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Provider } from 'react-redux'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { setOnline } from '#core/device/index.js'
 import { rejectImportFile } from '#core/imports/index.js'
 import { finishSync, loadAlbums, removeAlbum, selectAlbumSummary } from '#core/library/index.js'
 import { getTrackPath } from '#core/navigation/index.js'
 import { selectPreference } from '#core/preferences/index.js'
-import { startSession } from '#core/session/index.js'
-import { createAppStore } from '#core/store.js'
 import { addUploadRecord, buildLocalTake, setUploadProgress } from '#core/uploads/index.js'
 import { buildUploadRecord } from '#core/uploads/upload-record.js'
 import { indexById } from '#core/utils/entities.js'
-import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
+import { dispatchActions, pressControl } from '#test/helpers/jest/interactions.js'
+import { renderWithStore } from '#test/helpers/jest/render-with-store.jsx'
 import { ChooseTrackSheet } from '#views/components/destination/choose-track-sheet.jsx'
 import { ImportSheets } from '#views/components/imports/import-sheets.jsx'
 import { StackNavigator } from '#views/navigation/index.js'
@@ -53,30 +51,14 @@ function buildAlbum ({ id = 'ep', title = 'Spring EP', members = [MARA, JAVI], .
   return { id, title, members, tracksById: indexById(tracks), takesById: indexById(takes) }
 }
 
-/** Renders `element` on the real reducers, without sagas, and returns the store. */
-async function renderWithLibrary (element, albums) {
-  const { store } = createAppStore({})
-  store.dispatch(startSession({ token: 'token', user: MARA }))
-  store.dispatch(loadAlbums(indexById(albums)))
-  store.dispatch(finishSync())
-  renderView(<Provider store={store}>{element}</Provider>)
-  await finishAnimations()
-  return store
+function renderWithLibrary (element, albums) {
+  const actions = [loadAlbums(indexById(albums)), finishSync()]
+  return renderWithStore(element, { user: MARA, actions })
 }
 
 function renderTrackPage (takes, otherAlbums = []) {
   const page = <StackNavigator routes={ROUTES} initialPaths={[getTrackPath(TRACK.id)]} />
   return renderWithLibrary(page, [buildAlbum({ takes }), ...otherAlbums])
-}
-
-async function dispatchActions (store, ...actions) {
-  act(() => actions.forEach(action => store.dispatch(action)))
-  await finishAnimations()
-}
-
-async function pressControl (name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await finishAnimations()
 }
 
 describe('TrackPage', () => {

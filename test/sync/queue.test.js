@@ -6,7 +6,9 @@ import { MINUTE_MS } from '@takesheet/common/time.js'
 import axios from 'axios'
 
 import { addAlbum, deleteAlbumWithUndo, renameAlbum, shareAlbum } from '#core/albums/index.js'
-import { postComment, selectCommentThreads, selectReturnedComment } from '#core/comments/index.js'
+import {
+  postComment, selectCommentThreads, selectReturnedComment, setCommentDone
+} from '#core/comments/index.js'
 import { retryRequests, selectIsOnline } from '#core/device/index.js'
 import { selectAlbum, selectTake, selectTrack } from '#core/library/index.js'
 import { discardMutation, selectLastMutationFailure, selectMutations } from '#core/queue/index.js'
@@ -15,7 +17,8 @@ import { selectToast } from '#core/toasts/index.js'
 import { createTrack, deleteTrackWithUndo, setMainTake, updateTrack } from '#core/tracks/index.js'
 import { failRequests, keepTake, startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import {
-  createComment, createMember, createUploadingTake, createUserWithTrack, getSnapshot, waitUntil
+  createComment, createMember, createUploadingTake, createUserWithTrack, getResponseData,
+  getSnapshot, waitUntil
 } from '#test/helpers/server/index.js'
 
 const { testServer, startApp, startOwnerApp } = await startAppSuite()
@@ -240,4 +243,15 @@ test('keeps the identity of a take that a snapshot did not change', async () => 
   await app.waitForState(state => selectAlbum(state, album.id).title === 'Spring EP')
 
   assert.equal(app.selectState(selectTake, take.id), takeBefore)
+})
+
+test('marks a comment as done on the server', async () => {
+  const { app, client, take } = await startOwnerApp(createReadyTake)
+  const comment = await createComment(client, { takeId: take.id })
+
+  app.dispatch(setCommentDone({ takeId: take.id, commentId: comment.id, done: true }))
+  await app.waitForSync()
+
+  const { comments } = await getResponseData(client.get(`/takes/${take.id}/comments`))
+  assert.equal(comments[0].done, true)
 })
