@@ -9,6 +9,7 @@ import { createUnauthorizedError, getBearerToken } from '#server/auth/authentica
 import { createNotFoundError } from '#server/http/api-error.js'
 import { handleError } from '#server/http/error-handler.js'
 import { normalizeTextFields, registerBodyParsers } from '#server/http/request-input.js'
+import { createActiveUploads } from '#server/uploads/active-uploads.js'
 
 import { listServerRoutes } from './server-routes.js'
 import { createSession, upsertUser } from './sessions.js'
@@ -56,7 +57,13 @@ export async function startFakeApi ({ port, conversionDelayMs = CONVERSION_DELAY
     ajv: { customOptions: { coerceTypes: false } }
   })
   const io = new SocketServer(server.server, { transports: ['websocket'], serveClient: false })
-  const context = { ...createState(), io, conversionDelayMs, signingSecret: randomUUID() }
+  const context = {
+    ...createState(),
+    io,
+    conversionDelayMs,
+    signingSecret: randomUUID(),
+    activeUploads: createActiveUploads()
+  }
 
   server.decorate('context', context)
   server.setErrorHandler(handleError)

@@ -43,7 +43,8 @@ test('index.js opens Sign-in on a new phone', async () => {
 
 test('index.js opens the Library when the keychain holds a session', async () => {
   const password = encodeStoredValue({ token: 'token', user: USER })
-  getGenericPassword.mockResolvedValueOnce({ password })
+  getGenericPassword.mockImplementation(async ({ service }) =>
+    service === 'app.takesheet.session' && { password })
 
   render(<RootComponent />)
 

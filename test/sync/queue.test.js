@@ -17,8 +17,8 @@ import { selectToast } from '#core/toasts/index.js'
 import { createTrack, deleteTrackWithUndo, setMainTake, updateTrack } from '#core/tracks/index.js'
 import { failRequests, keepTake, startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import {
-  createComment, createMember, createUploadingTake, createUserWithTrack, getResponseData,
-  getSnapshot, waitUntil
+  createComment, createMember, createReadyTake, createUploadingTake, createUserWithTrack,
+  getResponseData, getSnapshot, waitUntil
 } from '#test/helpers/server/index.js'
 
 const { testServer, startApp, startOwnerApp } = await startAppSuite()
