@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { createServer } from 'node:net'
+import { createServer } from 'node:http'
 
 // Its mock registers hooks, so it must load before the tests start.
 import '@dr.pogodin/react-native-fs'
@@ -18,13 +18,14 @@ jest.mock('../../src/config.js')
 const USER = { id: 'user-id', displayName: 'Mara', plan: 'free', usedMs: 0, limitSeconds: 1800 }
 const WAIT_OPTIONS = { timeout: 60_000 }
 
-// Keeps the app away from an `npm run dev` on this machine.
-const refusingServer = createServer(socket => socket.destroy())
+// Keeps the app away from an `npm run dev` on this machine. It never responds, so no request
+// changes the state after a test has ended.
+const unresponsiveServer = createServer()
 let RootComponent
 
 beforeAll(async () => {
-  await once(refusingServer.listen(0, '127.0.0.1'), 'listening')
-  getServerUrl.mockReturnValue(`http://127.0.0.1:${refusingServer.address().port}`)
+  await once(unresponsiveServer.listen(0, '127.0.0.1'), 'listening')
+  getServerUrl.mockReturnValue(`http://127.0.0.1:${unresponsiveServer.address().port}`)
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
 
   jest.requireActual('../../index.js')
@@ -33,7 +34,10 @@ beforeAll(async () => {
   RootComponent = getRootComponent()
 })
 
-afterAll(() => once(refusingServer.close(), 'close'))
+afterAll(() => {
+  unresponsiveServer.closeAllConnections()
+  return once(unresponsiveServer.close(), 'close')
+})
 
 test('index.js opens Sign-in on a new phone', async () => {
   render(<RootComponent />)
