@@ -47,6 +47,8 @@ const entryPaths = writeEntryFiles(temporaryDirectory, testPaths, Number(options
 process.on('SIGINT', () => { process.exitCode = 1 })
 
 const runnerArgs = [
+  // Node 20 marks the runner's mock timers as experimental.
+  '--disable-warning=ExperimentalWarning',
   '--test',
   '--test-reporter=spec',
   `--test-concurrency=${entryPaths.length}`,
