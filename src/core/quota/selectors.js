@@ -18,8 +18,8 @@ import { selectExternalTakes, selectPromptedTakeIds } from './slice.js'
 
 const MAX_LISTED_TAKE_COUNT = 100
 
-const listOwnTakes = weakMapMemoize(
-  (takesById, userId) => Object.values(takesById).filter(take => take.uploaderId === userId)
+const listOwnTakes = weakMapMemoize((takesById, userId) =>
+  Object.keys(takesById).filter(id => takesById[id].uploaderId === userId).map(id => takesById[id])
 )
 
 function isDeletionQueued (mutations, takeId) {
