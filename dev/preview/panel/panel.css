@@ -28,7 +28,9 @@ iframe {
   border: 0;
   border-radius: 46px;
   background: var(--background);
-  box-shadow: 0 0 0 6px black, 0 0 0 7px var(--border), 0 24px 64px #0004;
+  outline: 7px solid black;
+  outline-offset: -1px;
+  box-shadow: 0 24px 64px #0004;
 }
 
 aside {
@@ -190,5 +192,5 @@ button:disabled { opacity: 0.4; }
 @media (max-width: 500px) {
   main { padding: 0; }
 
-  iframe { width: 100%; height: 100%; border-radius: 0; box-shadow: none; }
+  iframe { width: 100%; height: 100%; border-radius: 0; outline: none; box-shadow: none; }
 }
