@@ -67,7 +67,8 @@ async function dragAlbumOnto (phone, title, targetTitle) {
 }
 
 async function chooseSwipeAction (phone, trackTitle, actionName) {
-  await phone.swipeElement(getTrackRow(phone, trackTitle), { deltaX: -180 })
+  // After a fling, Chromium would use the next tap to stop it and send no click.
+  await phone.dragElement(getTrackRow(phone, trackTitle), { deltaX: -180 })
   await getPageButton(phone, actionName).tap()
 }
 

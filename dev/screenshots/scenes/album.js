@@ -39,7 +39,7 @@ export async function captureAlbum (scene) {
   await phone.goOnline()
   await getFocusedPage(phone).getByText(t('album.downloaded')).waitFor()
 
-  await phone.swipeElement(getTrackRow(phone, 'Paper Lanterns'), { deltaX: -160 })
+  await phone.dragElement(getTrackRow(phone, 'Paper Lanterns'), { deltaX: -160 })
   await captureScreen(phone, 'downloaded-and-swiped')
   await getPageButton(phone, t('common.colour')).tap()
   await captureSheet(scene, phone, { messageKey: 'album.colourDetail', name: 'track-colour' })
