@@ -12,7 +12,7 @@ import { buildAppLink } from '@takesheet/common/links.js'
  * @property {Shortcut[]} shortcuts The icon menu, at most four.
  * @property {SearchItem[]} searchItems Most important first: Android takes only the first few.
  * @property {VoiceCommands} voice
- * @property {{ comments: string, takes: string, uploads: string }} channelNames Android only.
+ * @property {Object<string, string>} channelNames Android only, by notification channel id.
  *
  * @typedef {object} BandWidget
  * @property {string} heading

@@ -101,7 +101,9 @@ function buildChannelNames (t) {
   return {
     comments: t('comments.title'),
     takes: t('settings.newTakes'),
-    uploads: t('system.uploadsChannel')
+    uploads: t('system.uploadsChannel'),
+    playback: t('system.playbackChannel'),
+    recording: t('system.recordingChannel')
   }
 }
 

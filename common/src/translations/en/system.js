@@ -11,6 +11,8 @@ export default {
   daysAgo: '{{value}} d ago',
   longAgo: 'a while ago',
 
+  playbackChannel: 'Playback',
+  recordingChannel: 'Recording',
   uploadsChannel: 'Uploads',
 
   uploadingTitle: 'Uploading your takes',

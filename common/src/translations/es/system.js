@@ -11,6 +11,8 @@ export default {
   daysAgo: 'hace {{value}} d',
   longAgo: 'hace tiempo',
 
+  playbackChannel: 'Reproducción',
+  recordingChannel: 'Grabación',
   uploadsChannel: 'Subidas',
 
   uploadingTitle: 'Subiendo tus tomas',

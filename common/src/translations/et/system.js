@@ -11,6 +11,8 @@ export default {
   daysAgo: '{{value}} p tagasi',
   longAgo: 'mõni aeg tagasi',
 
+  playbackChannel: 'Esitus',
+  recordingChannel: 'Salvestamine',
   uploadsChannel: 'Üleslaadimised',
 
   uploadingTitle: 'Sinu võtteid laaditakse üles',
