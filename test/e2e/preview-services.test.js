@@ -7,7 +7,7 @@ import { SAMPLE_RATE } from '@takesheet/common/takes.js'
 import { decodeChannels } from '#test/helpers/audio-files/index.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
 import {
-  createComment, createMember, createReadyTake, getResponseData, waitUntil
+  createComment, createMember, createReadyTake, waitUntil
 } from '#test/helpers/server/index.js'
 import { describeServices } from '#test/helpers/services/describe-services.js'
 import { createFakeServices } from '#test/helpers/services/index.js'
@@ -41,10 +41,15 @@ test('a device that opens with a user stores that user’s album', async () => {
 test('a push shows on a locked phone, and a tap on it unlocks the phone', async () => {
   const owner = await createReadyTake(harness.server)
   const member = await createMember(harness.server, owner)
-  const { page, updateSettings } = await harness.openDevice()
-  const deviceToken = await page.evaluate(() => window.phone.services.push.getDeviceToken())
-  await getResponseData(owner.client.put('/me/push-token', { ...deviceToken, locale: 'en' }))
-  await updateSettings({ isPushRegistered: true, isLocked: true })
+  const { page, updateSettings } = await harness.openDevice({ user: owner.user })
+  await waitUntil('a push token', () =>
+    harness.server.database('pushTokens').where({ userId: owner.user.id }).first()
+  )
+  // The app asks for the permission only in the foreground.
+  await waitUntil('the notification permission', async () =>
+    await page.evaluate(() => window.phone.services.push.getPermissionStatus()) === 'granted'
+  )
+  await updateSettings({ isLocked: true })
   await createComment(member.client, { takeId: owner.take.id, body: 'late snare' })
 
   await page.getByRole('button', { name: /late snare/ }).tap()
