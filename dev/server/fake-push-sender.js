@@ -8,6 +8,6 @@ export function createFakePushSender ({ onMessage }) {
       return { status: 'sent' }
     },
 
-    close () {}
+    closeConnections () {}
   }
 }

@@ -29,7 +29,7 @@ export async function createContext ({ config, log, ...injectedServices }) {
 /** Jobs stop first, because they use the others. */
 export async function closeContext ({ jobs, pushSender, realtime, database }) {
   await jobs.stopJobs()
-  await pushSender.close()
+  await pushSender.closeConnections()
   await realtime.stopRealtime()
   await database.destroy()
 }

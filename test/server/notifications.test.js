@@ -20,7 +20,7 @@ const pushSender = {
     attempts.push({ token, message })
     return resultsByToken.get(token) ?? { status: 'sent' }
   },
-  close () {}
+  closeConnections () {}
 }
 
 const testServer = await startTestServer({ pushSender })

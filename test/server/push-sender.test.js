@@ -22,7 +22,7 @@ const endpoints = {
 const sender = createPushSender({ ...apns.config, ...fcm.config }, endpoints)
 
 after(() => {
-  sender.close()
+  sender.closeConnections()
   apns.production.close()
   apns.sandbox.close()
   fcm.close()
@@ -82,7 +82,7 @@ describe('APNs', () => {
   test('returns retry when the TLS connection fails', async t => {
     const untrustedEndpoint = { ...endpoints.apns, ca: null }
     const failingSender = createPushSender(apns.config, { ...endpoints, apns: untrustedEndpoint })
-    t.after(() => failingSender.close())
+    t.after(() => failingSender.closeConnections())
 
     assert.equal((await failingSender.sendMessage(device, MESSAGE)).status, 'retry')
   })

@@ -38,9 +38,9 @@ export function createApnsSender ({ credentials, productionEndpoint, sandboxEndp
     return failure ? parseFailure(failure) : { status: 'sent' }
   }
 
-  function close () {
+  function closeConnections () {
     for (const provider of Object.values(providers)) provider.shutdown()
   }
 
-  return { sendMessage, close }
+  return { sendMessage, closeConnections }
 }

@@ -36,9 +36,9 @@ export function createPushSender (config, endpoints = PRODUCTION_ENDPOINTS) {
     return senders[device.platform].sendMessage(device, message)
   }
 
-  function close () {
-    senders.ios?.close()
+  function closeConnections () {
+    senders.ios?.closeConnections()
   }
 
-  return { supportsPlatform, sendMessage, close }
+  return { supportsPlatform, sendMessage, closeConnections }
 }
