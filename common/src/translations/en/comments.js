@@ -26,7 +26,7 @@ export default {
   ownTitle: 'Your comment',
   deleteTitle: 'Delete this comment?',
   deleteComment: 'Delete comment',
-  deleteMessage: 'It goes for everyone in the album. Replies to it stay.',
+  deleteMessage: 'It’s removed for everyone in the album. Replies to it stay.',
 
   commentAt: 'Comment at',
   replyTo: 'Reply to {{name}}',

@@ -23,17 +23,17 @@ export default {
   deleteDetail: 'Para todos los miembros',
 
   needsConnection: 'Necesita conexión',
-  offlineNotice: 'Estás sin conexión. Conéctate para continuar.',
-  shareOffline: 'Estás sin conexión. Conéctate para compartir.',
+  offlineNotice: 'No tienes conexión. Conéctate para continuar.',
+  shareOffline: 'No tienes conexión. Conéctate para compartir.',
 
   download: 'Descargar álbum',
-  startsWhenOnline: 'Empezará con conexión',
+  startsWhenOnline: 'Empezará al conectarte',
   downloading: 'Descargando: {{cachedCount}} de {{takeCount}}',
   downloadWaiting: 'Descarga en espera: {{cachedCount}} de {{takeCount}}',
   stop: 'Detener',
   stopDownload: 'Detener la descarga',
   downloaded: 'Descargado',
-  downloadedMessage: 'Todas las tomas de este álbum suenan sin conexión.',
+  downloadedMessage: 'Puedes escuchar todas sus tomas sin conexión.',
 
   members: 'Miembros',
   membersDetail: 'Todos pueden escuchar, comentar y añadir tomas.',
@@ -43,13 +43,13 @@ export default {
   remove: 'Quitar',
   removeMember: 'Quitar a {{name}}',
   removeTitle: '¿Quitar a {{name}}?',
-  removeMessage: 'Ya no podrá escuchar este álbum. Sus tomas y comentarios se quedan, y todos ' +
+  removeMessage: 'Ya no podrá escuchar este álbum. Sus tomas y comentarios se conservan, y todos ' +
     'los enlaces compartidos hasta ahora dejan de funcionar.',
   leave: 'Salir',
   leaveAlbum: 'Salir del álbum',
   leaveTitle: '¿Salir de «{{title}}»?',
   leaveMessage: 'Necesitarás un enlace nuevo para volver. Tus tomas se quedan en el álbum y ' +
-    'ocupan tu espacio hasta que las elimines en Espacio y plan.',
+    'ocupan tu espacio hasta que las elimines en «Espacio y plan».',
   left: 'Has salido de «{{title}}»',
 
   revokeLinks: 'Anular enlaces',

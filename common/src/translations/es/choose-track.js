@@ -18,9 +18,9 @@ export default {
   moreOptions_other: 'Hay {{count}} más. Usa la búsqueda.',
   noMatches: 'No hay nada con ese nombre.',
 
-  onlyYou: 'Solo tú puedes oírla',
-  audience_one: '{{names}} puede oírla',
-  audience_other: '{{names}} pueden oírla',
+  onlyYou: 'Solo tú puedes oírlo',
+  audience_one: '{{names}} puede oírlo',
+  audience_other: '{{names}} pueden oírlo',
   gainsAccess_one: '{{names}} tendrá acceso a esta toma y a sus comentarios.',
   gainsAccess_other: '{{names}} tendrán acceso a esta toma y a sus comentarios.',
 

@@ -11,7 +11,7 @@ export default {
   sign_in_code_invalid: 'Enlace no válido o caducado',
   identity_token_invalid:
     'No se ha aceptado el inicio de sesión. Vuelve a intentarlo o usa tu correo.',
-  stream_url_expired: 'La reproducción ha caducado. Vuelve a pulsar reproducir.',
+  stream_url_expired: 'La reproducción se ha cortado. Vuelve a pulsar Reproducir.',
   quota_exceeded: 'No queda espacio en el plan. Libera espacio o mejora el plan.',
   album_creator_only: 'Solo quien creó el álbum puede hacerlo.',
   uploader_only: 'Solo quien añadió esta toma puede hacerlo.',
@@ -32,7 +32,7 @@ export default {
   receipt_of_other_user: 'Esta compra pertenece a otra cuenta de Takesheet.',
   invite_expired: 'Este enlace ha caducado, pide uno nuevo',
   seats_ended: 'Estas plazas han caducado. Pide a tu profe que las renueve.',
-  upload_expired: 'La subida lleva 7 días parada. Reintenta para enviarla de nuevo.',
+  upload_expired: 'La subida lleva 7 días parada. Reinténtalo para enviarla de nuevo.',
   take_too_large: 'Una toma puede ocupar hasta 2 GiB.',
   take_too_long: 'Una toma puede durar hasta 4 horas.',
   image_too_large: 'Una foto puede ocupar hasta 20 MB.',
@@ -40,13 +40,13 @@ export default {
   unsupported_image: 'No se puede leer esa foto. Usa un JPEG o PNG.',
   range_not_satisfiable: 'No se ha podido cargar esa parte de la toma.',
   conversion_failed: 'No se ha podido preparar esta toma para reproducirla.',
-  beat_detection_failed: 'No se ha podido detectar el pulso.',
+  beat_detection_failed: 'No se ha podido encontrar el pulso.',
   rate_limited: 'Demasiados intentos. Espera un minuto y vuelve a intentarlo.',
   too_many_sign_in_emails:
     'Enviamos hasta 5 correos de acceso cada 15 minutos. Usa el último o espera un poco.',
   too_many_seat_attempts: 'Van 10 códigos incorrectos en una hora. Inténtalo más tarde.',
-  source_storage_full:
-    'Tus tomas eliminadas y sin terminar ocupan 20 GiB. Borra alguna en Eliminado recientemente.',
+  source_storage_full: 'Tus tomas eliminadas y sin terminar ocupan 20 GiB. Borra alguna en ' +
+    '«Eliminado recientemente».',
   internal_error: 'Algo ha fallado por nuestra parte. Vuelve a intentarlo.',
   service_unavailable: 'No está disponible ahora mismo. Inténtalo más tarde.',
   mail_unavailable: 'No hemos podido enviar el correo. Inténtalo en un momento.',

@@ -1,5 +1,5 @@
 export default {
-  preparing: 'Obteniendo tus archivos…',
+  preparing: 'Cargando tus archivos…',
   unnamedFile: 'Archivo sin nombre',
 
   unsupportedTitle_one: 'Archivo no compatible',

@@ -1,7 +1,8 @@
 export default {
   contact: {
     title: 'Contacto',
-    body: '«Nosotros» es quien opera {{host}}. Envía tus preguntas, solicitudes y quejas a:'
+    body: 'Con «nosotros» nos referimos a quien opera {{host}}. Envía tus preguntas, solicitudes ' +
+      'y quejas a:'
   },
   privacy: {
     title: 'Privacidad',
@@ -35,8 +36,7 @@ export default {
           los miembros del álbum, y puede unirse, durante {{inviteHours}} horas. Cualquier miembro
           puede anular antes los enlaces.
 
-          Si usas una plaza, tu profe ve tu nombre, tu foto y las tomas de los álbumes que tenéis en
-          común.
+          Si usas una plaza, tu profe ve tu nombre, tu foto y las tomas de los álbumes en común.
 
           Las grabaciones no tienen cifrado de extremo a extremo, así que tenemos acceso técnico a
           ellas. Si denuncias un álbum, recibimos la denuncia con tu nombre y tu correo.`
@@ -52,7 +52,7 @@ export default {
       },
       device: {
         title: 'En tu teléfono',
-        body: `El micrófono solo se usa mientras grabas, y no se sube nada hasta que guardas la
+        body: `El micrófono solo se usa mientras grabas, y no se sube nada hasta que conservas la
           toma. La app solo lee los archivos y las fotos que eliges o compartes con ella.
 
           Tu biblioteca y las tomas que escuchas se guardan en el teléfono para usarlas sin
@@ -100,8 +100,8 @@ export default {
       },
       plans: {
         title: 'Planes',
-        body: `El plan gratuito guarda {{freeMinutes}} minutos de lo que subes tú. Pro o una plaza
-          guardan {{paidHours}} horas. Añadir miembros siempre es gratis.
+        body: `El plan gratuito incluye {{freeMinutes}} minutos de lo que subes tú. Pro y cada plaza
+          incluyen {{paidHours}} horas. Añadir miembros siempre es gratis.
 
           Si un plan termina y superas el límite, las subidas y la reproducción se pausan hasta que
           liberes espacio o mejores el plan. No se elimina nada y puedes seguir exportando tus
@@ -129,7 +129,7 @@ export default {
     sections: {
       inApp: {
         title: 'En la app',
-        body: 'Abre Ajustes, elige Eliminar cuenta y confirma. El efecto es inmediato.'
+        body: 'Abre «Ajustes», elige «Eliminar cuenta» y confirma. El efecto es inmediato.'
       },
       withoutApp: {
         title: 'Sin la app',
@@ -150,7 +150,8 @@ export default {
           miembro haya exportado, y las copias de seguridad y los registros pueden contener datos
           borrados hasta que se sustituyan.
 
-          Eliminar tu cuenta no cancela una suscripción. Cancélala en App Store o Google Play.`
+          Eliminar tu cuenta no cancela una suscripción. Cancélala en el App Store o en Google
+          Play.`
       }
     }
   }

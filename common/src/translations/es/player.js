@@ -29,7 +29,7 @@ export default {
 
   click: 'Clic',
   clickSettings: 'Ajustes del clic',
-  clickSettingsDetail: 'Todos en el álbum reciben tus cambios del pulso.',
+  clickSettingsDetail: 'Si corriges el pulso, cambia para todos los miembros.',
   clickVolume: 'Volumen del clic',
   quieter: 'Más bajo',
   louder: 'Más alto',
@@ -50,7 +50,7 @@ export default {
   blockers: {
     offline: 'Disponible con conexión',
     overQuota: '$t(offline.banner.overQuota)',
-    needsUpload: 'Se reproduce tras subirla',
+    needsUpload: 'Disponible tras subirla',
     notReady: 'Esta toma aún está en camino.',
     failed: '$t(errors.conversion_failed)'
   },
@@ -58,7 +58,7 @@ export default {
   nothingToPlay: 'Aún no hay tomas que reproducir.',
   playbackFailed: 'No se ha podido reproducir esta toma. Vuelve a intentarlo.',
   practiceFailed: 'El bucle y el clic han fallado. La toma sigue sin ellos.',
-  audioUnavailable: 'No se puede reproducir mientras una llamada u otra app usa el sonido.',
+  audioUnavailable: 'No se puede reproducir mientras una llamada u otra app usa el audio.',
   moved: '«{{name}}» se ha movido a «{{title}}».',
   goneTitle: 'Esta toma ya no está',
   openOtherTake: 'Abrir «{{name}}»'

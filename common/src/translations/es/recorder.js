@@ -22,7 +22,7 @@ export default {
     aloud: 'Sin auriculares. El clic suena por el altavoz y se oirá en tu toma.'
   },
   playAloud: 'Que suene',
-  keepSilent: 'Silenciarlo',
+  keepSilent: 'Silenciar',
 
   countInBar: 'Cuenta previa · compás {{barNumber}} de {{barCount}}',
   starting: 'Iniciando',
@@ -35,7 +35,7 @@ export default {
     aloud: '{{tempoBpm}} BPM · clic por el altavoz',
     silent: '{{tempoBpm}} BPM · clic en silencio'
   },
-  exceedsQuota: 'Supera los {{duration}} que quedan en tu plan. Se subirá cuando haya espacio.',
+  exceedsQuota: 'Supera lo que queda en tu plan ({{duration}}). Se subirá cuando haya espacio.',
   noQuotaLeft: 'No quedan minutos en tu plan. La toma se subirá cuando haya espacio.',
 
   listenBack: 'Escucha la toma',

@@ -16,7 +16,7 @@ export default {
     minutesOfHours: '{{used}} min de {{limit}} h',
     hours: '{{used}} de {{limit}} h'
   },
-  enterSeatCode: 'Usar un código de profe',
+  enterSeatCode: 'Usar el código de tu profe',
   seats: 'Plazas para mis estudiantes',
 
   notifications: 'Notificaciones',
@@ -30,8 +30,8 @@ export default {
   phoneLanguage: 'Del teléfono',
   downloads: 'Tomas descargadas',
   noDownloads: 'Ninguna',
-  downloadsMessage:
-    'Las tomas que escuchas o descargas se quedan en este teléfono y suenan sin conexión.',
+  downloadsMessage: 'Las tomas que escuchas o descargas se quedan en este teléfono para oírlas ' +
+    'sin conexión.',
   clearDownloadsMessage:
     'Al borrarlas liberas espacio. Tus álbumes y las tomas sin subir no se tocan.',
   clearDownloads: 'Borrar descargas',
@@ -45,7 +45,7 @@ export default {
   editCount_one: '{{count}} cambio',
   editCount_other: '{{count}} cambios',
   unsent: 'Sin enviar: {{unsentItems}}',
-  unsentMessage: 'Lo no enviado se queda en este teléfono y se sube cuando vuelvas a entrar aquí.',
+  unsentMessage: 'Lo pendiente se queda en este teléfono y se subirá cuando vuelvas a entrar aquí.',
 
   deleteAccount: 'Eliminar cuenta',
   deletionTitle: '¿Eliminar tu cuenta?',
@@ -62,7 +62,7 @@ export default {
     unsent_one: '{{count}} toma que solo está en este teléfono',
     unsent_other: '{{count}} tomas que solo están en este teléfono'
   },
-  commentsRemain: 'Tus comentarios en tomas de otras personas se quedan, sin tu nombre.',
+  commentsRemain: 'Tus comentarios en tomas de otras personas se conservan, sin tu nombre.',
   confirmDeletion: 'Eliminar mi cuenta',
 
   about: 'Información'

@@ -20,7 +20,7 @@ export default {
   signingIn: 'Iniciando sesión…',
   signedInAs: 'Sesión iniciada como {{email}}',
 
-  sessionExpired: 'Tu sesión ha terminado. Vuelve a entrar; lo no enviado sigue en este teléfono.',
+  sessionExpired: 'Tu sesión ha terminado. Vuelve a entrar; lo pendiente sigue en este teléfono.',
   waiting: {
     invite: 'Tienes una invitación.\nInicia sesión para verla.',
     seat: 'Tu profe te ofrece una plaza.\nInicia sesión para ocuparla.',

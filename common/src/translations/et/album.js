@@ -23,17 +23,17 @@ export default {
   deleteDetail: 'Kõigi liikmete jaoks',
 
   needsConnection: 'Vajab ühendust',
-  offlineNotice: 'Ühendust pole. See toiming vajab ühendust.',
-  shareOffline: 'Ühendust pole. Jagamine vajab ühendust.',
+  offlineNotice: 'Ühendust pole. Ilma selleta ei saa jätkata.',
+  shareOffline: 'Ühendust pole. Ilma selleta ei saa jagada.',
 
   download: 'Laadi album alla',
   startsWhenOnline: 'Algab ühenduse taastudes',
-  downloading: 'Laadib alla: {{cachedCount}}/{{takeCount}}',
+  downloading: 'Laadin alla: {{cachedCount}}/{{takeCount}}',
   downloadWaiting: 'Allalaadimine ootab ühendust: {{cachedCount}}/{{takeCount}}',
   stop: 'Peata',
   stopDownload: 'Peata allalaadimine',
   downloaded: 'Alla laaditud',
-  downloadedMessage: 'Kõik selle albumi võtted mängivad ka ühenduseta.',
+  downloadedMessage: 'Kõiki selle albumi võtteid saab kuulata ka ühenduseta.',
 
   members: 'Liikmed',
   membersDetail: 'Kõik saavad kuulata, kommenteerida ja võtteid lisada.',
@@ -49,7 +49,7 @@ export default {
   leaveAlbum: 'Lahku albumist',
   leaveTitle: 'Kas lahkud albumist „{{title}}“?',
   leaveMessage: 'Naasmiseks on vaja uut linki. Sinu võtted jäävad albumisse ja võtavad sinu ' +
-    'mahtu, kuni kustutad need jaotises Maht ja pakett.',
+    'paketis ruumi, kuni kustutad need jaotises „Maht ja pakett“.',
   left: 'Lahkusid albumist „{{title}}“',
 
   revokeLinks: 'Tühista lingid',

@@ -24,12 +24,12 @@ export default {
   gainsAccess_one: '{{names}} saab ligipääsu sellele võttele ja selle kommentaaridele.',
   gainsAccess_other: '{{names}} saavad ligipääsu sellele võttele ja selle kommentaaridele.',
 
-  saveTo: 'Salvesta loosse {{title}}',
+  saveTo: 'Lisa loosse {{title}}',
   moveTo: 'Teisalda loosse {{title}}',
-  saveAndRecord: 'Salvesta ja tee uus võte',
+  saveAndRecord: 'Lisa ja tee uus võte',
 
   goneTitle: 'Vali teine lugu',
-  goneDetail_one: 'See võte on sinu telefonis alles, aga kohta, kuhu selle salvestasid, enam pole.',
-  goneDetail_other:
-    '{{count}} võtet on sinu telefonis alles, aga kohta, kuhu need salvestasid, enam pole.'
+  goneDetail_one: 'See võte on sinu telefonis alles, aga kohta, kuhu selle lisasid, enam pole.',
+  goneDetail_other: '{{count}} võtet on sinu telefonis alles, aga kohta, kuhu need lisasid, enam ' +
+    'pole.'
 }

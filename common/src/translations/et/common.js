@@ -33,7 +33,7 @@ export default {
   discardQuestion: 'Kas viskad kirjutatu ära?',
   errorTitle: 'Midagi läks valesti',
   loading: 'Laadimine',
-  movedTo: 'Uus asukoht: {{position}}/{{total}}',
+  movedTo: 'Nüüd {{position}}. kohal, kokku {{total}}',
   someone: 'Keegi',
   textRequired: 'Jätkamiseks täida see väli.',
   textTooLong: 'Kasuta kuni {{maxLength}} tähemärki.',

@@ -1,5 +1,5 @@
 export default {
-  preparing: 'Toon sinu faile…',
+  preparing: 'Laadin faile…',
   unnamedFile: 'Nimeta fail',
 
   unsupportedTitle_one: 'Sobimatu fail',

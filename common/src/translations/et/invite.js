@@ -12,7 +12,7 @@ export default {
     invite_expired: 'Lingid kehtivad ühe päeva. Iga albumi liige saab sulle uue saata.',
     invite_invalid: 'See võib olla poolik või tühistatud. Iga albumi liige saab sulle uue saata.'
   },
-  goToLibrary: 'Mine kogusse',
+  goToLibrary: 'Ava kogu',
   pasteAnother: 'Kleebi teine link',
 
   paste: {

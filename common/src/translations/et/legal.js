@@ -34,8 +34,7 @@ export default {
           kaanepilti, koguarve ja liikmete nimesid ning saab albumiga liituda. Iga liige saab lingid
           varem tühistada.
 
-          Õpetaja, kelle kohta sa kasutad, näeb sinu nime ja fotot ning teie ühiste albumite
-          võtteid.
+          Õpetaja, kellelt said koha, näeb sinu nime ja fotot ning teie ühiste albumite võtteid.
 
           Salvestised ei ole otspunktkrüpteeritud, seega on meil neile tehniline ligipääs. Kui
           teatad albumist, saame sinu teate koos sinu nime ja e-posti aadressiga.`
@@ -82,7 +81,7 @@ export default {
       ownership: {
         title: 'Sinu muusika jääb sinule',
         body: `Kõik õigused üles laaditule jäävad sulle. Lubad meil seda talletada, teisendada,
-          selle lainekuju ja rütmi analüüsida ning seda albumi liikmetele edastada, ja ei midagi
+          selle helilainet ja rütmi analüüsida ning seda albumi liikmetele edastada, ja ei midagi
           muud.
 
           Iga albumi liige saab kuulata, kommenteerida, heli eksportida, teisi kutsuda ning lugusid
@@ -127,7 +126,7 @@ export default {
     sections: {
       inApp: {
         title: 'Rakenduses',
-        body: 'Ava Seaded, vali Kustuta konto ja kinnita. See jõustub kohe.'
+        body: 'Ava „Seaded“, vali „Kustuta konto“ ja kinnita. See jõustub kohe.'
       },
       withoutApp: {
         title: 'Ilma rakenduseta',

@@ -11,7 +11,7 @@ export default {
   sortAlbums: 'Järjesta albumid',
   sortOrders: { manual: 'Käsitsi', name: 'Nime järgi', recent: 'Hiljutised' },
   sortDetails: {
-    manual: 'Hoia albumit all ja lohista',
+    manual: 'Hoia sõrme albumil ja lohista',
     name: 'Tähestiku järjekorras',
     recent: 'Viimati muudetud enne'
   },

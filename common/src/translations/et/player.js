@@ -1,5 +1,5 @@
 export default {
-  openPlayer: 'Avab mängija',
+  openPlayer: 'Avab pleieri',
   nextTrack: 'Järgmine lugu',
   previousTrack: 'Eelmine lugu',
   skipBack: '5 sekundit tagasi',
@@ -9,8 +9,8 @@ export default {
   chooseOutput: 'Esita teises seadmes',
   castSettings: 'Ülekande seaded',
 
-  waveform: 'Esituse asukoht',
-  position: '{{position}} / {{duration}}',
+  waveform: 'Esituskoht',
+  position: '{{position}}, kogupikkus {{duration}}',
   hint: 'Topeltpuude: kommentaar · hoia: kordus',
   commentHint: 'Kommenteerimiseks topeltpuuduta',
   overview: 'Võtte nähtav osa',
@@ -29,7 +29,7 @@ export default {
 
   click: 'Klõps',
   clickSettings: 'Klõpsu seaded',
-  clickSettingsDetail: 'Sinu löögiparandused jõuavad kõigi albumi liikmeteni.',
+  clickSettingsDetail: 'Sinu rütmiparandused jõuavad kõigi albumi liikmeteni.',
   clickVolume: 'Klõpsu helitugevus',
   quieter: 'Vaiksemaks',
   louder: 'Valjemaks',
@@ -39,12 +39,12 @@ export default {
   doubleTime: 'Topelt',
   shiftHalfBeat: 'Nihuta poole löögi võrra',
   setDownbeat: 'Alusta takti praegusest kohast',
-  resetBeats: 'Lähtesta löögid',
+  resetBeats: 'Lähtesta rütm',
   downbeatMoved: 'Taktid algavad nüüd sellelt löögilt.',
   clickStatuses: {
-    detecting: 'Otsin lööke…',
+    detecting: 'Otsin rütmi…',
     offline: 'Klõps vajab esimesel korral ühendust.',
-    noBeat: 'Sellest võttest ei leitud lööke, seega klõpsu ei ole.'
+    noBeat: 'Sellest võttest ei leitud rütmi, seega klõpsu ei ole.'
   },
 
   blockers: {
@@ -59,7 +59,7 @@ export default {
   playbackFailed: 'Seda võtet ei õnnestunud esitada. Proovi uuesti.',
   practiceFailed: 'Kordus ja klõps lakkasid töötamast. Võte mängib ilma nendeta.',
   audioUnavailable: 'Esitada ei saa, kuni heli kasutab kõne või teine rakendus.',
-  moved: '„{{name}}“ teisaldati loo „{{title}}“ alla.',
+  moved: '„{{name}}“ teisaldati loosse „{{title}}“.',
   goneTitle: 'Seda võtet enam pole',
   openOtherTake: 'Ava „{{name}}“'
 }

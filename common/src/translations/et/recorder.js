@@ -41,7 +41,7 @@ export default {
   listenBack: 'Kuula üle',
   listenBackTotal: 'Kuula üle · {{duration}}',
   keep: 'Jäta alles',
-  keepHint: 'Enne seda ei laadita midagi üles.',
+  keepHint: 'Üles läheb vaid alles jäetud võte.',
   later: 'Hiljem',
   review: 'Ava',
   saved: '{{name}} lisati loosse {{title}}',

@@ -8,11 +8,11 @@ export default {
     teacher: {
       storage: '15 tundi heli igale õpilasele ja sulle endale',
       album: 'Privaatne album iga õpilasega',
-      visibility: 'Nende võtted ja minutid ühe pilguga'
+      visibility: 'Ülevaade nende võtetest ja minutitest'
     },
     student: {
       storage: '15 tundi heli, mille eest maksab õpetaja',
-      album: 'Album, mida jagate ainult teie kahekesi',
+      album: 'Album ainult sulle ja õpetajale',
       visibility: 'Õpetaja näeb sinu nime ja fotot ning kuuleb ainult seda albumit'
     }
   },
@@ -30,7 +30,7 @@ export default {
   copy: 'Kopeeri',
   copied: 'Kood on kopeeritud',
   shareLink: 'Jaga linki',
-  shareMessage: 'Võta Takesheetis oma koht. Ava link või sisesta kood {{code}}.',
+  shareMessage: 'Sind ootab Takesheetis õpilase koht. Ava link või sisesta kood {{code}}.',
   replaceCode: 'Vaheta kood',
   replaceCodeTitle: 'Kas vahetad koodi?',
   replaceCodeMessage: 'Vana kood ja selle link enam ei tööta. Õpilastele jäävad kohad alles.',
@@ -51,13 +51,13 @@ export default {
   freed: 'Koht on vaba',
 
   suspended: 'Peatatud',
-  suspendedNote_one: '{{count}} õpilane on ootel, kuni vabastad või ostad kohti.',
-  suspendedNote_other: '{{count}} õpilast on ootel, kuni vabastad või ostad kohti.',
+  suspendedNote_one: '{{count}} õpilase koht on peatatud, kuni vabastad või ostad kohti.',
+  suspendedNote_other: '{{count}} õpilase kohad on peatatud, kuni vabastad või ostad kohti.',
   endedTitle: 'Kohtade tellimus on lõppenud',
   endedMessage: 'Midagi ei kustutatud. Pikenda tellimust ja õpilased saavad 15 tundi tagasi.',
   renew: 'Pikenda tellimust',
 
-  redeemTitle: 'Võta koht',
+  redeemTitle: 'Õpilase koht',
   linkIntroduction: 'Õpetaja pakub sulle kohta. Võta see vastu, kui tead, kes lingi saatis.',
   typedIntroduction: 'Sisesta õpetajalt saadud kood või kleebi tema link.',
   codePlaceholder: 'XXXX XXXX',

@@ -30,7 +30,8 @@ export default {
   phoneLanguage: 'Nagu telefonis',
   downloads: 'Allalaaditud võtted',
   noDownloads: 'Pole',
-  downloadsMessage: 'Kuulatud ja allalaaditud võtted jäävad telefoni ning mängivad ka ühenduseta.',
+  downloadsMessage: 'Kuulatud ja allalaaditud võtted jäävad telefoni ning neid saab kuulata ka ' +
+    'ühenduseta.',
   clearDownloadsMessage:
     'Eemaldamine vabastab ruumi. Albumid ja üles laadimata võtted jäävad puutumata.',
   clearDownloads: 'Eemalda allalaadimised',
@@ -44,7 +45,8 @@ export default {
   editCount_one: '{{count}} muudatus',
   editCount_other: '{{count}} muudatust',
   unsent: 'Veel saatmata: {{unsentItems}}',
-  unsentMessage: 'Saatmata asjad jäävad telefoni ja laaditakse üles, kui siin uuesti sisse logid.',
+  unsentMessage: 'Saatmata võtted ja muudatused jäävad telefoni ja laaditakse üles, kui siin ' +
+    'uuesti sisse logid.',
 
   deleteAccount: 'Kustuta konto',
   deletionTitle: 'Kas kustutad konto?',

@@ -20,7 +20,8 @@ export default {
   signingIn: 'Login sisse…',
   signedInAs: 'Sisse logitud kontoga {{email}}',
 
-  sessionExpired: 'Seanss lõppes. Logi uuesti sisse; saatmata asjad on selles telefonis alles.',
+  sessionExpired: 'Seanss lõppes. Logi uuesti sisse; kõik saatmata jäänu on selles telefonis ' +
+    'alles.',
   waiting: {
     invite: 'Sind ootab kutse albumisse.\nSelle nägemiseks logi sisse.',
     seat: 'Õpetaja pakub sulle kohta.\nSelle saamiseks logi sisse.',

@@ -24,15 +24,15 @@ export default {
   uploadingOnOtherPhone: 'Laaditakse üles teisest telefonist',
   progress: {
     waiting: 'Ootab üleslaadimist',
-    uploading: 'Laadib üles {{percentage}}%',
+    uploading: 'Laadin üles {{percentage}}%',
     uploadingElsewhere: '{{name}} laadib üles',
     processing: 'Töötlemisel',
     waitingForSpace: 'Ootab ruumi',
-    needsDestination: 'Vajab lugu',
+    needsDestination: 'Lugu valimata',
     failed: 'Ebaõnnestus'
   },
   spaceNotice: 'See laaditakse üles, kui su paketis on ruumi.',
-  makeRoom: 'Tee ruumi',
+  makeRoom: 'Vabasta ruumi',
   destinationNotice: 'See kustutati albumist, aga on selles telefonis alles.',
   chooseTrack: 'Vali lugu',
 

@@ -7,18 +7,18 @@ export default {
 
   emptyTitle: 'Midagi pole kustutatud',
   emptyMessage: 'Kustutatud albumid, lood ja võtted püsivad siin 30 päeva.',
-  offlineMessage: 'Kustutatu vaatamiseks ja taastamiseks loo ühendus.',
+  offlineMessage: 'Kustutatu vaatamiseks ja taastamiseks on vaja ühendust.',
   offlineBanner: 'Ühendust pole. Loend võib olla puudulik.',
 
   restore: 'Taasta',
   restoreItem: 'Taasta {{title}}',
   restored: '„{{title}}“ on taastatud',
-  restoreQueued: '„{{title}}“ taastatakse, kui ühendus taastub',
+  restoreQueued: '„{{title}}“ taastatakse, kui ühendus on tagasi',
   notRestorable:
     'Seda võtet ei saa taastada, sest selle album on kustutatud või sa pole enam selle liige. ' +
     'Heli säilitamiseks ekspordi see.',
   erase: 'Kustuta kohe jäädavalt',
-  eraseTitle: 'Kas kustutad „{{title}}“ jäädavalt?',
+  eraseTitle: 'Kas kustutad võtte „{{title}}“ jäädavalt?',
   eraseMessage: 'Heli ja kommentaarid kaovad kõigi jaoks. Seda ei saa tagasi võtta.',
   confirmErase: 'Kustuta jäädavalt'
 }
