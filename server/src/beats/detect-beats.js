@@ -1,4 +1,4 @@
-// The stages of beat detection, which docs/beat-detection.md describes.
+// The stages of beat detection, which docs/audio.md describes.
 import { BEATS_PER_BAR } from '@takesheet/common/takes.js'
 import { FRAME_DURATION_MS, streamBandSpectra } from './band-spectra.js'
 import { collectFrameFeatures } from './frame-features.js'

@@ -1,5 +1,5 @@
 // One saga drives both engines. Commands only change the player's state; the engines follow that
-// state, so views never know which engine is active. See docs/playback.md.
+// state, so views never know which engine is active. See docs/audio.md.
 import { all, call, getContext, put, select } from 'redux-saga/effects'
 
 import { selectIsActive } from '#core/device/index.js'

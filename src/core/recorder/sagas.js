@@ -1,4 +1,4 @@
-// See docs/recording.md.
+// See docs/audio.md.
 import { all, call, put, select, takeEvery, takeLatest, takeLeading } from 'redux-saga/effects'
 
 import { selectIsActive } from '#core/device/index.js'
