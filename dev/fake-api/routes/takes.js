@@ -7,9 +7,8 @@ import { publishAlbumChange } from '../events.js'
 import { getAccess, getMemberTake, getMemberTrack } from '../membership.js'
 import { applyEdit, listOwnTakes } from '../state.js'
 
-function buildOwnTake (context, { id, albumId, trackId }) {
-  const { title: albumTitle, tracksById } = context.albumsById[albumId]
-  return { ...buildTake(context, id), albumTitle, trackTitle: tracksById[trackId].title }
+function buildOwnTake ({ id, albumId, name, status, sourceExtension, recordedAt, durationMs }) {
+  return { id, albumId, name, status, sourceExtension, recordedAt, durationMs }
 }
 
 export default async function registerTakeRoutes (server) {
@@ -46,6 +45,6 @@ export default async function registerTakeRoutes (server) {
     takes: listOwnTakes(context, userId)
       .filter(take => !context.deletionsById.has(take.id))
       .sort((first, second) => second.durationMs - first.durationMs)
-      .map(take => buildOwnTake(context, take))
+      .map(buildOwnTake)
   }))
 }

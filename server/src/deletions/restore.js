@@ -9,7 +9,7 @@ import { createQuotaError } from '../quota/service.js'
 import { getCurrentRevisions, publishAlbumChange, publishUserChanges } from '../realtime/events.js'
 import { lockMemberTake } from '../takes/access.js'
 import { findTake } from '../takes/queries.js'
-import { assertTakeCount, getTakeResponse } from '../takes/service.js'
+import { assertTakeCount } from '../takes/service.js'
 import { lockMemberTrack } from '../tracks/access.js'
 import { findTrack } from '../tracks/queries.js'
 import { assertTrackCount } from '../tracks/service.js'
@@ -90,7 +90,6 @@ export function restoreTake (context, { takeId, userId }) {
     const target = await lockMemberTake(transaction, {
       takeId, userId, allowsDeleted: true, allowsUploader: true
     })
-    const revisions = await restoreTarget(context, transaction, target, userId)
-    return getTakeResponse(transaction, takeId, revisions)
+    return { revisions: await restoreTarget(context, transaction, target, userId) }
   })
 }

@@ -61,18 +61,11 @@ export function listSnapshotTakes (database, { albumId, userId }) {
 }
 
 export function listLongestOwnTakes (database, userId) {
-  // The limit applies before the joins, so their cost does not grow with the user's take count.
-  const takeIds = database('takes')
+  return database('takes')
     .where({ uploaderId: userId, deletionId: null })
     .orderByRaw('duration_ms desc, id')
     .limit(MAX_OWN_TAKE_COUNT)
-    .select('id')
-  return selectTakeEntities(database)
-    .join('tracks', 'tracks.id', 'takes.trackId')
-    .join('albums', 'albums.id', 'takes.albumId')
-    .whereIn('takes.id', takeIds)
-    .orderByRaw('takes.duration_ms desc, takes.id')
-    .select('albums.title as albumTitle', 'tracks.title as trackTitle')
+    .select(TAKE_COLUMNS)
 }
 
 export function countTakes (database, trackId) {

@@ -44,7 +44,7 @@ export default {
   deleteTake: 'Delete {{name}}',
   deleteDetail: 'Frees {{duration}}. Removes it for everyone.',
   openTrack: 'Open its track',
-  inFormerAlbum: '{{location}}. This album is no longer in your library.',
+  inFormerAlbum: 'Former album · {{date}}',
 
   noRoom: {
     title_one: 'This take doesn’t fit',

@@ -46,7 +46,7 @@ export default {
   deleteTake: 'Eliminar {{name}}',
   deleteDetail: 'Libera {{duration}}. Se elimina para todos.',
   openTrack: 'Abrir su canción',
-  inFormerAlbum: '{{location}}. Este álbum ya no está en tu biblioteca.',
+  inFormerAlbum: 'Antiguo álbum · {{date}}',
 
   noRoom: {
     title_one: 'Esta toma no cabe',

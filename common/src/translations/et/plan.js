@@ -45,7 +45,7 @@ export default {
   deleteTake: 'Kustuta {{name}}',
   deleteDetail: 'Vabastab {{duration}}. Kustub kõigi jaoks.',
   openTrack: 'Ava lugu',
-  inFormerAlbum: '{{location}}. Seda albumit pole enam sinu kogus.',
+  inFormerAlbum: 'Endine album · {{date}}',
 
   noRoom: {
     title_one: 'See võte ei mahu',

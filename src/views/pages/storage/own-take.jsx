@@ -9,10 +9,18 @@ import { ActionSheet, IconButton, ListRow, Text } from '#views/components/index.
 import { useTakeLocation } from '#views/components/sync/use-take-location.js'
 import { ExportSheet } from '#views/components/takes/export-sheet.jsx'
 import { joinSpokenParts } from '#views/components/text/text-parts.js'
+import { useFormatters } from '#views/hooks/use-formatters.js'
+
+/** A former album's titles are private, so the recording date tells its takes apart. */
+function useTakeDetail (take) {
+  const { t } = useTranslation()
+  const { formatDateTime } = useFormatters()
+  return useTakeLocation(take) || t('plan.inFormerAlbum', { date: formatDateTime(take.recordedAt) })
+}
 
 export const OwnTakeRow = memo(function OwnTakeRow ({ take, onOpenMenu, onDelete }) {
   const { t } = useTranslation()
-  const location = useTakeLocation(take)
+  const detail = useTakeDetail(take)
   const duration = formatDuration(take.durationMs)
   const deleteButton = (
     <IconButton
@@ -25,9 +33,9 @@ export const OwnTakeRow = memo(function OwnTakeRow ({ take, onOpenMenu, onDelete
 
   return (
     <ListRow
-      aria-label={joinSpokenParts([take.name, location, duration])}
+      aria-label={joinSpokenParts([take.name, detail, duration])}
       title={take.name}
-      detail={location}
+      detail={detail}
       trailing={<Text>{duration}</Text>}
       trailingAction={deleteButton}
       onPress={() => onOpenMenu(take)}
@@ -39,7 +47,7 @@ export const OwnTakeRow = memo(function OwnTakeRow ({ take, onOpenMenu, onDelete
 export function OwnTakeSheets ({ take, sheetName, onChangeSheet, onDelete }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const location = useTakeLocation(take)
+  const detail = useTakeDetail(take)
   const isInLibrary = useSelector(state => Boolean(selectTrack(state, take.trackId)))
   const closeSheet = () => onChangeSheet(null)
   const actions = [
@@ -65,7 +73,7 @@ export function OwnTakeSheets ({ take, sheetName, onChangeSheet, onDelete }) {
       <ActionSheet
         isVisible={sheetName === 'menu'}
         title={take.name}
-        detail={isInLibrary ? location : t('plan.inFormerAlbum', { location })}
+        detail={detail}
         actions={actions}
         onClose={closeSheet}
       />
