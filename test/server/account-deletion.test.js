@@ -3,6 +3,7 @@ import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { after, test } from 'node:test'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
+import { createSession } from '#server/auth/service.js'
 import { getAacFile, getSourceFile } from '#server/storage/files.js'
 import { createStudent, createTeacher, getPlan, getPool } from '#test/helpers/billing/fixtures.js'
 import { waitForDueJobs } from '#test/helpers/jobs/index.js'
@@ -59,6 +60,17 @@ test('ends the session', async () => {
   await deleteAccount(account)
 
   assertApiError(await account.client.get('/me'), 401, 'unauthorized')
+})
+
+test('reports the deletion only to the session that requested it', async () => {
+  const account = await createTestUser(testServer)
+  const { token: otherToken } = await createSession(database, { userId: account.user.id })
+
+  await deleteAccount(account)
+
+  const clients = [account.client, createApiClient(baseUrl, otherToken)]
+  const responses = await Promise.all(clients.map(client => client.get('/me')))
+  assert.deepEqual(responses.map(({ data }) => data.isAccountDeleted), [true, false])
 })
 
 test("disconnects the user's sockets", async () => {

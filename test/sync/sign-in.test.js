@@ -19,7 +19,9 @@ import { createFakeIdentityVerifier } from '#dev/server/fake-identity-verifier.j
 import {
   failRequests, keepTake, runOperation, startAppSuite, waitForStorage
 } from '#test/helpers/app/index.js'
-import { createInvite, createTestUser, createUserWithTrack } from '#test/helpers/server/index.js'
+import {
+  createInvite, createTestUser, createUserWithTrack, waitUntil
+} from '#test/helpers/server/index.js'
 
 const identityVerifier = createFakeIdentityVerifier()
 const { testServer, startApp } = await startAppSuite({ identityVerifier })
@@ -176,19 +178,53 @@ test('resolves an expired invite to the album for a member', async () => {
   assert.deepEqual(result, { albumId: owner.album.id })
 })
 
-test('removes unsent takes with the account', async () => {
+async function startWithUnsentTake () {
   const owner = await createUserWithTrack(testServer)
   const app = await startApp(owner)
   app.proxy.chooseFault = failRequests(/^POST \/takes/, 'noResponse')
-  keepTake(app, owner.track)
-  await app.waitForState(selectLocalOnlyTakeCount)
+  const { filePath } = keepTake(app, owner.track)
+  await waitUntil('the upload', () => app.proxy.requestLines.includes('POST /takes'))
+  return { app, user: owner.user, filePath }
+}
+
+function listUserPaths (app, user) {
+  return app.services.controls.listPaths().filter(path => path.includes(user.id))
+}
+
+test('counts the takes that would be lost with the account', async () => {
+  const { app } = await startWithUnsentTake()
+
+  assert.equal(app.selectState(selectLocalOnlyTakeCount), 1)
+})
+
+test('removes unsent takes with the account', async () => {
+  const { app, user } = await startWithUnsentTake()
 
   app.dispatch(deleteAccount())
 
   await waitForSessionStatus(app, 'signedOut')
-  const paths = app.services.controls.listPaths()
-  assert.deepEqual(paths.filter(path => path.includes(owner.user.id)), [])
+  assert.deepEqual(listUserPaths(app, user), [])
   assert.equal(app.selectState(selectExpiredEmail), null)
+})
+
+test('removes unsent takes when the response to the deletion is lost', async () => {
+  const { app, user } = await startWithUnsentTake()
+  app.proxy.chooseFault = failRequests(/^DELETE \/me$/, 'lostResponse')
+
+  app.dispatch(deleteAccount())
+
+  await waitForSessionStatus(app, 'signedOut')
+  assert.deepEqual(listUserPaths(app, user), [])
+})
+
+test('keeps unsent takes when an expired session cannot delete the account', async () => {
+  const { app, user, filePath } = await startWithUnsentTake()
+  await testServer.database('sessions').where({ userId: user.id }).delete()
+
+  app.dispatch(deleteAccount())
+
+  await waitForSessionStatus(app, 'signedOut')
+  assert.deepEqual(listUserPaths(app, user), [filePath])
 })
 
 test('keeps the session when deleting the account fails', async () => {

@@ -1,3 +1,4 @@
+import { insertAccountDeletion } from '../auth/queries.js'
 import { eraseUserLibrary } from '../deletions/erasure.js'
 import { enqueueTokenRevocation } from '../identity/service.js'
 import { changePlans } from '../plans/service.js'
@@ -5,8 +6,10 @@ import { listTeacherIds } from '../seats/queries.js'
 import { removeNameFromTitles } from '../seats/shared-album.js'
 import { deleteSignInCodes, deleteUser } from './queries.js'
 
-export async function deleteAccount (context, userId) {
+/** `sessionId` is the session that requested it, or undefined for the operator's command. */
+export async function deleteAccount (context, userId, sessionId) {
   await context.database.transaction(async transaction => {
+    if (sessionId) await insertAccountDeletion(transaction, sessionId)
     await deleteSignInCodes(transaction, userId)
     // A teacher's students lose their seats, and a student's seat can pass to a suspended one.
     const poolOwnerIds = [userId, ...await listTeacherIds(transaction, userId)]

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@takesheet/common/time.js'
 import { ApiError } from '../http/api-error.js'
-import { findSessionByToken, markSessionUsed } from './queries.js'
+import { findSessionByToken, hasDeletedAccount, markSessionUsed } from './queries.js'
 
-export function createUnauthorizedError () {
-  return new ApiError('unauthorized', 'the request has no valid session token')
+export function createUnauthorizedError (details) {
+  return new ApiError('unauthorized', 'the request has no valid session token', details)
 }
 
 export function getBearerToken (request) {
@@ -14,6 +14,13 @@ export function getBearerToken (request) {
 export async function findRequestSession (database, request) {
   const token = getBearerToken(request)
   return token && findSessionByToken(database, token)
+}
+
+/** The app erases its unsent takes on `isAccountDeleted`, and keeps them on any other 401. */
+async function createMissingSessionError (database, request) {
+  const token = getBearerToken(request)
+  const isAccountDeleted = Boolean(token) && await hasDeletedAccount(database, token)
+  return createUnauthorizedError({ isAccountDeleted })
 }
 
 /**
@@ -32,7 +39,7 @@ export function registerAuthentication (server) {
     if (isPublic || authenticatesInHandler || request.is404) return
 
     const session = await findRequestSession(database, request)
-    if (!session) throw createUnauthorizedError()
+    if (!session) throw await createMissingSessionError(database, request)
     if (Date.now() - session.lastUsedAt > DAY_MS) await markSessionUsed(database, session.id)
     request.userId = session.userId
     request.sessionId = session.id

@@ -37,3 +37,15 @@ export function markSessionUsed (database, id) {
 export function deleteSession (database, id) {
   return database('sessions').where({ id }).delete()
 }
+
+/** Outlasts the session, so that a phone that lost the response can still learn the outcome. */
+export function insertAccountDeletion (transaction, sessionId) {
+  return transaction.raw(`
+    insert into account_deletions (token_hash) select token_hash from sessions where id = ?
+    on conflict do nothing
+  `, [sessionId])
+}
+
+export async function hasDeletedAccount (database, token) {
+  return Boolean(await database('accountDeletions').where({ tokenHash: hashToken(token) }).first())
+}

@@ -2,12 +2,15 @@ import { DELETION_RETENTION_MS } from '@takesheet/common/limits.js'
 import { DAY_MS } from '@takesheet/common/time.js'
 import { buildTimeFromNow } from '../database/database.js'
 
+const IDLE_SESSION_LIFETIME_MS = 365 * DAY_MS
+
 const EXPIRING_TABLES = [
   { tableName: 'signInCodes', column: 'expiresAt', retentionMs: 0 },
   { tableName: 'rateLimits', column: 'expiresAt', retentionMs: 0 },
   // An expired invite is kept, so that its link says "expired" and not "invalid".
   { tableName: 'invites', column: 'expiresAt', retentionMs: 90 * DAY_MS },
-  { tableName: 'sessions', column: 'lastUsedAt', retentionMs: 365 * DAY_MS },
+  { tableName: 'sessions', column: 'lastUsedAt', retentionMs: IDLE_SESSION_LIFETIME_MS },
+  { tableName: 'accountDeletions', column: 'deletedAt', retentionMs: IDLE_SESSION_LIFETIME_MS },
   { tableName: 'erasedTakes', column: 'erasedAt', retentionMs: DELETION_RETENTION_MS }
 ]
 

@@ -3,7 +3,7 @@ import {
 } from 'redux-saga/effects'
 
 import { retryRequests, selectIsOnline, setOnline } from '#core/device/index.js'
-import { expireSession, selectToken } from '#core/session/index.js'
+import { expireSession, removeLocalAccount, selectToken } from '#core/session/index.js'
 
 import { ApiError, isRefusal } from './api-error.js'
 import { buildAuthorizationHeaders, sendHttpRequest } from './client.js'
@@ -28,7 +28,9 @@ export function * sendRequest (request) {
     return data
   } catch (error) {
     yield call(reportOnline, error.code !== 'offline')
-    if (token && error.code === 'unauthorized') yield put(expireSession())
+    if (token && error.code === 'unauthorized') {
+      yield put(error.details.isAccountDeleted ? removeLocalAccount() : expireSession())
+    }
     throw error
   } finally {
     if (yield cancelled()) abortController.abort()
