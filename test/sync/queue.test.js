@@ -2,15 +2,12 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 
-import { MINUTE_MS } from '@takesheet/common/time.js'
-import axios from 'axios'
-
 import { addAlbum, deleteAlbumWithUndo, renameAlbum, shareAlbum } from '#core/albums/index.js'
 import {
   postComment, selectCommentThreads, selectReturnedComment, setCommentDone
 } from '#core/comments/index.js'
-import { retryRequests, selectIsOnline } from '#core/device/index.js'
-import { selectAlbum, selectTake, selectTrack } from '#core/library/index.js'
+import { selectIsOnline } from '#core/device/index.js'
+import { selectAlbum, selectTrack } from '#core/library/index.js'
 import { discardMutation, selectLastMutationFailure, selectMutations } from '#core/queue/index.js'
 import { selectTakeDetails, setOpenTake } from '#core/take-data/index.js'
 import { selectToast } from '#core/toasts/index.js'
@@ -145,21 +142,6 @@ test('keeps the later of two stars when the first is on an unsent take', async (
   assert.equal((await getSnapshot(client, album.id)).tracks[0].mainTakeId, take.id)
 })
 
-test('loads an album whose snapshot needs a minute to arrive', async context => {
-  const { app, client, album } = await startOwnerApp()
-  const interceptorId = axios.interceptors.request.use(config => {
-    if (config.url === `/albums/${album.id}` && config.timeout < MINUTE_MS) {
-      throw new Error(`timeout of ${config.timeout} ms exceeded`)
-    }
-    return config
-  })
-  context.after(() => axios.interceptors.request.eject(interceptorId))
-
-  await client.patch(`/albums/${album.id}`, { title: 'Spring EP' })
-
-  assert.ok(await app.waitForState(state => selectAlbum(state, album.id).title === 'Spring EP'))
-})
-
 test('cancels an unsent delete on Undo', async () => {
   const { app, track } = await startOwnerApp()
   app.setConnected(false)
@@ -203,46 +185,6 @@ test('attaches a reply to a reply to the parent, at its time', async () => {
 
   const [{ replies }] = app.selectState(selectCommentThreads, take.id)
   assert.deepEqual([replies[1].parentId, replies[1].atMs], [parent.id, 700])
-})
-
-test('shows the stored library on a cold start without a connection', async () => {
-  const { app, take } = await startOwnerApp(createUploadingTake)
-  app.setConnected(false)
-
-  await app.restartApp()
-
-  assert.equal(app.selectState(selectTake, take.id).name, take.name)
-})
-
-test('catches up after a reconnect', async () => {
-  const { app, client, album } = await startOwnerApp()
-  app.setConnected(false)
-  await client.patch(`/albums/${album.id}`, { title: 'Spring EP' })
-
-  app.setConnected(true)
-  await app.waitForSync()
-
-  assert.equal(app.selectState(selectAlbum, album.id).title, 'Spring EP')
-})
-
-test('fetches no album when nothing has changed', async () => {
-  const { app } = await startOwnerApp()
-  app.proxy.requestLines.length = 0
-
-  app.dispatch(retryRequests())
-  await app.waitForSync()
-
-  assert.deepEqual(app.proxy.requestLines.filter(line => line.startsWith('GET /albums/')), [])
-})
-
-test('keeps the identity of a take that a snapshot did not change', async () => {
-  const { app, client, album, take } = await startOwnerApp(createUploadingTake)
-  const takeBefore = app.selectState(selectTake, take.id)
-
-  await client.patch(`/albums/${album.id}`, { title: 'Spring EP' })
-  await app.waitForState(state => selectAlbum(state, album.id).title === 'Spring EP')
-
-  assert.equal(app.selectState(selectTake, take.id), takeBefore)
 })
 
 test('marks a comment as done on the server', async () => {

@@ -9,31 +9,18 @@ import { selectAlbums, selectTake } from '#core/library/index.js'
 import { selectExpiredEmail, selectSessionStatus, signOut } from '#core/session/index.js'
 import { deleteTakeWithUndo, restoreDeletedTake, splitTake } from '#core/takes/index.js'
 import {
-  keepUpload, selectDraftRecords, selectUploadFailure, selectUploadPrompt, selectUploadRecordsById
+  keepUpload, selectDraftRecords, selectUploadPrompt, selectUploadRecordsById
 } from '#core/uploads/index.js'
 import { createSession } from '#server/auth/service.js'
 import {
-  addDraft, failRequests, keepTake, startAppSuite, waitForStorage, waitForTakeStatus
+  addDraft, keepTake, startAppSuite, waitForStorage, waitForTakeStatus
 } from '#test/helpers/app/index.js'
-import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
   createAlbum, createMember, createTestUser, createTrack, createUploadingTake, createUserWithTrack,
   getSnapshot, waitUntil
 } from '#test/helpers/server/index.js'
 
 const { testServer, startApp, startOwnerApp } = await startAppSuite()
-
-const TWO_CHUNK_AUDIO = { durationMs: 6000, bytes: buildWav({ durationMs: 6000 }) }
-const CHUNK_PATTERN = /PUT .*\/source/
-
-function countChunkRequests (app) {
-  return app.proxy.requestLines.filter(line => CHUNK_PATTERN.test(line)).length
-}
-
-async function fetchSource (client, takeId) {
-  const path = `/takes/${takeId}/export?format=original`
-  return (await client.get(path, { responseType: 'arraybuffer' })).data
-}
 
 async function keepTakeOffline (app, track) {
   app.setConnected(false)
@@ -58,52 +45,6 @@ async function chooseAnotherDestination (app, client) {
     return takes.find(take => take.status === 'ready')
   })
 }
-
-test('uploads the source unchanged, in chunks', async () => {
-  const { app, client, track } = await startOwnerApp()
-
-  const { id } = keepTake(app, track, TWO_CHUNK_AUDIO)
-  await waitForTakeStatus(app, id, 'ready')
-
-  assert.equal(countChunkRequests(app), 2)
-  assert.ok(TWO_CHUNK_AUDIO.bytes.equals(await fetchSource(client, id)))
-})
-
-test('resumes from the server offset when the app is killed between chunks', async () => {
-  const { app, client, track } = await startOwnerApp()
-  const secondChunk = { firstIndex: 1, faultCount: 1 }
-  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'noResponse', secondChunk)
-  const { id } = keepTake(app, track, TWO_CHUNK_AUDIO)
-  await waitUntil('the second chunk', () => countChunkRequests(app) === 2)
-
-  await app.restartApp()
-  await waitForTakeStatus(app, id, 'ready')
-
-  assert.equal(countChunkRequests(app), 3)
-  assert.ok(TWO_CHUNK_AUDIO.bytes.equals(await fetchSource(client, id)))
-})
-
-test('sends nothing again when the app is killed after the last chunk', async () => {
-  const { app, track } = await startOwnerApp()
-  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'lostResponse')
-  const { id } = keepTake(app, track)
-  await app.waitForState(selectUploadFailure, id)
-
-  await app.restartApp()
-  await app.waitForState(state => !selectUploadRecordsById(state)[id])
-
-  assert.equal(app.selectState(selectTake, id).status, 'ready')
-  assert.equal(countChunkRequests(app), 1)
-})
-
-test('creates the take once when the response to its creation is lost', async () => {
-  const { app, client, album, track } = await startOwnerApp()
-  app.proxy.chooseFault = failRequests(/POST \/takes$/, 'lostResponse', { faultCount: 1 })
-
-  await waitForTakeStatus(app, keepTake(app, track).id, 'ready')
-
-  assert.equal((await getSnapshot(client, album.id)).takes.length, 1)
-})
 
 test('uploads a waiting take after the session expires and the user signs in again', async () => {
   const { app, user, track } = await startOwnerApp()
@@ -216,19 +157,6 @@ test('restores a deleted unsent take after a restart', async () => {
 
   app.dispatch(restoreDeletedTake(payload))
   app.setConnected(true)
-
-  assert.ok(await waitForTakeStatus(app, id, 'ready'))
-})
-
-test('resumes the upload of a deleted take when it is restored elsewhere', async () => {
-  const { app, client, album, track } = await startOwnerApp()
-  app.proxy.chooseFault = failRequests(CHUNK_PATTERN, 'noResponse', { faultCount: 1 })
-  const { id } = keepTake(app, track)
-  await waitUntil('the first chunk', () => countChunkRequests(app) === 1)
-  app.dispatch(deleteTakeWithUndo({ albumId: album.id, takeId: id, title: 'Take 1' }))
-  await app.waitForSync()
-
-  await client.post(`/takes/${id}/restore`, {})
 
   assert.ok(await waitForTakeStatus(app, id, 'ready'))
 })

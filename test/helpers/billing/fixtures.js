@@ -34,6 +34,13 @@ export async function createStudent (testServer, teacher, columns) {
   return { ...account, ...await getResponseData(postSeatCode(account, teacher.code)) }
 }
 
+/** Creates the students one after another, so their claims are in the order of the result. */
+export async function createStudents (testServer, teacher, studentCount) {
+  const students = []
+  while (students.length < studentCount) students.push(await createStudent(testServer, teacher))
+  return students
+}
+
 export async function endSubscription ({ context }, { client, purchase }) {
   context.receiptVerifier.expireReceipt(purchase.receipt)
   await getResponseData(client.post('/billing/verify', purchase))
