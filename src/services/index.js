@@ -19,6 +19,7 @@ import { createNetwork } from './network.js'
 import { createPushService } from './push.js'
 import { createRecorder } from './recorder.js'
 import { createAudioRouteService, RoutePicker } from './route-picker.jsx'
+import { createScreenReader } from './screen-reader.js'
 import { createShareSheet } from './share-sheet.js'
 import { createStreamPlayer } from './stream-player.jsx'
 import { createSystemIntegrationService } from './system-integration.js'
@@ -53,6 +54,7 @@ export function createNativeServices () {
     network: createNetwork(),
     push: createPushService(),
     recorder: createRecorder(),
+    screenReader: createScreenReader(),
     shareSheet: createShareSheet(),
     streamPlayer,
     systemIntegration: createSystemIntegrationService(),

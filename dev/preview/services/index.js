@@ -97,6 +97,12 @@ export function createPreviewServices ({ device, systemUi, captureProcessorUrl }
     network: createNetwork(device),
     push: createPush(device, systemUi, openLink),
     recorder: createRecorder(fileStore, captureProcessorUrl),
+    // A browser's screen reader follows the `status` and `alert` roles and the keyboard focus.
+    screenReader: {
+      announceMessage: () => {},
+      moveFocus: () => {},
+      getRecommendedTimeoutMs: async timeoutMs => timeoutMs
+    },
     shareSheet: createShareSheet(systemUi, fileStore),
     streamPlayer,
     systemIntegration: createSystemIntegration(device),

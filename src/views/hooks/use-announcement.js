@@ -1,9 +1,13 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
+import { useIsFocused } from '#views/navigation/navigation-context.js'
+import { useServices } from './use-services.js'
 
-/** Has the screen reader speak `message` whenever it changes to a non-empty string. */
+/** Has the screen reader speak each non-empty `message`, once the caller's page is on top. */
 export function useAnnouncement (message) {
+  const { screenReader } = useServices()
+  const isFocused = useIsFocused()
+
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+    if (message && isFocused) screenReader.announceMessage(message)
+  }, [isFocused, message, screenReader])
 }

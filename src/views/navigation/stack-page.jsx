@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated'
 import { createPath, Router, useRoutes } from 'react-router-native'
 import { useStyles } from '#styles/index.js'
 import { EdgeSwipeRegion } from './edge-swipe-region.jsx'
+import { FocusScope } from './focus-scope.jsx'
 import {
   BackInterceptorContext,
   FocusContext,
@@ -68,7 +69,9 @@ export function StackPage ({ entry, routes, isModal, isRoot, isFocused, isHidden
         <FocusContext value={isFocused}>
           <BackInterceptorContext value={addInterceptor}>
             <PageSwipeContext value={pageSwipe}>
-              <PageRouter routes={routes} path={path} />
+              <FocusScope isActive={isInteractive}>
+                <PageRouter routes={routes} path={path} />
+              </FocusScope>
               {/* Android's own edge swipe arrives as a back button press. */}
               {Platform.OS !== 'android' && !isModal && !isRoot && <EdgeSwipeRegion />}
             </PageSwipeContext>

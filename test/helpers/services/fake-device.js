@@ -15,6 +15,7 @@ export function createFakeDevice () {
     uses24HourClock: true,
     clipboardText: '',
     hasHeadphones: false,
+    recommendedTimeoutMs: null,
     launchToken: 'fake-launch-token',
 
     // A permission that is 'undetermined' becomes its `*Response` when the app requests it.
@@ -40,6 +41,8 @@ export function createFakeDevice () {
     openedUrls: [],
     openedSystemScreens: [],
     haptics: [],
+    announcements: [],
+    focusedView: null,
     registeredPushToken: null,
     systemSnapshot: null,
     isKeptAwake: false,

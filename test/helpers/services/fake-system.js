@@ -42,6 +42,12 @@ export function createFakeSystem ({ device, platform }) {
 
     haptics: { triggerHaptic: type => { device.haptics.push(type) } },
 
+    screenReader: {
+      announceMessage: message => { device.announcements.push(message) },
+      moveFocus: view => { device.focusedView = view },
+      getRecommendedTimeoutMs: async timeoutMs => device.recommendedTimeoutMs ?? timeoutMs
+    },
+
     push: {
       getPermissionStatus: async () => device.pushPermission,
       requestPermission: async () => requestPermission(device, 'pushPermission'),

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 import { selectIsComposerOpen } from '#core/composer/index.js'
 import { selectIsSystemDialogOpen } from '#core/device/index.js'
 import { RECORDER_PATH } from '#core/navigation/index.js'
+import { selectIsCapturing } from '#core/recorder/index.js'
 import { ThemeProvider } from '#styles/index.js'
 import { ReturnedCommentSheet } from '#views/components/comments/returned-comment-sheet.jsx'
 import { DestinationPrompt } from '#views/components/destination/destination-prompt.jsx'
@@ -27,9 +28,11 @@ export function AppOverlay ({ route, params }) {
   const isSystemDialogOpen = useSelector(selectIsSystemDialogOpen)
   const canPresentSheet = useDelayedFlag(!isSystemDialogOpen, DIALOG_DISMISS_DURATION_MS)
   const isRecorder = route.path === RECORDER_PATH
+  // Announcements and sheets wait for the focus, so a screen reader speaks none into a recording.
+  const isFocused = !useSelector(selectIsCapturing)
 
   return (
-    <>
+    <FocusContext value={isFocused}>
       <NavigationBridge />
       {route.hasMiniPlayer && <MiniPlayer />}
       {hasRecordButton && <FloatingRecordButton route={route} params={params} />}
@@ -38,12 +41,12 @@ export function AppOverlay ({ route, params }) {
         <ToastHost hasRecordButton={hasRecordButton} isAtTop={isRecorder} />
       </ThemeProvider>
       {/* iOS cannot present a sheet over a system dialog, and a sheet waits for the focus. */}
-      <FocusContext value={canPresentSheet}>
+      <FocusContext value={isFocused && canPresentSheet}>
         <ImportSheets hasRecordButton={hasRecordButton} />
         <DestinationPrompt />
         <QuotaPrompt />
         <ReturnedCommentSheet />
       </FocusContext>
-    </>
+    </FocusContext>
   )
 }

@@ -1,8 +1,8 @@
-import { createContext, useContext, useRef } from 'react'
+import { createContext, useContext } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import { OPACITY, useStyles } from '#styles/index.js'
-
-export const DOUBLE_PRESS_INTERVAL_MS = 500
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
+import { useAutoFocus, useFocusScope } from '#views/navigation/focus-scope.jsx'
 
 const PressLockContext = createContext(false)
 
@@ -25,12 +25,14 @@ function getActionProps (actions) {
 /**
  * The base of every control. It calls `onPress` without arguments, once for a double press unless
  * `isRepeatable`. `feedback` is 'fade' or 'highlight'. `screenReaderActions` is a list of
- * `{ label, onPress }` that offers gestures to VoiceOver and TalkBack.
+ * `{ label, onPress }` that offers gestures to VoiceOver and TalkBack. With `hasAutoFocus`, it
+ * takes their focus when it mounts.
  */
 export function Touchable ({
   onPress,
   isDisabled = false,
   isRepeatable = false,
+  hasAutoFocus = false,
   feedback = 'fade',
   screenReaderActions,
   style,
@@ -38,21 +40,25 @@ export function Touchable ({
 }) {
   const styles = useStyles(createStyles)
   const isLocked = useContext(PressLockContext)
-  const lastPressMs = useRef(-Infinity)
+  const focusScope = useFocusScope()
+  const viewRef = useAutoFocus(hasAutoFocus)
+  const pressOnce = useDoublePressGuard(onPress)
 
   function handlePress () {
-    const nowMs = performance.now()
-    const isDoublePress = nowMs - lastPressMs.current < DOUBLE_PRESS_INTERVAL_MS
-    if (isLocked || (isDoublePress && !isRepeatable)) return
-    lastPressMs.current = nowMs
-    onPress?.()
+    if (!onPress || isDisabled || isLocked) return
+    focusScope?.setPressedTarget(viewRef)
+    if (isRepeatable) onPress()
+    else pressOnce()
   }
 
   return (
     <Pressable
+      ref={viewRef}
       role='button'
       disabled={isDisabled}
       onPress={handlePress}
+      // VoiceOver would otherwise tap the centre, which a floating element may cover.
+      onAccessibilityTap={handlePress}
       style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
       {...getActionProps(screenReaderActions)}
       {...pressableProps}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
@@ -17,6 +17,7 @@ import { BORDER_WIDTH, PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
 import {
   Button, ErrorText, IconButton, Text, TextField, TimeBadge
 } from '#views/components/index.js'
+import { useServices } from '#views/hooks/use-services.js'
 import { useBackInterceptor } from '#views/navigation/index.js'
 
 const MAX_LINE_COUNT = 5
@@ -24,11 +25,12 @@ const NUDGE_DISTANCE_MS = SECOND_MS
 
 function NudgeButton ({ atMs, distanceMs, ...buttonProps }) {
   const dispatch = useDispatch()
+  const { screenReader } = useServices()
   const nudgedAtMs = clampCommentTime(atMs + distanceMs, useSelector(selectDurationMs))
 
   function handlePress () {
     dispatch(changeCommentDraft({ atMs: nudgedAtMs }))
-    AccessibilityInfo.announceForAccessibility(formatDuration(nudgedAtMs))
+    screenReader.announceMessage(formatDuration(nudgedAtMs))
   }
 
   return (

@@ -10,6 +10,7 @@ import { buildNextName, findExceededLimit, findSuggestedAlbum } from '#core/dest
 import { selectAlbums, selectAlbumSummary } from '#core/library/index.js'
 import { createTrack } from '#core/tracks/index.js'
 import { createId } from '#core/utils/create-id.js'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 
 import { useDefaultTakeName } from './use-default-take-name.js'
 
@@ -85,14 +86,15 @@ export function useDestinationForm (options) {
   const limitErrorCode =
     findExceededLimit({ albumCount: albums.length, albumSummary, trackSummary, takeCount })
 
-  function submitForm (onSubmit) {
+  // `isSubmitted` changes only with the next render, which a second press can precede.
+  const submitForm = useDoublePressGuard(onSubmit => {
     if (values.isSubmitted) return
     changeValues({ isSubmitted: true })
     const ids = { albumId: album?.id ?? createId(), trackId: track?.id ?? createId() }
     if (!album) dispatch(addAlbum({ albumId: ids.albumId, title: getFieldText(fields.albumTitle) }))
     if (!track) dispatch(createTrack({ ...ids, title: trackTitle }))
     onSubmit({ ...ids, name: getFieldText(fields.takeName) })
-  }
+  })
 
   return {
     albums,

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { PAGE_MARGIN, SIZES, SPACING, useTheme } from '#styles/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
-import { useIsFocused } from '#views/navigation/navigation-context.js'
 import { TextLink } from '../buttons/text-link.jsx'
 import { Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
@@ -19,10 +18,9 @@ const TOKENS_BY_TONE = {
  */
 export function Banner ({ message, icon, tone = 'warning', actionLabel, onAction, style }) {
   const { colours } = useTheme()
-  const isFocused = useIsFocused()
   const { text, fill } = TOKENS_BY_TONE[tone]
   const isPressable = Boolean(onAction) && !actionLabel
-  useAnnouncement(isFocused ? message : null)
+  useAnnouncement(message)
 
   const banner = (
     <View role='status' style={[styles.banner, { backgroundColor: colours[fill] }, style]}>

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FADE_DURATION_MS, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
+import { useServices } from '#views/hooks/use-services.js'
 import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
 import { TextLink } from '../buttons/text-link.jsx'
 import { joinSpokenParts } from '../text/text-parts.js'
@@ -14,6 +15,22 @@ const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 8000
 const CLOSE_BUTTON_INSET = SIZES.touchTarget + SPACING.sm
 const ENTERING_ANIMATION = FadeIn.duration(FADE_DURATION_MS)
+
+/** Calls `onTimeout` after `durationMs`, or later where the accessibility settings require it. */
+function useAccessibleTimeout (durationMs, onTimeout) {
+  const { screenReader } = useServices()
+  const [timeoutMs, setTimeoutMs] = useState(durationMs)
+  const handleTimeout = useEffectEvent(() => onTimeout?.())
+
+  useEffect(() => {
+    screenReader.getRecommendedTimeoutMs(durationMs).then(setTimeoutMs)
+  }, [durationMs, screenReader])
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => handleTimeout(), timeoutMs)
+    return () => clearTimeout(timeoutId)
+  }, [timeoutMs])
+}
 
 /**
  * A message above the mini player, and above the record button with `hasRecordButton`; or with
@@ -34,13 +51,8 @@ export function Toast ({
   const bottom = useBottomInset({ hasRecordButton })
   const topPosition = { top: useSafeAreaInsets().top, left: CLOSE_BUTTON_INSET }
   const position = useIsKeyboardVisible() || isAtTop ? topPosition : { bottom }
-  const handleTimeout = useEffectEvent(() => onDismiss?.())
   useAnnouncement(joinSpokenParts([message, actionLabel]))
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => handleTimeout(), durationMs)
-    return () => clearTimeout(timeoutId)
-  }, [durationMs])
+  useAccessibleTimeout(durationMs, onDismiss)
 
   function handleAction () {
     onAction()

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/index.js'
 import { Button, TextField, TextLink } from '#views/components/index.js'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 /**
@@ -16,6 +17,7 @@ export function PasteLinkForm ({ tokenType, submitLabel, isBusy, onSubmit }) {
   const { clipboard } = useServices()
   const [text, setText] = useState('')
   const [errorKey, setErrorKey] = useState(null)
+  const submitOnce = useDoublePressGuard(onSubmit)
 
   function changeText (nextText) {
     setText(nextText)
@@ -24,7 +26,7 @@ export function PasteLinkForm ({ tokenType, submitLabel, isBusy, onSubmit }) {
 
   function submitText (submittedText) {
     const link = parsePastedText(submittedText, tokenType)
-    if (link) onSubmit(link)
+    if (link) submitOnce(link)
     else setErrorKey(submittedText.trim() ? 'invite.paste.notFound' : 'invite.paste.empty')
   }
 

@@ -1,10 +1,11 @@
 import { useCallback, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { GestureDetector, GestureStateManager, usePanGesture } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { PAGE_MARGIN, useStyles } from '#styles/index.js'
+import { useServices } from '#views/hooks/use-services.js'
 import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
 import { PressLock } from '../buttons/touchable.jsx'
 import { List } from './list.jsx'
@@ -42,6 +43,7 @@ export function ReorderableList ({
   ...listProps
 }) {
   const { t } = useTranslation()
+  const { screenReader } = useServices()
   const styles = useStyles(createStyles)
   const bottomInset = useBottomInset()
   const listRef = useRef(null)
@@ -52,10 +54,10 @@ export function ReorderableList ({
 
   const handleMove = useCallback((items, fromIndex, toIndex) => {
     onReorder(moveItem(items, fromIndex, toIndex).map(item => item.id))
-    AccessibilityInfo.announceForAccessibility(
+    screenReader.announceMessage(
       t('common.movedTo', { position: toIndex + 1, total: items.length })
     )
-  }, [onReorder, t])
+  }, [onReorder, screenReader, t])
 
   const { drag, translationX, translationY, startDrag, releaseDrag } =
     useDragReorder({ listRef, items: data, horizontalPadding, bottomInset, onMove: handleMove })

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { selectTrack } from '#core/library/index.js'
 import { selectClickStatus } from '#core/player/index.js'
 import { MAX_HEADING_FONT_SCALE, useTheme } from '#styles/index.js'
-import { Icon, IconButton, Text } from '#views/components/index.js'
+import { Icon, IconButton, MainHeading } from '#views/components/index.js'
 import { TakeActionSheets } from '#views/components/takes/take-action-sheets.jsx'
 import { useServices } from '#views/hooks/use-services.js'
 import { PageHeader } from '#views/layouts/index.js'
@@ -58,14 +58,13 @@ export const PlayerHeader = memo(function PlayerHeader ({
   return (
     <>
       <PageHeader closeIcon='chevron-down' actions={buttons}>
-        <Text
-          role='heading'
+        <MainHeading
           variant='title'
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         >
           {title}
-        </Text>
+        </MainHeading>
       </PageHeader>
       <TakeActionSheets ref={sheetsRef} extraActions={menuActions.filter(Boolean)} />
       <ClickSheet

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { Button } from '../buttons/button.jsx'
 import { ButtonRow } from '../buttons/button-row.jsx'
 import { TextField } from '../fields/text-field.jsx'
@@ -50,6 +51,7 @@ export function PromptSheet ({
   const [wasVisible, setWasVisible] = useState(isVisible)
   const trimmedText = text.trim()
   const validationError = getValidationError(t, trimmedText, maxLength)
+  const submitOnce = useDoublePressGuard(onSubmit)
 
   function changeText (nextText) {
     setText(nextText)
@@ -63,7 +65,7 @@ export function PromptSheet ({
 
   function handleSubmit () {
     setStep('submitted')
-    if (!validationError && !isBusy) onSubmit(trimmedText)
+    if (!validationError && !isBusy) submitOnce(trimmedText)
   }
 
   function handleDismiss () {
@@ -76,8 +78,7 @@ export function PromptSheet ({
     <ButtonRow>
       <Button label={t('common.cancel')} onPress={onClose} />
       <Button
-        // A corrected value can be submitted at once, without counting as a double press.
-        key={validationError}
+        isRepeatable
         variant='accent'
         label={submitLabel ?? t('common.save')}
         isBusy={isBusy}
@@ -92,8 +93,7 @@ export function PromptSheet ({
       isPadded
       isVisible={isVisible}
       footer={step === 'dismissing' ? question : formButtons}
-      // Android shows no keyboard for `autoFocus` inside a modal that is still opening.
-      onShown={() => inputRef.current?.focus()}
+      inputRef={inputRef}
       onClose={handleDismiss}
       {...sheetProps}
     >

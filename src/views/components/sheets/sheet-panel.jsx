@@ -13,6 +13,7 @@ import {
 import { useDismissGesture } from '#views/hooks/use-dismiss-gesture.js'
 import { useScrollOverflow } from '#views/hooks/use-scroll-overflow.js'
 import { OverflowDivider } from '../rows/divider.jsx'
+import { MainHeading } from '../text/main-heading.jsx'
 import { Text } from '../text/text.jsx'
 
 const DISMISS_DISTANCE = 100
@@ -55,7 +56,8 @@ export function SheetPanel ({ title, detail, footer, isPadded, onClose, children
           >
             <View style={styles.handle} />
             <View style={styles.header}>
-              <Text role='heading' variant='title' numberOfLines={3}>{title}</Text>
+              {/* The key moves a screen reader's focus to the title of each step. */}
+              <MainHeading key={title} variant='title' numberOfLines={3}>{title}</MainHeading>
               {Boolean(detail) && <Text variant='detail' colour='textMuted'>{detail}</Text>}
             </View>
             <ScrollView

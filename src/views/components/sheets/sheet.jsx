@@ -1,10 +1,11 @@
-import { useLayoutEffect, useRef } from 'react'
+import { useLayoutEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native'
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
 import { ReactNativeModal } from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { FADE_DURATION_MS, MOVE_DURATION_MS, ThemeProvider, useStyles } from '#styles/index.js'
+import { FocusScope } from '#views/navigation/focus-scope.jsx'
 import { useIsFocused } from '#views/navigation/navigation-context.js'
 import { PressLock } from '../buttons/touchable.jsx'
 import { SheetPanel } from './sheet-panel.jsx'
@@ -41,8 +42,9 @@ function useLastVisibleValue (value, isVisible) {
  * `isPadded`) and a pinned `footer`. Keep it mounted and toggle `isVisible`, and render sheets as
  * siblings, never nested. `onClose` reports a swipe, a backdrop press or Android's back button.
  * Open a system dialog, such as the share sheet, from `onHidden`: iOS closes it with the modal.
+ * Once open, it focuses the TextInput of `inputRef`, or else a screen reader starts at the title.
  */
-export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps }) {
+export function Sheet ({ isVisible, inputRef, onClose, onHidden, ...contentProps }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const frame = useSafeAreaFrame()
@@ -51,6 +53,7 @@ export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps 
   const isRequested = Boolean(isVisible) && isFocused
   const { isShown, releaseLock } = useModalLock(isRequested)
   const panelProps = useLastVisibleValue(contentProps, isVisible)
+  const [hasOpened, setHasOpened] = useState(false)
 
   // The page's keyboard would cover an opening sheet, and a closing sheet must take no more input.
   useLayoutEffect(() => {
@@ -61,6 +64,12 @@ export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps 
 
   function handleClose () {
     if (isShown) onClose()
+  }
+
+  function handleOpened () {
+    setHasOpened(true)
+    // Android shows no keyboard for `autoFocus` inside a modal that is still opening.
+    inputRef?.current?.focus()
   }
 
   function handleHidden () {
@@ -83,11 +92,15 @@ export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps 
           role='button'
           aria-label={t('common.dismiss')}
           onPress={handleClose}
+          // VoiceOver would otherwise tap the centre of the screen, which the panel may cover.
+          onAccessibilityTap={handleClose}
+          onAccessibilityEscape={handleClose}
           style={styles.backdrop}
         />
       }
       onBackButtonPress={handleClose}
-      onModalShow={onShown}
+      onModalShow={handleOpened}
+      onModalWillHide={() => setHasOpened(false)}
       style={styles.modal}
       {...{ [HIDDEN_EVENT_PROP]: handleHidden }}
       {...(isMotionReduced ? FADE_PROPS : SLIDE_PROPS)}
@@ -95,9 +108,13 @@ export function Sheet ({ isVisible, onClose, onShown, onHidden, ...contentProps 
       {/* A sheet follows the phone's appearance, also over an always-dark page. */}
       <ThemeProvider>
         <PressLock isLocked={!isShown}>
-          <SheetPanel {...panelProps} onClose={handleClose} />
+          <FocusScope isActive={hasOpened && !inputRef}>
+            <SheetPanel {...panelProps} onClose={handleClose} />
+          </FocusScope>
         </PressLock>
       </ThemeProvider>
+      {/* The second touch of a double press must reach neither a row nor the backdrop. */}
+      {!hasOpened && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </ReactNativeModal>
   )
 }

@@ -8,7 +8,7 @@ import {
 } from '#styles/index.js'
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import { ColourMark } from '../artwork/colour-mark.jsx'
-import { Text } from './text.jsx'
+import { MainHeading } from './main-heading.jsx'
 
 const MAX_LINE_COUNT = 2
 const MARK_SIZE = 14
@@ -28,15 +28,14 @@ export function ItemHeading ({ markColour = 'none', align, style, children }) {
 
   return (
     <View onLayout={handleLayout} style={[styles.row, align === 'center' && styles.centred, style]}>
-      <Text
-        role='heading'
+      <MainHeading
         variant={width > 0 && isTooLong(children, columnCount) ? 'title' : 'itemHeading'}
         align={align}
         maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         style={styles.text}
       >
         {children}
-      </Text>
+      </MainHeading>
       <ColourMark colour={markColour} size={MARK_SIZE} />
     </View>
   )

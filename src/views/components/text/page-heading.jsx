@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native'
 import { getGlyphWidth, MAX_HEADING_FONT_SCALE, SPACING, TEXT_STYLES } from '#styles/index.js'
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
-import { Text } from './text.jsx'
+import { MainHeading } from './main-heading.jsx'
 
 const { fontSize, lineHeight, letterSpacing } = TEXT_STYLES.pageHeading
 
@@ -22,15 +22,14 @@ export function PageHeading ({ style, children }) {
 
   return (
     <View onLayout={handleLayout} style={style}>
-      <Text
-        role='heading'
+      <MainHeading
         variant='pageHeading'
         numberOfLines={1}
         allowFontScaling={false}
         style={scaledStyle}
       >
         {children}
-      </Text>
+      </MainHeading>
     </View>
   )
 }

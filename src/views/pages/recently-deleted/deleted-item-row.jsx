@@ -1,9 +1,8 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useDispatch } from 'react-redux'
 
-import { countDaysLeft, restoreDeletedItem } from '#core/trash/index.js'
+import { countDaysLeft } from '#core/trash/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { IconTile } from '#views/components/artwork/icon-tile.jsx'
 import { Cover, Divider, IconButton, Text, Touchable } from '#views/components/index.js'
@@ -14,9 +13,8 @@ import { describeItem } from './describe-item.js'
 const ICON_BY_TYPE = { track: 'music-note-outline', take: 'waveform' }
 const MAX_URGENT_DAY_COUNT = 3
 
-export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu }) {
+export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu, onRestore }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
   const dayCount = countDaysLeft(item.deletedAt, Date.now())
   const daysLeft = t('trash.daysLeft', { count: dayCount })
   const daysLeftColour = dayCount <= MAX_URGENT_DAY_COUNT ? 'danger' : 'textMuted'
@@ -44,7 +42,7 @@ export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu }
           <IconButton
             icon='restore'
             label={t('trash.restoreItem', { title: item.title })}
-            onPress={() => dispatch(restoreDeletedItem(item))}
+            onPress={() => onRestore(item)}
           />
         )}
         <IconButton

@@ -1,14 +1,16 @@
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsOnline } from '#core/device/index.js'
+import { restoreDeletedItem } from '#core/trash/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import {
   Banner, Divider, EmptyState, ErrorState, List, PageHeading, Skeleton, SkeletonRows, Text
 } from '#views/components/index.js'
 import { usePullToRefresh } from '#views/components/library/use-pull-to-refresh.js'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { PageHeader, PageLayout, useBottomInset } from '#views/layouts/index.js'
 
 import { DeletedItemRow } from './deleted-item-row.jsx'
@@ -54,19 +56,22 @@ function IncompleteListBanner ({ errorMessage, refetchItems }) {
 
 export function RecentlyDeletedPage () {
   const { t } = useTranslation()
+  const dispatch = useDispatch()
   const { items, ...query } = useDeletedItems()
   const refreshProps = usePullToRefresh()
   const paddingBottom = useBottomInset()
   const [menuItem, setMenuItem] = useState(null)
   const [sheetName, setSheetName] = useState(null)
 
+  // The next row moves under the finger, so a double press would restore that item too.
+  const restoreItem = useDoublePressGuard(item => dispatch(restoreDeletedItem(item)))
   const openMenu = useCallback(item => {
     setMenuItem(item)
     setSheetName('menu')
   }, [])
   const renderItem = useCallback(
-    ({ item }) => <DeletedItemRow item={item} onOpenMenu={openMenu} />,
-    [openMenu]
+    ({ item }) => <DeletedItemRow item={item} onOpenMenu={openMenu} onRestore={restoreItem} />,
+    [openMenu, restoreItem]
   )
 
   const heading = <PageHeading style={styles.heading}>{t('trash.title')}</PageHeading>

@@ -8,7 +8,7 @@ import {
 } from '#core/recorder/index.js'
 import { MAX_HEADING_FONT_SCALE, SPACING } from '#styles/index.js'
 import { useDefaultTakeName } from '#views/components/destination/use-default-take-name.js'
-import { Banner, Text } from '#views/components/index.js'
+import { Banner, MainHeading, Text } from '#views/components/index.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 import { PageHeader } from '#views/layouts/index.js'
 import { SwipeDownRegion } from '#views/navigation/index.js'
@@ -64,9 +64,9 @@ export function RecorderHeader ({ onClose }) {
   return (
     <SwipeDownRegion>
       <PageHeader closeIcon='close' onBack={onClose}>
-        <Text role='heading' variant='bodyBold' {...LINE_PROPS}>
+        <MainHeading variant='bodyBold' {...LINE_PROPS}>
           {keptName ?? (trackTitle ? nextTakeName : t('recorder.newTake'))}
-        </Text>
+        </MainHeading>
         <View accessible style={styles.location}>
           <Text {...LOCATION_PROPS} style={trackTitle ? styles.parentTitle : styles.title}>
             {albumTitle ?? t('recorder.noDestination')}

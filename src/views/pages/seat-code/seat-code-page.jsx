@@ -9,6 +9,7 @@ import { SPACING } from '#styles/index.js'
 import { Button, ErrorText, PageHeading, Text, TextField } from '#views/components/index.js'
 import { BenefitList } from '#views/components/plan/benefit-list.jsx'
 import { SeatCodeCard } from '#views/components/plan/seat-code-card.jsx'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { useOperation } from '#views/hooks/use-operation.js'
 import { PageHeader, PageLayout } from '#views/layouts/index.js'
 import { useIsFocused, useNavigation } from '#views/navigation/index.js'
@@ -67,6 +68,7 @@ function TypedCode ({ initialText, redemption }) {
   const [isSubmitted, setIsSubmitted] = useState(initialText !== '')
   const code = parseSeatCode(text)
   const errorMessage = code ? redemption.errorMessage : t('seats.wrongLength')
+  const redeemOnce = useDoublePressGuard(redemption.runOperation)
 
   function changeText (nextText) {
     setText(nextText)
@@ -75,7 +77,7 @@ function TypedCode ({ initialText, redemption }) {
 
   function submitCode () {
     setIsSubmitted(true)
-    if (code && !redemption.isPending) redemption.runOperation(code)
+    if (code && !redemption.isPending) redeemOnce(code)
   }
 
   const footer = (

@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { openLink } from '#core/links/index.js'
 import { selectCodeAttempt, sendSignInEmail, setRecipientEmail } from '#core/sign-in/index.js'
 import { showToast } from '#core/toasts/index.js'
-import { Button, ButtonRow, ErrorText, Text } from '#views/components/index.js'
+import { Button, ButtonRow, ErrorText, MainHeading, Text } from '#views/components/index.js'
 import { PasteLinkForm } from '#views/components/links/paste-link-form.jsx'
 import { useOperation } from '#views/hooks/use-operation.js'
 import { useBackInterceptor } from '#views/navigation/index.js'
@@ -34,7 +34,7 @@ export function CodeStep ({ email }) {
 
   const introduction = (
     <>
-      <Text role='heading' variant='title'>{t('signIn.checkEmail')}</Text>
+      <MainHeading variant='title'>{t('signIn.checkEmail')}</MainHeading>
       <Text variant='bodyBold' colour='accentText'>{email}</Text>
       <Text variant='paragraph' colour='textMuted'>
         {t('signIn.checkEmailMessage', { minutes: SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS })}

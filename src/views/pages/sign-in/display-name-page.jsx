@@ -6,7 +6,8 @@ import { useDispatch } from 'react-redux'
 import { updateProfile } from '#core/profile/index.js'
 import { signOut } from '#core/session/index.js'
 import { getValidationError } from '#views/components/fields/text-validation.js'
-import { Button, Text, TextField, TextLink } from '#views/components/index.js'
+import { Button, MainHeading, Text, TextField, TextLink } from '#views/components/index.js'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 
 import { SignInLayout } from './sign-in-layout.jsx'
 
@@ -17,15 +18,16 @@ export function DisplayNamePage () {
   const [isSubmitted, setIsSubmitted] = useState(false)
   const displayName = text.trim()
   const validationError = getValidationError(t, displayName, MAX_DISPLAY_NAME_LENGTH)
+  const saveName = useDoublePressGuard(() => dispatch(updateProfile({ changes: { displayName } })))
 
   function handleSubmit () {
     setIsSubmitted(true)
-    if (!validationError) dispatch(updateProfile({ changes: { displayName } }))
+    if (!validationError) saveName()
   }
 
   const introduction = (
     <>
-      <Text role='heading' variant='title'>{t('signIn.nameTitle')}</Text>
+      <MainHeading variant='title'>{t('signIn.nameTitle')}</MainHeading>
       <Text variant='paragraph' colour='textMuted'>{t('signIn.nameMessage')}</Text>
     </>
   )
@@ -43,13 +45,7 @@ export function DisplayNamePage () {
         onChangeText={setText}
         onSubmitEditing={handleSubmit}
       />
-      <Button
-        // A corrected name can be submitted at once, without counting as a double press.
-        key={validationError}
-        variant='accent'
-        label={t('common.continue')}
-        onPress={handleSubmit}
-      />
+      <Button isRepeatable variant='accent' label={t('common.continue')} onPress={handleSubmit} />
       <TextLink label={t('signIn.useAnotherAccount')} onPress={() => dispatch(signOut())} />
     </SignInLayout>
   )

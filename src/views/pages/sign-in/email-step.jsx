@@ -12,6 +12,7 @@ import { SPACING, useTheme } from '#styles/index.js'
 import { Button, ErrorText, Text, TextField, TextLink } from '#views/components/index.js'
 import { LegalLinks } from '#views/components/links/legal-links.jsx'
 import { useDelayedFlag } from '#views/hooks/use-delayed-flag.js'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { useOperation } from '#views/hooks/use-operation.js'
 import { useServices } from '#views/hooks/use-services.js'
 
@@ -29,10 +30,10 @@ function EmailForm ({ text, onChangeText }) {
     setError(null)
   }
 
-  async function sendEmail (email) {
+  const sendEmail = useDoublePressGuard(async email => {
     const { errorCode } = await runOperation(email)
     if (errorCode) setError({ code: errorCode, message: t(getErrorMessageKeys(errorCode)) })
-  }
+  })
 
   function handleSubmit () {
     const link = parseLink(text)
@@ -63,8 +64,7 @@ function EmailForm ({ text, onChangeText }) {
         onSubmitEditing={handleSubmit}
       />
       <Button
-        // A corrected address can be submitted at once, without counting as a double press.
-        key={error?.message}
+        isRepeatable
         variant='accent'
         label={t(error?.code === 'offline' ? 'common.retry' : 'signIn.sendEmail')}
         isBusy={isPending}

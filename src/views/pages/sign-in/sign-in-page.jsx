@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux'
 import { selectExpiredEmail } from '#core/session/index.js'
 import { selectRecipientEmail } from '#core/sign-in/index.js'
 import { PasteLinkSheet } from '#views/components/links/paste-link-sheet.jsx'
-import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
 import { CodeStep } from './code-step.jsx'
 import { EmailStep } from './email-step.jsx'
@@ -16,7 +15,6 @@ export function SignInPage () {
   const recipientEmail = useSelector(selectRecipientEmail)
   const [emailText, setEmailText] = useState(expiredEmail ?? '')
   const [isPasteSheetVisible, setIsPasteSheetVisible] = useState(false)
-  useAnnouncement(recipientEmail && t('signIn.checkEmail'))
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -6,9 +6,9 @@ import { manageSubscriptions } from '#core/billing/index.js'
 import { SETTINGS_PATH, getSeatCodePath, pushPage } from '#core/navigation/index.js'
 import { selectLargestOwnTakes } from '#core/quota/index.js'
 import { deleteTakeWithUndo } from '#core/takes/index.js'
-import { DOUBLE_PRESS_INTERVAL_MS } from '#views/components/buttons/touchable.jsx'
 import { ActionSheet, EmptyState, IconButton, List } from '#views/components/index.js'
 import { usePullToRefresh } from '#views/components/library/use-pull-to-refresh.js'
+import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { PageHeader, PageLayout } from '#views/layouts/index.js'
 
 import { OwnTakeRow, OwnTakeSheets } from './own-take.jsx'
@@ -62,25 +62,17 @@ function StorageMenu () {
   )
 }
 
-/** The next row moves under the finger, so a double press would delete that take too. */
-function useTakeDeletion () {
-  const dispatch = useDispatch()
-  const lastDeletionMsRef = useRef(-Infinity)
-
-  return useCallback(({ id, albumId, name }) => {
-    if (performance.now() - lastDeletionMsRef.current < DOUBLE_PRESS_INTERVAL_MS) return
-    lastDeletionMsRef.current = performance.now()
-    dispatch(deleteTakeWithUndo({ albumId, takeId: id, title: name }))
-  }, [dispatch])
-}
-
 export function StoragePage ({ areTakesFirst = false }) {
   const { t } = useTranslation()
+  const dispatch = useDispatch()
   const takes = useSelector(selectLargestOwnTakes)
   const refreshProps = usePullToRefresh()
-  const deleteTake = useTakeDeletion()
   const [sheet, setSheet] = useState({})
 
+  // The next row moves under the finger, so a double press would delete that take too.
+  const deleteTake = useDoublePressGuard(({ id, albumId, name }) => {
+    dispatch(deleteTakeWithUndo({ albumId, takeId: id, title: name }))
+  })
   const openMenu = useCallback(take => setSheet({ take, name: 'menu' }), [])
   const renderItem = useCallback(
     ({ item }) => <OwnTakeRow take={item} onOpenMenu={openMenu} onDelete={deleteTake} />,
