@@ -6,15 +6,18 @@ import { buildAppLink } from '@takesheet/common/links.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import { buildBextChunk } from '#test/helpers/audio-files/metadata.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
-import { getPageButton, getSheetButton, getTrackRow } from '#test/helpers/e2e/library.js'
+import {
+  getAlbumItem, getPageButton, getSheetButton, getTrackRow
+} from '#test/helpers/e2e/library.js'
 import {
   createReadyTake, createUserWithTrack, getSnapshot, uploadTake, waitUntil
 } from '#test/helpers/server/index.js'
 
 const harness = await setUpHarness()
 
-async function openTrack ({ user, track }) {
+async function openTrack ({ user, album, track }) {
   const phone = await harness.openDevice({ user })
+  await getAlbumItem(phone, album.title).waitFor()
   await phone.openLink(buildAppLink('tracks', track.id))
   await getPageButton(phone, 'Record take').waitFor()
   return phone

@@ -2,11 +2,12 @@ import { parseLink } from '@takesheet/common/links.js'
 import { all, call, put, select, takeLatest } from 'redux-saga/effects'
 
 import { getErrorCode } from '#core/api/index.js'
+import { retryRequests } from '#core/device/index.js'
 import { selectAlbum, selectTake, selectTrack } from '#core/library/index.js'
 import { syncLibrary } from '#core/library/sagas.js'
 import {
-  LIBRARY_PATH, PENDING_PATH, getAlbumPath, getInvitePath, getSeatCodePath, getTrackStack,
-  resetStack
+  LIBRARY_PATH, PENDING_PATH, getAlbumPath, getInvitePath, getSeatCodePath, getTrackPath,
+  getTrackStack, resetStack
 } from '#core/navigation/index.js'
 import { playAlbum, showTake } from '#core/player/index.js'
 import { selectPreference, setPreferences } from '#core/preferences/index.js'
@@ -15,6 +16,7 @@ import { openRecorder, selectIsRecorderBusy } from '#core/recorder/index.js'
 import { activateSession, selectSessionStatus } from '#core/session/index.js'
 import { signInWithCode } from '#core/sign-in/index.js'
 import { showErrorToast, showToast } from '#core/toasts/index.js'
+import { callWithToast } from '#core/toasts/sagas.js'
 import { getService, waitForState, watchEvents } from '#core/utils/saga-effects.js'
 
 import { openLink } from './actions.js'
@@ -22,32 +24,36 @@ import { openLink } from './actions.js'
 // These links outlast sign-in and a restart, in the `pendingLink` preference.
 const STORED_LINK_TYPES = ['invite', 'seat']
 
-/** Returns the entity, after a sync if it is new to this device. Reports a missing one. */
-function * findLinkedEntity (selectEntity, id) {
+/** The page shows a loading, error or gone state for an album that is not stored. */
+function * openAlbumLink ({ id, parameters }) {
+  const album = yield select(selectAlbum, id)
+  if (!album) yield put(retryRequests())
+  yield put(resetStack([LIBRARY_PATH, getAlbumPath(id)]))
+  if (album && parameters.action === 'play') yield put(playAlbum({ albumId: id }))
+}
+
+/** The album of a track that is not stored is unknown, so Back leads to the library. */
+function * openTrackLink ({ id }) {
+  const track = yield select(selectTrack, id)
+  if (!track) yield put(retryRequests())
+  yield put(resetStack(track ? getTrackStack(track) : [LIBRARY_PATH, getTrackPath(id)]))
+}
+
+/** Returns a take that is new to this device, after a sync. Reports a missing one. */
+function * fetchLinkedTake (takeId) {
   try {
-    if (!(yield select(selectEntity, id))) yield call(syncLibrary)
+    yield call(callWithToast, 'track.openingTake', syncLibrary)
   } catch (error) {
     yield put(showErrorToast(getErrorCode(error)))
     return undefined
   }
-  const entity = yield select(selectEntity, id)
-  if (!entity) yield put(showErrorToast('not_found'))
-  return entity
-}
-
-function * openAlbumLink ({ id, parameters }) {
-  if (!(yield call(findLinkedEntity, selectAlbum, id))) return
-  yield put(resetStack([LIBRARY_PATH, getAlbumPath(id)]))
-  if (parameters.action === 'play') yield put(playAlbum({ albumId: id }))
-}
-
-function * openTrackLink ({ id }) {
-  const track = yield call(findLinkedEntity, selectTrack, id)
-  if (track) yield put(resetStack(getTrackStack(track)))
+  const take = yield select(selectTake, takeId)
+  if (!take) yield put(showErrorToast('not_found'))
+  return take
 }
 
 function * openTakeLink ({ id, parameters }) {
-  const take = yield call(findLinkedEntity, selectTake, id)
+  const take = (yield select(selectTake, id)) ?? (yield call(fetchLinkedTake, id))
   if (!take) return
   yield put(resetStack(getTrackStack({ id: take.trackId, albumId: take.albumId })))
   yield put(showTake({ takeId: id, positionMs: Number(parameters.atMs) || 0 }))

@@ -1,23 +1,13 @@
-import { call, getContext, put, race, select, take as takeAction } from 'redux-saga/effects'
+import { call, getContext, race, select, take as takeAction } from 'redux-saga/effects'
 
 import { downloadFile } from '#core/api/sagas.js'
 import { callSystemDialog } from '#core/device/system-dialog.js'
 import { selectIsTakeCached } from '#core/downloads/index.js'
 import { selectTrack } from '#core/library/index.js'
-import { dismissToast, showToast } from '#core/toasts/index.js'
+import { callWithToast } from '#core/toasts/sagas.js'
 import { selectUploadRecord } from '#core/uploads/index.js'
 
 import { exportTake } from './actions.js'
-
-function * downloadWithToast (download) {
-  const toastAction = showToast({ messageKey: 'track.preparingExport', isPersistent: true })
-  yield put(toastAction)
-  try {
-    yield call(downloadFile, download)
-  } finally {
-    yield put(dismissToast(toastAction.payload.id))
-  }
-}
 
 /** Returns `{ path, extension }`, preferring a file that is already on the device. */
 function * getExportFile (take, format) {
@@ -31,7 +21,8 @@ function * getExportFile (take, format) {
   }
 
   const filePath = storage.paths.exportPath
-  yield call(downloadWithToast, { path: `/takes/${take.id}/export?format=${format}`, filePath })
+  const path = `/takes/${take.id}/export?format=${format}`
+  yield call(callWithToast, 'track.preparingExport', downloadFile, { path, filePath })
   return { path: filePath, extension: format === 'aac' ? 'm4a' : take.sourceExtension ?? 'bin' }
 }
 

@@ -18,7 +18,9 @@ export function MissingTrack ({ wasLoaded, albumId }) {
   const isGone = useSelector(selectIsLibraryCurrent) || wasLoaded
   const errorCode = useSelector(selectSyncErrorCode)
 
-  if (!isGone && errorCode) return <SyncErrorState errorCode={errorCode} />
+  if (!isGone && errorCode) {
+    return <SyncErrorState errorCode={errorCode} title={t('track.errorTitle')} />
+  }
   if (!isGone) {
     return (
       <Skeleton style={styles.skeleton}>
