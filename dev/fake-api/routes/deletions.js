@@ -5,10 +5,10 @@ import { updateTrack } from '#core/tracks/mutations.js'
 import { ApiError } from '#server/http/api-error.js'
 import { assertUploader } from '#server/takes/access.js'
 
-import { buildAlbum } from '../entities.js'
+import { buildAlbum, buildTake } from '../entities.js'
 import { eraseTake } from '../erase-take.js'
 import {
-  findMember, getAccess, getMemberAlbum, getMemberTake, getMemberTrack, listMemberIds
+  getAccess, getMemberAlbum, getMemberTake, getMemberTrack, listMemberIds
 } from '../membership.js'
 import { canRestoreRow, deleteRow, isTake, listRowGroup, restoreRow } from '../soft-delete.js'
 import { applyEdit } from '../state.js'
@@ -29,7 +29,6 @@ function isListed (context, { row, parent }, userId) {
 
 function listDeletedItems (context, album, userId) {
   const { tracksById, takesById } = album
-  const memberAlbum = findMember(album, userId) && album
   const entries = [
     { type: 'album', row: album },
     ...Object.values(tracksById).map(row => ({ type: 'track', row, parent: album })),
@@ -42,8 +41,8 @@ function listDeletedItems (context, album, userId) {
       id: row.id,
       title: row.title ?? row.name,
       albumId: album.id,
-      albumTitle: memberAlbum?.title ?? null,
-      trackTitle: memberAlbum?.tracksById[row.trackId ?? row.id]?.title ?? null,
+      albumTitle: album.title,
+      trackTitle: tracksById[row.trackId ?? row.id]?.title ?? null,
       sourceExtension: row.sourceExtension ?? null,
       takeCount: takes.length,
       durationMs: sumDurations(takes),
@@ -99,7 +98,7 @@ export default async function registerDeletionRoutes (server) {
 
   server.post('/takes/:id/restore', async request => {
     const take = getMemberTake(context, getDeletionAccess(request))
-    return { revisions: restoreRow(context, take, request.userId) }
+    return { ...buildTake(context, take.id), revisions: restoreRow(context, take, request.userId) }
   })
 
   server.post('/takes/:id/erase', async request => {

@@ -7,8 +7,9 @@ import { publishAlbumChange } from '../events.js'
 import { getAccess, getMemberTake, getMemberTrack } from '../membership.js'
 import { applyEdit, listOwnTakes } from '../state.js'
 
-function buildOwnTake ({ id, albumId, name, status, sourceExtension, recordedAt, durationMs }) {
-  return { id, albumId, name, status, sourceExtension, recordedAt, durationMs }
+function buildOwnTake (context, { id, albumId, trackId }) {
+  const { title: albumTitle, tracksById } = context.albumsById[albumId]
+  return { ...buildTake(context, id), albumTitle, trackTitle: tracksById[trackId].title }
 }
 
 export default async function registerTakeRoutes (server) {
@@ -45,6 +46,6 @@ export default async function registerTakeRoutes (server) {
     takes: listOwnTakes(context, userId)
       .filter(take => !context.deletionsById.has(take.id))
       .sort((first, second) => second.durationMs - first.durationMs)
-      .map(buildOwnTake)
+      .map(take => buildOwnTake(context, take))
   }))
 }

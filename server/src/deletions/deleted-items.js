@@ -1,7 +1,6 @@
 // "Recently deleted" lists what the user deleted, except rows that went with a listed ancestor, and
 // the user's own takes that someone else deleted. An unfinished upload is left out, because the
-// phone that holds its file lists it. `can_restore` mirrors the rules in restore.js. Only a member
-// gets the album's and the track's titles.
+// phone that holds its file lists it. `can_restore` mirrors the rules in restore.js.
 const DELETED_ITEMS_QUERY = `
   with own_deletions as (
     select id from deletions where deleted_by = :userId
@@ -16,7 +15,7 @@ const DELETED_ITEMS_QUERY = `
     where deletion_id in (table own_deletions) and album_id in (select id from restorable_albums)
     union select id from takes where uploader_id = :userId and deletion_id is not null
   ), items as (
-    select 'album' as type, albums.id, title, albums.id as album_id, null::uuid as track_id,
+    select 'album' as type, albums.id, title, albums.id as album_id, null as track_title,
       deletion_id, totals.*, false as can_erase, true as can_restore
     from restorable_albums as albums
     cross join lateral (
@@ -26,7 +25,7 @@ const DELETED_ITEMS_QUERY = `
     where deletion_id is not null
 
     union all
-    select 'track', tracks.id, tracks.title, album_id, tracks.id,
+    select 'track', tracks.id, tracks.title, album_id, tracks.title,
       tracks.deletion_id, totals.*, false, true
     from restorable_tracks as tracks
     join albums on albums.id = album_id and albums.deletion_id is distinct from tracks.deletion_id
@@ -36,19 +35,16 @@ const DELETED_ITEMS_QUERY = `
     ) as totals
 
     union all
-    select 'take', takes.id, name, takes.album_id, track_id,
+    select 'take', takes.id, name, takes.album_id, tracks.title,
       takes.deletion_id, 1, duration_ms, uploader_id = :userId,
       albums.deletion_id is null or albums.id in (select id from restorable_albums)
-    from takes join albums on albums.id = takes.album_id
+    from takes join tracks on tracks.id = track_id join albums on albums.id = takes.album_id
     where takes.id in (table candidate_take_ids) and received_bytes = source_byte_count
       and (track_id, takes.deletion_id) not in (select id, deletion_id from restorable_tracks)
   )
-  select items.*, albums.title as album_title, tracks.title as track_title, deleted_at,
-    source_extension
+  select items.*, albums.title as album_title, deleted_at, source_extension
   from items
-  left join memberships on memberships.album_id = items.album_id and user_id = :userId
-  left join albums on albums.id = memberships.album_id
-  left join tracks on tracks.id = items.track_id and tracks.album_id = memberships.album_id
+  join albums on albums.id = items.album_id
   left join takes on type = 'take' and takes.id = items.id
   join deletions on deletions.id = items.deletion_id
   order by deleted_at desc, items.title, items.id

@@ -4,12 +4,13 @@ import { findAlbum } from '../albums/queries.js'
 import { getAlbumResponse } from '../albums/service.js'
 import { createNotFoundError } from '../http/api-error.js'
 import { assertAlbumCapacity } from '../members/add-member.js'
+import { redactFormerAlbums } from '../members/redaction.js'
 import { getUsage } from '../quota/queries.js'
 import { createQuotaError } from '../quota/service.js'
 import { getCurrentRevisions, publishAlbumChange, publishUserChanges } from '../realtime/events.js'
 import { lockMemberTake } from '../takes/access.js'
 import { findTake } from '../takes/queries.js'
-import { assertTakeCount } from '../takes/service.js'
+import { assertTakeCount, getTakeResponse } from '../takes/service.js'
 import { lockMemberTrack } from '../tracks/access.js'
 import { findTrack } from '../tracks/queries.js'
 import { assertTrackCount } from '../tracks/service.js'
@@ -90,6 +91,9 @@ export function restoreTake (context, { takeId, userId }) {
     const target = await lockMemberTake(transaction, {
       takeId, userId, allowsDeleted: true, allowsUploader: true
     })
-    return { revisions: await restoreTarget(context, transaction, target, userId) }
+    const revisions = await restoreTarget(context, transaction, target, userId)
+    const response = await getTakeResponse(transaction, takeId, revisions)
+    const [redactedResponse] = await redactFormerAlbums(transaction, userId, [response])
+    return redactedResponse
   })
 }

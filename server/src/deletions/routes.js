@@ -1,4 +1,5 @@
 import { getAlbumAccess } from '../albums/access.js'
+import { redactFormerAlbums } from '../members/redaction.js'
 import { getTakeAccess } from '../takes/access.js'
 import { getTrackAccess } from '../tracks/access.js'
 import { listDeletedItems } from './deleted-items.js'
@@ -14,7 +15,8 @@ export default async function registerDeletionRoutes (server) {
   const { context } = server
 
   server.get('/me/deleted', { schema: listDeletedItemsSchema }, async ({ userId }) => {
-    return { items: await listDeletedItems(context.database, userId) }
+    const items = await listDeletedItems(context.database, userId)
+    return { items: await redactFormerAlbums(context.database, userId, items) }
   })
 
   server.delete('/albums/:id', { schema: deleteAlbumSchema }, request => {

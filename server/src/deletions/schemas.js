@@ -15,8 +15,7 @@ export const deleteTrackSchema = buildRouteSchema('Delete a track, restorable fo
 export const deleteTakeSchema = buildRouteSchema('Delete a take, restorable for 30 days')
 export const restoreAlbumSchema = buildRouteSchema('Restore an album', albumProperties)
 export const restoreTrackSchema = buildRouteSchema('Restore a track', trackProperties)
-// The response omits the take, whose comment fields are not for an uploader who has left its album.
-export const restoreTakeSchema = buildRouteSchema('Restore a take and its track')
+export const restoreTakeSchema = buildRouteSchema('Restore a take and its track', takeProperties)
 export const eraseTakeSchema = buildRouteSchema("Erase one's own take and its files for good")
 
 export const listDeletedItemsSchema = {

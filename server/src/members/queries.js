@@ -22,3 +22,8 @@ export function insertMembership (database, { albumId, userId }) {
 export function deleteMembership (database, { albumId, userId }) {
   return database('memberships').where({ albumId, userId }).delete()
 }
+
+export async function listMemberAlbumIds (database, userId) {
+  const memberships = await database('memberships').where({ userId }).select('albumId')
+  return memberships.map(membership => membership.albumId)
+}

@@ -61,11 +61,18 @@ export function listSnapshotTakes (database, { albumId, userId }) {
 }
 
 export function listLongestOwnTakes (database, userId) {
-  return database('takes')
+  // The limit applies before the joins, so their cost does not grow with the user's take count.
+  const takeIds = database('takes')
     .where({ uploaderId: userId, deletionId: null })
     .orderByRaw('duration_ms desc, id')
     .limit(MAX_OWN_TAKE_COUNT)
-    .select(TAKE_COLUMNS)
+    .select('id')
+  return selectTakeEntities(database)
+    .join('tracks', 'tracks.id', 'takes.trackId')
+    .join('albums', 'albums.id', 'takes.albumId')
+    .whereIn('takes.id', takeIds)
+    .orderByRaw('takes.duration_ms desc, takes.id')
+    .select('albums.title as albumTitle', 'tracks.title as trackTitle')
 }
 
 export function countTakes (database, trackId) {

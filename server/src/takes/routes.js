@@ -1,3 +1,4 @@
+import { redactFormerAlbums } from '../members/redaction.js'
 import { getTakeAccess } from './access.js'
 import { listLongestOwnTakes } from './queries.js'
 import {
@@ -25,6 +26,7 @@ export default async function registerTakeRoutes (server) {
   })
 
   server.get('/me/takes', { schema: listOwnTakesSchema }, async ({ userId }) => {
-    return { takes: await listLongestOwnTakes(context.database, userId) }
+    const takes = await listLongestOwnTakes(context.database, userId)
+    return { takes: await redactFormerAlbums(context.database, userId, takes) }
   })
 }

@@ -94,18 +94,15 @@ export const moveTakeSchema = {
   response: takeResponses
 }
 
-// A former member receives these fields too, so they reveal no titles and no comments.
-const ownTakeSchema = buildObjectSchema({
-  id: uuidSchema,
-  albumId: uuidSchema,
-  name: takeProperties.name,
-  status: takeProperties.status,
-  sourceExtension: takeProperties.sourceExtension,
-  recordedAt: timestampSchema,
-  durationMs: integerSchema
-})
-
 export const listOwnTakesSchema = {
   summary: "List the caller's 100 longest takes, also in albums that the caller has left",
-  response: { 200: buildObjectSchema({ takes: buildArraySchema(ownTakeSchema) }) }
+  response: {
+    200: buildObjectSchema({
+      takes: buildArraySchema(buildObjectSchema({
+        ...takeProperties,
+        albumTitle: buildNullableSchema(stringSchema),
+        trackTitle: buildNullableSchema(stringSchema)
+      }))
+    })
+  }
 }
