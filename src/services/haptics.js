@@ -1,10 +1,12 @@
 import HapticFeedback from 'react-native-haptic-feedback'
 
 const FEEDBACK_BY_TYPE = {
+  // A value or a dragged item has moved by one step.
   selection: 'selection',
+  // A long press has started a drag, or a beat was tapped.
   impact: 'impactMedium',
-  success: 'notificationSuccess',
-  warning: 'notificationWarning'
+  // A take was kept.
+  success: 'notificationSuccess'
 }
 
 export function createHaptics () {

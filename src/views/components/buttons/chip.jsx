@@ -15,6 +15,7 @@ export function Chip ({ label, icon, isSelected = false, style, ...touchableProp
       role='radio'
       aria-label={label}
       aria-checked={isSelected}
+      feedback={isSelected ? 'fade' : 'highlight'}
       hitSlop={getHitSlop(SIZES.smallControl)}
       style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}

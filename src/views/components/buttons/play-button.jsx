@@ -41,6 +41,7 @@ export function PlayButton ({
       isRepeatable
       aria-label={label ?? (isPlaying ? t('common.pause') : t('common.play'))}
       aria-busy={isBusy}
+      feedback={tokens.fill ? 'fade' : 'highlight'}
       hitSlop={getHitSlop(size)}
       style={[styles.button, circleStyle, style]}
       {...touchableProps}

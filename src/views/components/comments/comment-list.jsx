@@ -1,4 +1,5 @@
 import { memo, useCallback, useEffect, useImperativeHandle, useRef } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
 import { selectMutations } from '#core/queue/index.js'
@@ -31,6 +32,7 @@ export const CommentList = memo(function CommentList ({
   const listRef = useRef(null)
   const sheetsRef = useRef(null)
   const autoScrollEndMsRef = useRef(0)
+  const isMotionReduced = useReducedMotion()
   const items = useSelector(state => selectCommentItems(state, take.id))
   const userId = useSelector(selectUserId)
   const postedCommentId = useSelector(selectLastPostedCommentId)
@@ -40,11 +42,11 @@ export const CommentList = memo(function CommentList ({
     const index = items.findIndex(item => item.id === commentId)
     if (index === -1) return
     autoScrollEndMsRef.current = Date.now() + AUTO_SCROLL_DURATION_MS
-    await listRef.current.scrollToIndex({ index, animated: true })
+    await listRef.current.scrollToIndex({ index, animated: !isMotionReduced })
     // FlashList stops short of the bottom padding, which leaves the last rows under the home bar.
     const layout = listRef.current?.getLayout(index)
-    if (layout) listRef.current.scrollToOffset({ offset: layout.y, animated: true })
-  }, [items])
+    if (layout) listRef.current.scrollToOffset({ offset: layout.y, animated: !isMotionReduced })
+  }, [isMotionReduced, items])
 
   useImperativeHandle(ref, () => ({ scrollToComment }), [scrollToComment])
 

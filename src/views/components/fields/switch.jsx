@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
-import { BORDER_WIDTH, FADE_TIMING, useStyles } from '#styles/index.js'
+import { BORDER_WIDTH, MOVE_TIMING, useStyles } from '#styles/index.js'
 import { Icon } from '../text/icon.jsx'
 
 const THUMB_SIZE = 20
@@ -10,7 +10,7 @@ const THUMB_MARGIN = 2
 export function Switch ({ isOn }) {
   const styles = useStyles(createStyles)
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_SIZE : 0, FADE_TIMING) }]
+    transform: [{ translateX: withTiming(isOn ? THUMB_SIZE : 0, MOVE_TIMING) }]
   }))
 
   return (

@@ -26,6 +26,7 @@ export function ShareAlbumButton ({
     <Touchable
       aria-label={t('library.shareAlbum', { title: album.title })}
       aria-busy={isSharing}
+      feedback={isOnCover ? 'fade' : 'highlight'}
       onPress={startSharing}
       style={[styles.centred, styles.button, style]}
     >

@@ -2,12 +2,12 @@ import { createContext, useContext, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
-import { FADE_DURATION_MS } from '#styles/index.js'
+import { MOVE_DURATION_MS } from '#styles/index.js'
 import { getCellShift } from './reorder-geometry.js'
 
 // A Reanimated transition follows React's styles, so on a drop the shift is removed in the same
 // commit that reorders the cells. A shared value would be reset one frame apart from it.
-const SHIFT_TRANSITION = { transitionProperty: 'transform', transitionDuration: FADE_DURATION_MS }
+const SHIFT_TRANSITION = { transitionProperty: 'transform', transitionDuration: MOVE_DURATION_MS }
 
 export const ReorderContext = createContext(null)
 

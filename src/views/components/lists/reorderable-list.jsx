@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector, GestureStateManager, usePanGesture } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { PAGE_MARGIN, useStyles } from '#styles/index.js'
+import { LONG_PRESS_DURATION_MS, PAGE_MARGIN, useStyles } from '#styles/index.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
 import { PressLock } from '../buttons/touchable.jsx'
@@ -13,7 +13,6 @@ import { moveItem } from './reorder-geometry.js'
 import { ReorderableCell, ReorderContext } from './reorderable-cell.jsx'
 import { useDragReorder } from './use-drag-reorder.js'
 
-const LONG_PRESS_DURATION_MS = 350
 // The list and each cell add half a margin, so the outer margins equal the gaps.
 const GRID_PADDING = PAGE_MARGIN / 2
 

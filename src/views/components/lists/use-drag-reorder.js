@@ -3,7 +3,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useSharedValue, withTiming } from 'react-native-reanimated'
 import { clampNumber } from '@takesheet/common/numbers.js'
-import { FADE_DURATION_MS, FADE_TIMING } from '#styles/index.js'
+import { MOVE_DURATION_MS, MOVE_TIMING } from '#styles/index.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { findCellIndex, findNearestCellIndex, getAutoScrollVelocity } from './reorder-geometry.js'
 
@@ -115,10 +115,10 @@ export function useDragReorder ({ listRef, items, horizontalPadding, bottomInset
     const scrollDistance = scrollOffsetRef.current - startScrollOffset
     const dropY = layouts[toIndex].y - layouts[fromIndex].y - scrollDistance
     changeDrag({ ...dragRef.current, toIndex, isReleased: true })
-    translationX.set(withTiming(layouts[toIndex].x - layouts[fromIndex].x, FADE_TIMING))
-    translationY.set(withTiming(dropY, FADE_TIMING))
+    translationX.set(withTiming(layouts[toIndex].x - layouts[fromIndex].x, MOVE_TIMING))
+    translationY.set(withTiming(dropY, MOVE_TIMING))
     // The drag outlasts the touch even when nothing moves, so that the release is not a press.
-    setTimeout(finishDrag, FADE_DURATION_MS)
+    setTimeout(finishDrag, MOVE_DURATION_MS)
   }
 
   useAnimationFrames(drag !== null, elapsedMs => {

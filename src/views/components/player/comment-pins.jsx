@@ -58,10 +58,12 @@ function Pin ({ albumId, group, isCovered, onPress }) {
       aria-label={label}
       hitSlop={PIN_HIT_SLOP}
       onPress={onPress}
-      style={[styles.pin, { left: group.left }, isDone && styles.done, isCovered && styles.covered]}
+      style={[styles.pin, { left: group.left }, isCovered && styles.covered]}
     >
-      <View style={[styles.stem, { left: group.x - group.left }]} />
-      {count > 1 ? <CountTile count={count} /> : <MemberAvatar member={author} size={PIN_SIZE} />}
+      <View style={[StyleSheet.absoluteFill, isDone && styles.done]}>
+        <View style={[styles.stem, { left: group.x - group.left }]} />
+        {count > 1 ? <CountTile count={count} /> : <MemberAvatar member={author} size={PIN_SIZE} />}
+      </View>
     </Touchable>
   )
 }

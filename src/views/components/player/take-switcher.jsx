@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { memo, useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectTrackSummary } from '#core/library/index.js'
@@ -34,6 +35,7 @@ const TakeChip = memo(function TakeChip ({ take, isMain }) {
 export const TakeSwitcher = memo(function TakeSwitcher ({ trackId, takeId }) {
   const { t } = useTranslation()
   const listRef = useRef(null)
+  const isMotionReduced = useReducedMotion()
   const [isLoaded, setIsLoaded] = useState(false)
   const { takes, mainTake } = useSelector(state => selectTrackSummary(state, trackId))
   const selectedIndex = takes.findIndex(take => take.id === takeId)
@@ -41,8 +43,10 @@ export const TakeSwitcher = memo(function TakeSwitcher ({ trackId, takeId }) {
 
   useEffect(() => {
     if (!isLoaded) return
-    listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: true })
-  }, [isLoaded, selectedIndex])
+    listRef.current.scrollToIndex({
+      index: selectedIndex, viewPosition: 0.5, animated: !isMotionReduced
+    })
+  }, [isLoaded, isMotionReduced, selectedIndex])
 
   const renderChip = useCallback(
     ({ item }) => <TakeChip take={item} isMain={item.id === mainTakeId} />,

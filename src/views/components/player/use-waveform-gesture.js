@@ -9,12 +9,12 @@ import { useDispatch } from 'react-redux'
 import { createDraggedLoop } from '#audio/index.js'
 import { openComposer } from '#core/composer/index.js'
 import { finishScrub, scrubTo, seekTo, setLoopAt, startScrub } from '#core/player/index.js'
+import { LONG_PRESS_DURATION_MS } from '#styles/index.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 import { useThrottledCall } from './use-throttled-call.js'
 import { alignViewport, convertXToTime } from './viewport.js'
 
-const HOLD_DURATION_MS = 350
 const DOUBLE_TAP_DELAY_MS = 250
 const MAX_DOUBLE_TAP_DISTANCE = 32
 const DRAG_DISTANCE = 8
@@ -88,7 +88,7 @@ function useLoopGesture ({ scale, durationMs, canLoop, loopDrag }) {
   return usePanGesture({
     enabled: canLoop,
     maxPointers: 1,
-    activateAfterLongPress: HOLD_DURATION_MS,
+    activateAfterLongPress: LONG_PRESS_DURATION_MS,
     onActivate: event => {
       anchorX.set(event.x)
       dragLoopTo(event.x)

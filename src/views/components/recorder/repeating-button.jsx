@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 
+import { LONG_PRESS_DURATION_MS } from '#styles/index.js'
 import { IconButton } from '#views/components/index.js'
 
-const HOLD_DURATION_MS = 350
 const REPEAT_INTERVAL_MS = 70
 
 /** An IconButton that calls `onStep` for a press, and repeatedly while it is held. */
@@ -26,7 +26,7 @@ export function RepeatingButton ({ onStep, isDisabled, ...buttonProps }) {
       isRepeatable
       // The button stays enabled while it is held, so that it reports the release.
       isDisabled={isDisabled && !isHeld}
-      delayLongPress={HOLD_DURATION_MS}
+      delayLongPress={LONG_PRESS_DURATION_MS}
       onPress={onStep}
       onLongPress={handleLongPress}
       onPressOut={() => setIsHeld(false)}

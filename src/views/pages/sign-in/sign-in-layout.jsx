@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 
 import { SPACING } from '#styles/index.js'
 import { PageLayout, useBottomInset } from '#views/layouts/index.js'
@@ -16,13 +17,15 @@ const FIELD_AND_BUTTON_HEIGHT = 184
  */
 export function SignInLayout ({ notice, introduction, children }) {
   const paddingBottom = useBottomInset()
+  const isMotionReduced = useReducedMotion()
   const scrollViewRef = useRef(null)
   const [pageHeight, setPageHeight] = useState(Infinity)
   const [introductionHeight, setIntroductionHeight] = useState(0)
 
   function revealField ({ nativeEvent }) {
     const hiddenHeight = introductionHeight + FIELD_AND_BUTTON_HEIGHT - nativeEvent.layout.height
-    if (hiddenHeight > 0) scrollViewRef.current?.scrollTo({ y: introductionHeight + SPACING.sm })
+    const y = introductionHeight + SPACING.sm
+    if (hiddenHeight > 0) scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced })
   }
 
   return (
