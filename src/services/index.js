@@ -28,7 +28,7 @@ import { createIdentityService } from './identity'
 import { createIncomingSharesService } from './incoming-shares'
 import { PlatformSignInButton } from './platform-sign-in-button'
 
-/** Returns everything that App needs from the phone. docs/services.md lists the methods. */
+/** Returns everything that App needs from the phone. */
 export function createNativeServices () {
   const sessionEvents = createEmitter()
   const { streamPlayer, StreamPlayerHost } = createStreamPlayer(sessionEvents)

@@ -1,5 +1,5 @@
 export { Avatar, AvatarRow, getAvatarRowWidth } from './artwork/avatar.jsx'
-export { ColourMark } from './artwork/colour-mark.jsx'
+export { ColourMark, getColourName } from './artwork/colour-mark.jsx'
 export { Cover } from './artwork/cover.jsx'
 export { DarkSurface } from './artwork/dark-surface.jsx'
 export { Decoration } from './artwork/decoration.jsx'

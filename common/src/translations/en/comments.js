@@ -38,6 +38,7 @@ export default {
   placeholder: 'What do you hear?',
   replyPlaceholder: 'Write a reply',
   post: 'Post',
+  saved: 'Comment saved',
 
   returnedTitle: 'Your comment wasn’t posted',
   targetGone: 'Its take or thread was deleted, or you no longer have access.',

@@ -10,6 +10,7 @@ export default {
   castSettings: 'Cast settings',
 
   waveform: 'Playback position',
+  waveformHint: 'Adds a comment here',
   position: '{{position}} of {{duration}}',
   hint: 'Double-tap to comment · hold to loop',
   commentHint: 'Double-tap to comment',
@@ -18,6 +19,7 @@ export default {
   zoomOut: 'Zoom out',
 
   loop: 'Loop',
+  loopHint: 'Loops from here. Adjust its start and end on the waveform.',
   full: 'Full',
   loopRange: 'Loop {{start}} – {{end}}',
   fullLoop: 'Whole take loops',

@@ -38,6 +38,7 @@ export default {
   placeholder: '¿Qué oyes?',
   replyPlaceholder: 'Escribe una respuesta',
   post: 'Publicar',
+  saved: 'Comentario guardado',
 
   returnedTitle: 'Tu comentario no se ha publicado',
   targetGone: 'Su toma o su hilo se ha eliminado, o ya no tienes acceso.',

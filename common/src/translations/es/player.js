@@ -10,6 +10,7 @@ export default {
   castSettings: 'Ajustes de transmisión',
 
   waveform: 'Posición de reproducción',
+  waveformHint: 'Añade un comentario aquí',
   position: '{{position}} de {{duration}}',
   hint: 'Doble toque: comentar · mantén: bucle',
   commentHint: 'Toca dos veces para comentar',
@@ -18,6 +19,7 @@ export default {
   zoomOut: 'Alejar',
 
   loop: 'Bucle',
+  loopHint: 'Crea un bucle aquí. Ajusta su inicio y su final en la onda.',
   full: 'Todo',
   loopRange: 'Bucle {{start}} – {{end}}',
   fullLoop: 'Toda la toma en bucle',

@@ -38,6 +38,7 @@ export default {
   placeholder: 'Mida sa kuuled?',
   replyPlaceholder: 'Kirjuta vastus',
   post: 'Postita',
+  saved: 'Kommentaar on salvestatud',
 
   returnedTitle: 'Sinu kommentaari ei postitatud',
   targetGone: 'Selle võte või arutelu on kustutatud või sul pole enam ligipääsu.',

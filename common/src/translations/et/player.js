@@ -10,6 +10,7 @@ export default {
   castSettings: 'Ülekande seaded',
 
   waveform: 'Esituskoht',
+  waveformHint: 'Lisab siia kommentaari',
   position: '{{position}}, kogupikkus {{duration}}',
   hint: 'Topeltpuude: kommentaar · hoia: kordus',
   commentHint: 'Kommenteerimiseks topeltpuuduta',
@@ -18,6 +19,7 @@ export default {
   zoomOut: 'Vähenda',
 
   loop: 'Kordus',
+  loopHint: 'Alustab kordust siit. Algust ja lõppu saad muuta helilainel.',
   full: 'Terve',
   loopRange: 'Kordus {{start}} – {{end}}',
   fullLoop: 'Terve võte kordub',

@@ -100,6 +100,7 @@ export function CommentComposer () {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
+  const { screenReader } = useServices()
   const draft = useSelector(selectOpenCommentDraft)
   const title = useComposerTitle(draft)
   const { atMs, body, parentId, commentId } = draft
@@ -107,6 +108,11 @@ export function CommentComposer () {
   const isTooLong = length > MAX_COMMENT_LENGTH
   const handleClose = () => dispatch(closeComposer())
   useBackInterceptor(handleClose)
+
+  function handleSubmit () {
+    dispatch(submitComposer())
+    screenReader.announceMessage(t('comments.saved'))
+  }
 
   return (
     <View testID='composer' style={styles.composer}>
@@ -128,6 +134,7 @@ export function CommentComposer () {
           autoFocus
           isLabelHidden
           label={t('comments.ownTitle')}
+          accessibilityHint={`${title} ${formatDuration(atMs)}`}
           placeholder={parentId ? t('comments.replyPlaceholder') : t('comments.placeholder')}
           value={body}
           minLineCount={2}
@@ -139,7 +146,7 @@ export function CommentComposer () {
           variant='accent'
           label={commentId ? t('common.save') : t('comments.post')}
           isDisabled={length === 0 || isTooLong}
-          onPress={() => dispatch(submitComposer())}
+          onPress={handleSubmit}
           style={styles.submit}
         />
       </View>

@@ -31,6 +31,8 @@ export const CommentsHeader = memo(function CommentsHeader ({ takeId, isBesideRe
   const buttonProps = {
     icon: 'comment-plus-outline',
     label: t('comments.comment'),
+    // The header returns when the composer closes.
+    hasAutoFocus: true,
     onPress: () => dispatch(openComposer({ takeId }))
   }
 

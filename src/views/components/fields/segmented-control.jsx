@@ -15,6 +15,8 @@ export function SegmentedControl ({ label, options, value, onChange, isDisabled,
         isRepeatable
         role='radio'
         aria-checked={isSelected}
+        // VoiceOver does not speak the label of a group.
+        accessibilityHint={label}
         isDisabled={isDisabled}
         feedback={isSelected ? 'fade' : 'highlight'}
         onPress={() => onChange(option.value)}

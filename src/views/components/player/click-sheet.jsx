@@ -70,11 +70,11 @@ export function ClickSheet ({ take, positionMs, ...sheetProps }) {
   return (
     <Sheet title={t('player.clickSettings')} {...sheetProps}>
       <View style={styles.section}>
-        <Text aria-hidden variant='label' colour='textMuted'>{t('player.clickVolume')}</Text>
+        <Text variant='label' colour='textMuted'>{t('player.clickVolume')}</Text>
         <VolumeStepper />
       </View>
       <View style={styles.section}>
-        <Text aria-hidden variant='label' colour='textMuted'>{t('player.beatRate')}</Text>
+        <Text variant='label' colour='textMuted'>{t('player.beatRate')}</Text>
         <SegmentedControl
           label={t('player.beatRate')}
           options={rateOptions}

@@ -14,6 +14,7 @@ import { BORDER_WIDTH, SIZES, useStyles } from '#styles/index.js'
 
 import { getAdjustableProps } from './adjustable-props.js'
 import { formatPosition } from './format-position.js'
+import { SKIP_DISTANCE_MS } from './transport-controls.jsx'
 import { useThrottledCall } from './use-throttled-call.js'
 import { convertTimeToX, isInViewport } from './viewport.js'
 
@@ -28,7 +29,7 @@ const DRAG_DISTANCE = 2
 const LOOP_UPDATE_INTERVAL_MS = 100
 const ADJUST_STEP_MS = 500
 
-function LoopHandle ({ edge, scale, durationMs, loopDrag }) {
+function LoopHandle ({ edge, scale, durationMs, loopDrag, onStep }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
@@ -50,10 +51,10 @@ function LoopHandle ({ edge, scale, durationMs, loopDrag }) {
     onDeactivate: () => scheduleOnRN(commitLoop, draggedLoop.get() ?? loop)
   })
 
-  function handleAdjust (direction) {
-    const steppedMs = loop[edgeKey] + direction * ADJUST_STEP_MS
-    const timeMs = snapToBeat(grid ?? [], steppedMs, ADJUST_STEP_MS / 2)
+  function stepEdge (distanceMs) {
+    const timeMs = snapToBeat(grid ?? [], loop[edgeKey] + distanceMs, ADJUST_STEP_MS / 2)
     commitLoop(moveLoopEdge({ loop, edge, timeMs, durationMs }))
+    onStep()
   }
 
   const adjustableProps = getAdjustableProps({
@@ -61,7 +62,11 @@ function LoopHandle ({ edge, scale, durationMs, loopDrag }) {
     value: loop[edgeKey],
     maxValue: durationMs,
     valueText: formatPosition(loop[edgeKey]),
-    onAdjust: handleAdjust
+    actions: [
+      { label: t('player.skipBack'), onPress: () => stepEdge(-SKIP_DISTANCE_MS) },
+      { label: t('player.skipForward'), onPress: () => stepEdge(SKIP_DISTANCE_MS) }
+    ],
+    onAdjust: direction => stepEdge(direction * ADJUST_STEP_MS)
   })
 
   return (
@@ -95,7 +100,10 @@ function LoopEdge (props) {
   )
 }
 
-/** Shades the loop and shows its two handles. `loopDrag` comes from `useLoopDrag`. */
+/**
+ * Shades the loop and shows its two handles. `loopDrag` comes from `useLoopDrag`. `onStep` follows
+ * a screen reader's move of a handle, which loses the focus unless it stays on screen.
+ */
 export function LoopRegion (props) {
   const styles = useStyles(createStyles)
   const { scale, loopDrag: { shownLoop } } = props

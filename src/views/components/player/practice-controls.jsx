@@ -23,12 +23,14 @@ export const PracticeControls = memo(function PracticeControls () {
     {
       icon: 'arrow-expand-horizontal',
       label: t('player.loop'),
+      hint: t('player.loopHint'),
       isOn: loopMode === 'region',
       createAction: toggleLoop
     },
     {
       icon: 'repeat',
       label: t('player.full'),
+      hint: t('player.fullLoop'),
       isOn: loopMode === 'full',
       createAction: toggleFullLoop
     },
@@ -45,12 +47,13 @@ export const PracticeControls = memo(function PracticeControls () {
 
   return (
     <ButtonRow style={styles.row}>
-      {toggles.map(({ icon, label, isOn, createAction }) => (
+      {toggles.map(({ icon, label, hint, isOn, createAction }) => (
         <Button
           key={icon}
           isSmall
           icon={hasIcons ? icon : undefined}
           label={label}
+          accessibilityHint={hint}
           isSelected={isOn}
           isDisabled={!isReady}
           onPress={() => dispatch(createAction())}

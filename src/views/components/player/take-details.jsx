@@ -48,7 +48,7 @@ export const TakeDetails = memo(function TakeDetails ({ take, positionMs, isComp
   ]
 
   return (
-    <View style={styles.details}>
+    <View accessible style={styles.details}>
       {lines.map((line, index) => (
         <Text
           key={index}

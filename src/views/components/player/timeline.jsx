@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { formatDuration } from '@takesheet/common/time.js'
 
+import { openComposer } from '#core/composer/index.js'
 import { seekBy, selectDurationMs, setDownbeat } from '#core/player/index.js'
 import { PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
 import { Text, Waveform } from '#views/components/index.js'
@@ -29,17 +30,19 @@ import { convertTimeToX, isInViewport } from './viewport.js'
 const PLAYHEAD_WIDTH = 2
 
 /** The waveform's touch target. Only this component renders each second, for screen readers. */
-function PositionSlider ({ gesture, positionMs, durationMs, height }) {
+function PositionSlider ({ takeId, gesture, positionMs, durationMs, height }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const elapsedMs = useWholeSecondsMs(positionMs)
   const times = { position: formatDuration(elapsedMs), duration: formatDuration(durationMs) }
   const adjustableProps = getAdjustableProps({
     label: t('player.waveform'),
+    hint: t('player.waveformHint'),
     value: elapsedMs,
     maxValue: durationMs,
     valueText: t('player.position', times),
-    onAdjust: direction => dispatch(seekBy(direction * SKIP_DISTANCE_MS))
+    onAdjust: direction => dispatch(seekBy(direction * SKIP_DISTANCE_MS)),
+    onActivate: () => dispatch(openComposer({ takeId }))
   })
 
   return (
@@ -97,7 +100,7 @@ export function Timeline ({
   const dispatch = useDispatch()
   const durationMs = useSelector(selectDurationMs)
   const [width, handleLayout] = useLayoutWidth()
-  const { viewport, isZoomed, setViewport: onViewportChange, zoomToBeats } = zoom
+  const { viewport, isZoomed, setViewport: onViewportChange, zoomToBeats, revealLoop } = zoom
   const scale = useMemo(() => ({ ...viewport, width }), [viewport, width])
   const canLoop = take.status === 'ready'
 
@@ -126,9 +129,9 @@ export function Timeline ({
           style={styles.waveform}
         />
         {beatLayout && <BeatLines beatLayout={beatLayout} width={width} height={height} />}
-        <PositionSlider {...{ gesture, positionMs, durationMs, height }} />
+        <PositionSlider takeId={take.id} {...{ gesture, positionMs, durationMs, height }} />
         <Playhead scale={scale} positionMs={positionMs} />
-        <LoopRegion scale={scale} durationMs={durationMs} loopDrag={loopDrag} />
+        <LoopRegion {...{ scale, durationMs, loopDrag }} onStep={revealLoop} />
       </View>
       {beatLayout && <BarNumbers bars={beatLayout.bars} scale={scale} onTap={handleBarTap} />}
       <Collapsible isCollapsed={isCollapsed}>

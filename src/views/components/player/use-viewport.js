@@ -52,7 +52,7 @@ export function useViewport (positionMs) {
     })
   }, [durationMs, positionMs])
 
-  const revealLoop = useEffectEvent(() => {
+  function revealLoop () {
     const { startMs, endMs } = selectLoop(store.getState())
     setViewport(current => {
       const shown = clampViewport(current, durationMs)
@@ -60,14 +60,16 @@ export function useViewport (positionMs) {
       const loopSpanMs = Math.max(shown.spanMs, (endMs - startMs) * LOOP_MARGIN_RATIO)
       return alignViewport({ timeMs: (startMs + endMs) / 2, spanMs: loopSpanMs })
     })
-  })
+  }
+
+  const revealNewLoop = useEffectEvent(revealLoop)
 
   useEffect(() => {
     if (hasBeats) zoomToBeats(positionMs.get())
   }, [hasBeats, positionMs, zoomToBeats])
 
   useEffect(() => {
-    if (hasLoop) revealLoop()
+    if (hasLoop) revealNewLoop()
   }, [hasBeats, hasLoop])
 
   const revealPosition = useCallback(timeMs => {
@@ -81,5 +83,5 @@ export function useViewport (positionMs) {
     if (isSeek || isInViewport(viewport, previousMs)) scheduleOnRN(revealPosition, currentMs)
   })
 
-  return { viewport, isZoomed, setViewport, zoomAtPlayhead, zoomToBeats }
+  return { viewport, isZoomed, setViewport, zoomAtPlayhead, zoomToBeats, revealLoop }
 }

@@ -78,7 +78,8 @@ export function ListenBack ({ record }) {
     value: wholeSecondsMs / SECOND_MS,
     maxValue: durationMs / SECOND_MS,
     valueText: t('player.position', times),
-    onAdjust: direction => dispatch(seekBy(direction * SKIP_DISTANCE_MS))
+    onAdjust: direction => dispatch(seekBy(direction * SKIP_DISTANCE_MS)),
+    onActivate: () => dispatch(togglePlayback())
   })
 
   return (

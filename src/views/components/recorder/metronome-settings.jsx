@@ -36,7 +36,7 @@ export function MetronomeSettings () {
         style={styles.clickRow}
       />
       <View style={styles.countIn}>
-        <Text aria-hidden variant='label' colour='textMuted'>{t('recorder.countIn')}</Text>
+        <Text variant='label' colour='textMuted'>{t('recorder.countIn')}</Text>
         <SegmentedControl
           label={t('recorder.countIn')}
           options={countInOptions}

@@ -25,6 +25,7 @@ export function RecordButton ({ label, isCapturing, onPress }) {
   return (
     <Touchable
       aria-label={label}
+      hasAutoFocus={!isCapturing}
       onPress={onPress}
       style={[styles.ring, { width: size, height: size, borderRadius: size / 2 }]}
     >

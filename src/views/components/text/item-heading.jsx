@@ -36,7 +36,7 @@ export function ItemHeading ({ markColour = 'none', align, style, children }) {
       >
         {children}
       </MainHeading>
-      <ColourMark colour={markColour} size={MARK_SIZE} />
+      <ColourMark isSpoken colour={markColour} size={MARK_SIZE} />
     </View>
   )
 }

@@ -34,7 +34,7 @@ function AlbumTotals ({ album, summary }) {
   const { trackText, takeText, durationText } = formatAlbumTotals(t, summary)
 
   return (
-    <View style={styles.totals}>
+    <View accessible style={styles.totals}>
       <DetailLine parts={[trackText, takeText]} />
       <View style={styles.durationLine}>
         <Text variant='detail' colour='textMuted'>{durationText}</Text>

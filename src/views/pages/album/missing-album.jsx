@@ -10,6 +10,7 @@ import {
 } from '#views/components/index.js'
 import { PlaceholderScrollView } from '#views/components/library/placeholder-scroll-view.jsx'
 import { SyncErrorState } from '#views/components/library/sync-error-state.jsx'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useNavigation } from '#views/navigation/index.js'
 
 import { useCoverSize } from './use-cover-size.js'
@@ -39,6 +40,7 @@ export function MissingAlbum ({ wasLoaded }) {
   const isLibraryCurrent = useSelector(selectIsLibraryCurrent)
   const errorCode = useSelector(selectSyncErrorCode)
   const isGone = wasLoaded || isLibraryCurrent
+  useAnnouncement(isGone && t('album.goneTitle'))
   if (!isGone && !errorCode) return <AlbumSkeleton />
 
   const libraryButton = (

@@ -7,7 +7,7 @@ import { selectAlbumSummary } from '#core/library/index.js'
 import { getTrackPath } from '#core/navigation/index.js'
 import { selectCurrentTake } from '#core/player/index.js'
 import { deleteTrackWithUndo } from '#core/tracks/index.js'
-import { Badge, ColourMark, ListRow, SwipeableRow } from '#views/components/index.js'
+import { Badge, ColourMark, getColourName, ListRow, SwipeableRow } from '#views/components/index.js'
 import { CommentCount } from '#views/components/library/comment-count.jsx'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { usePendingText } from '#views/components/library/use-pending-text.js'
@@ -46,7 +46,7 @@ export const TrackRow = memo(function TrackRow ({
     newCount > 0 && t('track.new'),
     ...details,
     openCommentCount > 0 && t('common.openCommentCount', { count: openCommentCount }),
-    track.colour !== 'none' && t(`common.colours.${track.colour}`)
+    getColourName(t, track.colour)
   ]
   const swipeActions = [
     { icon: 'palette-outline', label: t('common.colour'), onPress: () => onColour(trackId) },

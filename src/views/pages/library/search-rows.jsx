@@ -6,11 +6,14 @@ import { selectAlbumsOfMember } from '#core/albums/index.js'
 import { selectAlbum, selectAlbumSummary } from '#core/library/index.js'
 import { getAlbumPath, getPersonPath, getTrackPath } from '#core/navigation/index.js'
 import { splitByMatches } from '#core/search/index.js'
-import { ColourMark, ListRow, ROW_AVATAR_SIZE, Text } from '#views/components/index.js'
+import {
+  ColourMark, getColourName, ListRow, ROW_AVATAR_SIZE, Text
+} from '#views/components/index.js'
 import { AlbumCover } from '#views/components/library/album-cover.jsx'
 import { formatAlbumTotals } from '#views/components/library/album-texts.js'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { MemberAvatar } from '#views/components/library/member-avatar.jsx'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useNavigation } from '#views/navigation/index.js'
 
 // A match near the end of a long title would be cut off from a single line.
@@ -23,14 +26,16 @@ function HighlightedText ({ text, words }) {
   )
 }
 
-function ResultRow ({ entry, words, details, path, ...rowProps }) {
+function ResultRow ({ entry, words, details, colour, path, ...rowProps }) {
+  const { t } = useTranslation()
   const { pushPage } = useNavigation()
   return (
     <ListRow
       hasChevron
-      aria-label={[entry.title, ...details].join(', ')}
+      aria-label={joinSpokenParts([entry.title, ...details, getColourName(t, colour)])}
       title={<HighlightedText text={entry.title} words={words} />}
       titleLineCount={MAX_TITLE_LINE_COUNT}
+      titleAccessory={<ColourMark colour={colour} />}
       onPress={() => pushPage(path)}
       {...rowProps}
     >
@@ -71,7 +76,7 @@ export function TrackResult ({ entry, words }) {
       words={words}
       details={[album.title, t('common.takeCount', { count: summary.takeCount })]}
       leading={<AlbumCover album={album} size={ROW_AVATAR_SIZE} />}
-      titleAccessory={<ColourMark colour={summary.track.colour} />}
+      colour={summary.track.colour}
       path={getTrackPath(entry.id)}
     />
   )

@@ -18,7 +18,9 @@ export function WaitingRow ({ icon, title, detail, statusText, fraction, action,
             )}
             <Text variant='detail' colour='textMuted'>{statusText}</Text>
             {fraction !== undefined && (
-              <ProgressBar fraction={fraction} label={statusText} style={styles.progressBar} />
+              <View aria-hidden style={styles.progressBar}>
+                <ProgressBar fraction={fraction} />
+              </View>
             )}
           </View>
         </View>

@@ -9,6 +9,7 @@ import {
   Button, EmptyState, Skeleton, SkeletonBlock, SkeletonRows
 } from '#views/components/index.js'
 import { SyncErrorState } from '#views/components/library/sync-error-state.jsx'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useNavigation } from '#views/navigation/index.js'
 
 /** Stands in for a track that is not in the library. Without `albumId`, its album is gone too. */
@@ -17,6 +18,7 @@ export function MissingTrack ({ wasLoaded, albumId }) {
   const { resetStack } = useNavigation()
   const isGone = useSelector(selectIsLibraryCurrent) || wasLoaded
   const errorCode = useSelector(selectSyncErrorCode)
+  useAnnouncement(isGone && t('track.goneTitle'))
 
   if (!isGone && errorCode) {
     return <SyncErrorState errorCode={errorCode} title={t('track.errorTitle')} />

@@ -7,7 +7,7 @@ import { selectHasLocalAudio } from '#core/downloads/index.js'
 import { isTakeNew } from '#core/library/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
-import { Badge, ColourMark, Icon, Text, Touchable } from '#views/components/index.js'
+import { Badge, ColourMark, getColourName, Icon, Text, Touchable } from '#views/components/index.js'
 import { joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
@@ -36,7 +36,7 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
     status.label,
     take.durationMs > 0 && formatDuration(take.durationMs),
     isMain && t('track.mainTake'),
-    take.colour !== 'none' && t(`common.colours.${take.colour}`),
+    getColourName(t, take.colour),
     take.openCommentCount > 0 && t('common.openCommentCount', { count: take.openCommentCount }),
     t('track.addedBy', { name: take.uploaderName }),
     isDownloaded && t('track.downloaded')
