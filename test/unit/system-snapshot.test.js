@@ -115,4 +115,12 @@ describe('the band widget', () => {
       assert.equal(details.findLast(detail => detail.startsAtMs <= nowMs).text, expectedText)
     })
   }
+
+  test('names a member whose display name starts with an emoji', () => {
+    const entry = { ...buildListeningEntry('demos'), displayName: '🎸 Javi Peña' }
+
+    const [detail] = buildListeningDetails(entry, i18n.getFixedT('en'))
+
+    assert.match(detail.text, /^Javi · /)
+  })
 })

@@ -1,3 +1,4 @@
+import { getFirstName } from '@takesheet/common/names.js'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@takesheet/common/time.js'
 
 const MINUTE_STEP_SIZE = 5
@@ -25,7 +26,7 @@ const ELAPSED_TIME_STEPS = [
 /** Returns each text such as "Javi · 10 min ago", with the time from which a widget shows it. */
 export function buildListeningDetails ({ displayName, playedAt }, t) {
   // A full name would push the time out of the widget's single line.
-  const firstName = displayName?.split(' ')[0]
+  const firstName = displayName && getFirstName(displayName)
   return ELAPSED_TIME_STEPS.map(({ messageKey, value, elapsedMs }) => ({
     startsAtMs: Date.parse(playedAt) + elapsedMs,
     text: [firstName, t(messageKey, { value })].filter(Boolean).join(' · ')
