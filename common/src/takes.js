@@ -1,9 +1,10 @@
 import { clampNumber } from './numbers.js'
+import { MARK_COLOURS } from './palette.js'
 import { compareStrings } from './text.js'
 
-export const COLOURS = ['none', 'red', 'orange', 'yellow', 'green', 'blue', 'purple']
+/** The values of a track's or a take's `colour`. */
+export const COLOURS = ['none', ...Object.keys(MARK_COLOURS)]
 
-export const SAMPLE_RATE = 48_000
 export const PEAK_COUNT = 1000
 export const THUMBNAIL_PEAK_COUNT = 100
 

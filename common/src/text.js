@@ -13,6 +13,8 @@ const FOLDED_PUNCTUATION = { '“': '"', '”': '"', '„': '"', '«': '"', '»'
 const FOLDED_CHARACTERS = { ...FOLDED_LETTERS, ...FOLDED_PUNCTUATION }
 const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g')
 
+const RESERVED_FILE_NAME_CHARACTER_PATTERN = /[\p{Cc}/\\:*?"<>|]/gu
+
 export function normalizeEmail (email) {
   return email.trim().toLowerCase()
 }
@@ -30,6 +32,11 @@ export function truncateText (text, maxLength) {
 export function buildExcerpt (text, maxLength) {
   const excerpt = truncateText(text, maxLength)
   return excerpt === text ? text : `${excerpt}…`
+}
+
+/** Replaces the characters that a file system of any platform refuses in a name. */
+export function sanitizeFileName (fileName) {
+  return fileName.replace(RESERVED_FILE_NAME_CHARACTER_PATTERN, '_')
 }
 
 /** Orders two strings by code unit. That is chronological for ISO 8601 timestamps in UTC. */

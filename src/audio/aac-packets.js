@@ -1,9 +1,7 @@
 // Locates AAC packets in a take's m4a file and frames them as ADTS, which a decoder accepts
 // without the rest of the file.
 import base64 from 'base64-js'
-import { CHANNEL_COUNT } from './frames.js'
-
-export const FRAMES_PER_PACKET = 1024
+import { CHANNEL_COUNT } from '@takesheet/common/stream-format.js'
 
 const ADTS_HEADER_BYTE_COUNT = 7
 const ADTS_PROFILE_AAC_LC = 1

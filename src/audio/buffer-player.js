@@ -88,8 +88,8 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
     setStatus('playing')
   }
 
-  /** Fades out, abandons a start in progress and holds the position at `takeFrame`. */
-  function holdPosition (takeFrame) {
+  /** Fades out, cancels a start in progress and sets the position to `takeFrame`. */
+  function stopAtFrame (takeFrame) {
     voice?.stopVoice(scheduler.getEarliestFrame())
     voice = null
     seekFrame = takeFrame
@@ -97,7 +97,7 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
   }
 
   function pauseAtFrame (takeFrame) {
-    holdPosition(takeFrame)
+    stopAtFrame(takeFrame)
     scheduler.closeOutput()
     setStatus('paused')
   }
@@ -116,12 +116,12 @@ export function createBufferPlayer ({ audioOutput, takeAudio, onEvent }) {
   }
 
   async function startAtFrame (takeFrame) {
-    holdPosition(takeFrame)
+    stopAtFrame(takeFrame)
     const startId = latestStartId
     try {
-      const outputOpening = scheduler.openOutput()
+      const openOutputPromise = scheduler.openOutput()
       setStatus(isPrebuffered() ? 'starting' : 'buffering')
-      await outputOpening
+      await openOutputPromise
       // A seek or a loop change during one load can require another.
       while (isLatestStart(startId) && !isPrebuffered()) {
         await takeAudio.loadRanges(listPrebufferRanges())

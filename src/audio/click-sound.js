@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { convertMsToFrames } from './frames.js'
 
 const CLICK_FRAME_COUNT = convertMsToFrames(40)

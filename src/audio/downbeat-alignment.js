@@ -1,8 +1,5 @@
 import { SECOND_MS } from '@takesheet/common/time.js'
 
-// The recorder's and the context's clocks drift apart, so later reports would bias the estimate.
-const ESTIMATION_SECONDS_AFTER_DOWNBEAT = 2
-
 /**
  * Locates the downbeat in a recording that started before the count-in.
  *
@@ -15,15 +12,11 @@ export function createTrimEstimator ({ audioOutput, downbeatSeconds, positionUnc
   const context = audioOutput.getContext()
   let recordingStartSeconds = null
 
-  /** Whether `getTrimStartMs` has reached its final value. */
-  function isEstimateFinal () {
-    return recordingStartSeconds !== null &&
-      context.currentTime > downbeatSeconds + ESTIMATION_SECONDS_AFTER_DOWNBEAT
-  }
-
-  /** Call with each progress report of the recorder, as it arrives, while the metronome runs. */
+  /**
+   * Call with each progress report of the recorder as it arrives, until the downbeat. The two
+   * clocks drift apart, so later reports would bias the estimate.
+   */
   function addRecorderPosition (positionMs) {
-    if (isEstimateFinal()) return
     // A report can only arrive late, so the minimum is the one with the least delay.
     const startSeconds = context.currentTime - positionMs / SECOND_MS
     recordingStartSeconds = Math.min(recordingStartSeconds ?? Infinity, startSeconds)
@@ -36,5 +29,5 @@ export function createTrimEstimator ({ audioOutput, downbeatSeconds, positionUnc
     return Math.max(Math.round(leadInMs - positionUncertaintyMs), 0)
   }
 
-  return { addRecorderPosition, getTrimStartMs, isEstimateFinal }
+  return { addRecorderPosition, getTrimStartMs }
 }

@@ -1,9 +1,8 @@
 // A frame is one sample of every channel. A take frame counts from the start of the take, and a
 // context frame counts on the AudioContext's clock.
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { CHANNEL_COUNT, SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
-export const CHANNEL_COUNT = 2
 export const CROSSFADE_FRAME_COUNT = convertMsToFrames(10)
 
 export function convertMsToFrames (timeMs) {

@@ -10,7 +10,7 @@ const DEFAULT_LOOP_DURATION_MS = 8000
 const DEFAULT_LOOP_BEAT_COUNT = 4 * BEATS_PER_BAR
 const ON_BEAT_TOLERANCE_MS = 70
 
-/** `isFull` tells it from a region that happens to span a short take. */
+/** `isFull` distinguishes it from a region that happens to span a short take. */
 export function createFullLoop (durationMs) {
   return { startMs: 0, endMs: durationMs, isFull: true }
 }

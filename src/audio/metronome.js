@@ -1,4 +1,5 @@
-import { BEATS_PER_BAR, SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
+import { BEATS_PER_BAR } from '@takesheet/common/takes.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 import { createClickBuffers } from './click-sound.js'
 import { convertFramesToMs, convertMsToFrames } from './frames.js'

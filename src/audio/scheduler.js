@@ -1,6 +1,6 @@
 // The only module that creates audio nodes. It keeps to the part of Web Audio that behaves the
 // same in react-native-audio-api; docs/audio.md lists the differences.
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { acquireContext, releaseContext } from './context-activity.js'
 import { convertMsToFrames, CROSSFADE_FRAME_COUNT, getChannels } from './frames.js'
 

@@ -1,5 +1,6 @@
 import { clampNumber } from '@takesheet/common/numbers.js'
-import { CHANNEL_COUNT, convertMsToFrames, CROSSFADE_FRAME_COUNT } from './frames.js'
+import { CHANNEL_COUNT } from '@takesheet/common/stream-format.js'
+import { convertMsToFrames, CROSSFADE_FRAME_COUNT } from './frames.js'
 import { createScheduler } from './scheduler.js'
 
 const GRAIN_FRAME_COUNT = convertMsToFrames(70)
@@ -58,7 +59,7 @@ export function createScrubber ({ audioOutput, takeAudio, onError }) {
     drag.playedFrame = takeFrame
     drag.isLoading = true
     try {
-      await Promise.all([drag.outputOpening, takeAudio.loadRanges(ranges)])
+      await Promise.all([drag.openOutputPromise, takeAudio.loadRanges(ranges)])
       // The grain plays even if the finger has moved on, or a fast drag would stay silent.
       if (drag === activeDrag && takeAudio.hasRanges(ranges)) scheduleGrain(takeFrame)
     } catch (error) {
@@ -71,7 +72,7 @@ export function createScrubber ({ audioOutput, takeAudio, onError }) {
   /** Call on every gesture event. The first call begins a drag, and a resting finger is silent. */
   function scrubTo (positionMs) {
     activeDrag ??= {
-      outputOpening: scheduler.openOutput(),
+      openOutputPromise: scheduler.openOutput(),
       playedFrame: null,
       isLoading: false,
       hasFailed: false

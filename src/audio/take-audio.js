@@ -1,7 +1,8 @@
 // Random access to a take's samples. One decoded hour is 1.38 GB, so the take is decoded in
 // windows of 5.12 s, and only the most recently used ones are kept.
-import { buildAdtsStream, FRAMES_PER_PACKET, getPacketOffsets } from './aac-packets.js'
-import { CHANNEL_COUNT, copyOverlap, getChannels, sliceChannels } from './frames.js'
+import { CHANNEL_COUNT, FRAMES_PER_PACKET } from '@takesheet/common/stream-format.js'
+import { buildAdtsStream, getPacketOffsets } from './aac-packets.js'
+import { copyOverlap, getChannels, sliceChannels } from './frames.js'
 import { createTaskQueue } from './task-queue.js'
 
 const PACKETS_PER_WINDOW = 240

@@ -2,10 +2,9 @@
 // never changes: the buffer player crossfades to a new voice instead. Android suspends timers in
 // the background, so the queue is refilled from the buffers' ended events.
 import { clampNumber } from '@takesheet/common/numbers.js'
+import { CHANNEL_COUNT } from '@takesheet/common/stream-format.js'
 import { listBeatsInRange } from './beat-grid.js'
-import {
-  CHANNEL_COUNT, convertFramesToMs, convertMsToFrames, CROSSFADE_FRAME_COUNT
-} from './frames.js'
+import { convertFramesToMs, convertMsToFrames, CROSSFADE_FRAME_COUNT } from './frames.js'
 import { listRequiredRanges, renderChunk } from './render-chunk.js'
 import { getTakeFrame, listSegments } from './timeline.js'
 
@@ -47,7 +46,7 @@ export function startVoice ({
   let isPrefetching = false
   let loadError = null
 
-  function describeNextChunk (maxFrameCount) {
+  function getNextChunk (maxFrameCount) {
     const frameCount = Math.min(maxFrameCount, endFrame - queueEndFrame)
     return { takeAudio, timeline, contextFrame: queueEndFrame, frameCount }
   }
@@ -92,14 +91,14 @@ export function startVoice ({
 
   function scheduleLoadedChunks () {
     for (let chunkCount = 0; chunkCount < MAX_CHUNKS_PER_REFILL; chunkCount++) {
-      const chunk = describeNextChunk(CHUNK_FRAME_COUNT)
+      const chunk = getNextChunk(CHUNK_FRAME_COUNT)
       if (isStopped || !canScheduleChunk(chunk)) return
       scheduleChunk(chunk)
     }
   }
 
   async function prefetchAudio () {
-    const ranges = listRequiredRanges(describeNextChunk(PREFETCH_FRAME_COUNT))
+    const ranges = listRequiredRanges(getNextChunk(PREFETCH_FRAME_COUNT))
     if (isPrefetching || takeAudio.hasRanges(ranges)) return
     isPrefetching = true
     loadError = null
@@ -144,7 +143,7 @@ export function startVoice ({
   const initialClickGain = previousClickGain ?? clickGain
   scheduler.scheduleFade(takeGainNode, startFrame, { from: 0, to: takeGain })
   scheduler.scheduleFade(clickGainNode, startFrame, { from: initialClickGain, to: clickGain })
-  scheduleChunk(describeNextChunk(FIRST_CHUNK_FRAME_COUNT))
+  scheduleChunk(getNextChunk(FIRST_CHUNK_FRAME_COUNT))
   refillQueue()
 
   return {

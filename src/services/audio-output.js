@@ -1,6 +1,5 @@
 import { AudioContext } from 'react-native-audio-api'
-
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 
 import { getOutputType } from './output-devices.js'
 

@@ -55,12 +55,12 @@ export function createFilePicker () {
         assetRepresentationMode: 'compatible'
       })
       if (didCancel) return null
-      if (errorCode) throw new Error(`The image picker failed with ${errorCode}: ${errorMessage}`)
+      if (errorCode) throw new Error(`launchImageLibrary failed with ${errorCode}: ${errorMessage}`)
 
       const sourcePath = convertUriToPath(assets[0].uri)
       const transferFile = targetPath => moveFile(sourcePath, targetPath)
       const { path } = await importFile({ directory, fileName: sourcePath, transferFile })
-      if (!path) throw new Error(`The picked image could not be moved to directory ${directory}`)
+      if (!path) throw new Error(`moving ${sourcePath} to directory ${directory} failed`)
       return { path }
     }
   }

@@ -9,13 +9,13 @@ function describeFile ({ size, mtime }) {
   return { byteCount: size, modifiedAt: new Date(mtime).toISOString() }
 }
 
-/** iOS refuses to move or copy onto an existing file. */
-async function replaceFile (transferFile, absoluteSourcePath, targetPath) {
+/** iOS refuses to move onto an existing file. */
+async function replaceFile (absoluteSourcePath, targetPath) {
   // Rejects for a missing source before the target is removed.
   await RNFS.stat(absoluteSourcePath)
   const absoluteTargetPath = await prepareTargetPath(targetPath)
   await removeIfPresent(absoluteTargetPath)
-  await transferFile(absoluteSourcePath, absoluteTargetPath)
+  await RNFS.moveFile(absoluteSourcePath, absoluteTargetPath)
 }
 
 /** Every path is relative to the app's Documents directory. */
@@ -23,8 +23,7 @@ export function createFileSystem () {
   return {
     readText: path => RNFS.readFile(resolvePath(path), 'utf8'),
     writeText: async (path, text) => RNFS.writeFile(await prepareTargetPath(path), text, 'utf8'),
-    moveFile: (path, targetPath) => replaceFile(RNFS.moveFile, resolvePath(path), targetPath),
-    copyFile: (path, targetPath) => replaceFile(RNFS.copyFile, resolvePath(path), targetPath),
+    moveFile: (path, targetPath) => replaceFile(resolvePath(path), targetPath),
     removePath: path => removeIfPresent(resolvePath(path)),
     getFreeByteCount: async () => (await RNFS.getFSInfo()).freeSpace,
     getFileUri: async path => convertPathToUri(resolvePath(path)),
@@ -59,7 +58,7 @@ export function createFileSystem () {
       const temporaryPath = `${RNFS.CachesDirectoryPath}/${uuid.v4()}.download`
       try {
         const { statusCode, isSuccess } = await downloadToPath(temporaryPath, request)
-        if (isSuccess) await replaceFile(RNFS.moveFile, temporaryPath, path)
+        if (isSuccess) await replaceFile(temporaryPath, path)
         return { statusCode }
       } finally {
         await removeIfPresent(temporaryPath)

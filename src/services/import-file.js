@@ -17,7 +17,7 @@ export async function importFile ({ directory, fileName, createdAt = null, trans
     await transferFile(await prepareTargetPath(path))
     return { path, fileName, createdAt }
   } catch (error) {
-    console.warn(`Could not import a file to path ${path}`, error)
+    console.warn(`importing to path ${path} failed: ${error.message}`)
     await removeIfPresent(resolvePath(path))
     return { path: null, fileName, createdAt }
   }

@@ -12,12 +12,12 @@ export function createKeychain () {
     },
 
     async writeSecret (name, text) {
-      const result = await setGenericPassword(name, text, {
+      const isStored = await setGenericPassword(name, text, {
         service: SERVICE_PREFIX + name,
         // Uploads continue on a locked phone, and a backup must not carry the session.
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
       })
-      if (!result) throw new Error(`The keychain refused the secret ${name}`)
+      if (!isStored) throw new Error(`setGenericPassword failed for secret ${name}`)
     },
 
     async removeSecret (name) {

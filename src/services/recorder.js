@@ -2,8 +2,7 @@ import { Platform } from 'react-native'
 import {
   AudioEncoderAndroidType, AudioSourceAndroidType, createSound, OutputFormatAndroidType
 } from 'react-native-nitro-sound'
-
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { BIT_RATE, CHANNEL_COUNT, SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 
 import { createEmitter } from './emitter.js'
 import { prepareTargetPath } from './paths.js'
@@ -18,8 +17,8 @@ const IS_METERING_ENABLED = true
 // selects ADTS by the file extension and keeps Bluetooth microphones out.
 const RECORDER_SETTINGS = {
   AudioSamplingRate: SAMPLE_RATE,
-  AudioChannels: 2,
-  AudioEncodingBitRate: 192_000,
+  AudioChannels: CHANNEL_COUNT,
+  AudioEncodingBitRate: BIT_RATE,
   AVFormatIDKeyIOS: 'aac',
   AVModeIOS: 'measurement',
   AudioSourceAndroid: AudioSourceAndroidType.UNPROCESSED,

@@ -8,14 +8,11 @@ const PRESSED_OPACITY = 0.6
 // React Native looks the view manager up on first render, which happens only on iOS.
 const RoutePickerView = requireNativeComponent('RoutePickerView')
 
-/** Android only: iOS opens its route picker from nothing but a tap on RoutePicker. */
+/** Android only. On iOS, RoutePicker also lists the AirPlay receivers. */
 export function createAudioRouteService () {
   const { AudioRoute } = NativeModules
 
-  return {
-    openOutputSwitcher: () => AudioRoute.openOutputSwitcher(),
-    openCastSettings: () => AudioRoute.openCastSettings()
-  }
+  return { openCastSettings: () => AudioRoute.openCastSettings() }
 }
 
 /**

@@ -13,7 +13,7 @@ const EMPTY_SOURCE = { uri: '' }
 // iOS sends no onSeek for a seek to the current position.
 const SEEK_TIMEOUT_MS = 500
 // A change of play state this soon after a command is the result of that command.
-const COMMAND_ECHO_MS = 500
+const COMMAND_LATENCY_MS = 500
 
 /** Returns the `streamPlayer` service and the component that App mounts for it. */
 export function createStreamPlayer (sessionEvents) {
@@ -120,8 +120,8 @@ export function createStreamPlayer (sessionEvents) {
       if (!playback.isLoaded || (isSeeking && !isPlaying)) return
       // ExoPlayer reports a stop before its cause. A native round trip lets onBuffer or onEnd in.
       await getPositionMs()
-      const isEcho = Date.now() - lastCommandAtMs < COMMAND_ECHO_MS
-      if (isEcho || playback.isBuffering || isPlaying === playback.isPlaying) return
+      const isOwnCommand = Date.now() - lastCommandAtMs < COMMAND_LATENCY_MS
+      if (isOwnCommand || playback.isBuffering || isPlaying === playback.isPlaying) return
       // Lock-screen commands bypass the paused flag, which iOS applies again on foregrounding.
       setPlaying(isPlaying)
       if (isPlaying) requestPlaybackFocus()

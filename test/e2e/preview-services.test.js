@@ -1,8 +1,7 @@
 // Other browser tests trust the preview's stand-ins to behave like a phone. These check that.
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 
 import { decodeChannels } from '#test/helpers/audio-files/index.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'

@@ -94,12 +94,12 @@ describe("the recipient's settings", () => {
     })
   }
 
-  for (const [switchName, expectedChannel] of [
+  for (const [preferenceName, expectedChannel] of [
     ['notifiesOnComment', 'takes'],
     ['notifiesOnTake', 'comments']
   ]) {
-    test(`leave only ${expectedChannel} when ${switchName} is off`, async () => {
-      const memberColumns = { [switchName]: false }
+    test(`leave only ${expectedChannel} when ${preferenceName} is off`, async () => {
+      const memberColumns = { [preferenceName]: false }
       const { author, pushToken } = await createSharedTake({ memberColumns })
 
       await postComment(author)

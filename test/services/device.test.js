@@ -23,7 +23,7 @@ describe('keychain', () => {
   test('rejects when the secret was not stored', async () => {
     setGenericPassword.mockResolvedValueOnce(false)
 
-    await expect(createKeychain().writeSecret('session', 'token')).rejects.toThrow('refused')
+    await expect(createKeychain().writeSecret('session', 'token')).rejects.toThrow('failed')
   })
 })
 

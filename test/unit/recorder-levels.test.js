@@ -3,7 +3,9 @@ import { test } from 'node:test'
 
 import { HOUR_MS } from '@takesheet/common/time.js'
 
+import { createTrimEstimator } from '#audio/index.js'
 import { createLevelHistory } from '#core/recorder/level-history.js'
+import { createTakeMeter } from '#core/recorder/take-meter.js'
 import {
   EMPTY_BARS, addBarLevel, buildLivePath, getFlashOpacity
 } from '#views/components/recorder/live-levels.js'
@@ -38,6 +40,22 @@ test('the thumbnail of a four-hour take shows a change of level at its position'
   const peaks = history.getThumbnailPeaks(0)
 
   assert.deepEqual([peaks[0], peaks[23], peaks[26], peaks[99]], [1, 1, 0.1, 0.1])
+})
+
+test('the lead-in ignores reports after the downbeat, whose clock has drifted', () => {
+  const context = { currentTime: 10.5 }
+  const meter = createTakeMeter(7000)
+  meter.setTrimEstimator(createTrimEstimator({
+    audioOutput: { getContext: () => context }, downbeatSeconds: 14.2, positionUncertaintyMs: 0
+  }))
+  meter.addReport({ positionMs: 500, levelDb: 0 })
+  context.currentTime = 15
+  meter.addReport({ positionMs: 5000, levelDb: 0 })
+
+  context.currentTime = 3610
+  meter.addReport({ positionMs: 3_600_200, levelDb: 0 })
+
+  assert.equal(meter.getTrimStartMs(), 4200)
 })
 
 test('a live bar shows the loudest of its reports', () => {

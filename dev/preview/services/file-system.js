@@ -4,7 +4,7 @@ const FREE_BYTE_COUNT = 32 * 1024 ** 3
 const INACTIVITY_TIMEOUT_MS = 20 * SECOND_MS
 
 /** Returns `{ statusCode, blob }`. `blob` is null unless the status is 2xx. */
-async function fetchBlob ({ url, headers, signal, onProgress }) {
+async function fetchBlob ({ url, headers, signal }) {
   const inactivity = new AbortController()
   let timer
 
@@ -19,14 +19,10 @@ async function fetchBlob ({ url, headers, signal, onProgress }) {
     const response = await fetch(url, { headers, signal: AbortSignal.any(signals) })
     if (!response.ok) return { statusCode: response.status, blob: null }
 
-    const totalBytes = Number(response.headers.get('content-length'))
     const chunks = []
-    let receivedBytes = 0
     for await (const chunk of response.body) {
       restartTimer()
       chunks.push(chunk)
-      receivedBytes += chunk.length
-      onProgress?.({ receivedBytes, totalBytes })
     }
     return { statusCode: response.status, blob: new Blob(chunks) }
   } finally {
@@ -64,10 +60,6 @@ export function createFileSystem (device, fileStore) {
         .map(path => path.slice(prefix.length))
         .filter(name => !name.includes('/'))
       return Promise.all(names.map(async name => ({ name, ...await statFile(prefix + name) })))
-    },
-
-    async copyFile (sourcePath, targetPath) {
-      await fileStore.writeBlob(targetPath, await fileStore.readBlob(sourcePath))
     },
 
     async removePath (removedPath) {

@@ -80,7 +80,7 @@ export function createPreviewServices ({ device, systemUi, captureProcessorUrl }
     platform: 'ios',
     appState: createAppState(device),
     audioOutput: createAudioOutput(),
-    audioRoute: { openOutputSwitcher: showAudioOutputs, openCastSettings: showAudioOutputs },
+    audioRoute: { openCastSettings: showAudioOutputs },
     audioSession: createAudioSession(device),
     billing,
     clipboard: {

@@ -1,6 +1,6 @@
 // Records the microphone as WAV, because Chromium cannot encode AAC. The file is complete after
 // every write, so a recording survives a reload.
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
 import { createEmitter } from '#services/emitter.js'

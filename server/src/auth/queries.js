@@ -11,12 +11,19 @@ export function insertSignInCode (database, { code, email, inviteToken }) {
   })
 }
 
-/** Deletes a live code and returns its row, so only one of two concurrent calls receives it. */
-export async function consumeSignInCode (database, code) {
-  const [signInCode] = await database('signInCodes')
+function selectLiveSignInCode (database, code) {
+  return database('signInCodes')
     .where({ codeHash: hashToken(code) })
     .where('expiresAt', '>', database.fn.now())
-    .delete(['email', 'inviteToken'])
+}
+
+export async function isLiveSignInCode (database, code) {
+  return Boolean(await selectLiveSignInCode(database, code).first('codeHash'))
+}
+
+/** Deletes a live code and returns its row, so only one of two concurrent calls receives it. */
+export async function consumeSignInCode (database, code) {
+  const [signInCode] = await selectLiveSignInCode(database, code).delete(['email', 'inviteToken'])
   return signInCode
 }
 

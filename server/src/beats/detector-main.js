@@ -1,14 +1,13 @@
 // The detector process. Usage: node detector-main.js M4A_PATH [TEMPO_BPM]
 // It prints the beat times in milliseconds as a JSON array.
-import { constants, getPriority, setPriority } from 'node:os'
+import { lowerProcessPriority } from '../media/process-priority.js'
 import { decodeSamples } from './decode-samples.js'
 import { detectBeats } from './detect-beats.js'
 
 const [m4aPath, tempoText] = process.argv.slice(2)
 const tempoBpm = tempoText ? Number(tempoText) : null
 
-// A higher number is a lower priority, and only root may lower the number.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
+lowerProcessPriority(process.pid)
 
 const abortController = new AbortController()
 process.once('SIGTERM', () => {

@@ -14,7 +14,7 @@ export function upsertSubscription (database, fields) {
   return database('subscriptions').insert(fields).onConflict(['store', 'purchaseId']).merge()
 }
 
-export function retireSubscription (database, id) {
+export function deactivateSubscription (database, id) {
   return database('subscriptions').where({ id }).update({ isActive: false, nextCheckAt: null })
 }
 

@@ -54,7 +54,7 @@ export function createReceiptVerifier (config, endpoints = PRODUCTION_ENDPOINTS)
     try {
       return await storeClient.fetchSubscription({ purchaseId, isSandbox })
     } catch (cause) {
-      throw new ApiError('store_unavailable', `Request to store ${store} failed`, { cause })
+      throw new ApiError('store_unavailable', `request to store ${store} failed`, { cause })
     }
   }
 

@@ -8,7 +8,7 @@ import { getOwnUser, lockOwnUser } from '../users/service.js'
 import { getNextCheckAt } from './check-schedule.js'
 import {
   findSubscription, isOrderVoided, lockSubscription, markOrdersVoided, postponeDueSubscriptions,
-  retireSubscription, upsertSubscription
+  deactivateSubscription, upsertSubscription
 } from './queries.js'
 
 export const SUBSCRIPTION_REFRESH_QUEUE = 'refresh-subscription'
@@ -43,7 +43,7 @@ async function saveSubscription (context, transaction, { current, stored, userId
   await changeSubscriptions(context, transaction, ownerIds, async () => {
     await lockOwnUser(transaction, userId)
     await upsertSubscription(transaction, { ...columns, userId, isActive, checkedAt, nextCheckAt })
-    if (replaced) await retireSubscription(transaction, replaced.id)
+    if (replaced) await deactivateSubscription(transaction, replaced.id)
   })
 }
 

@@ -41,17 +41,17 @@ async function isWithinQuota (transaction, take, measuredDurationMs) {
   return hasQuotaFor(usage, measuredDurationMs - take.durationMs)
 }
 
-async function storeOutput (context, transaction, take, { outputPath, result }) {
+async function storeOutput (context, transaction, take, { outputPath, analysis }) {
   const aacFile = getAacFile(take)
   await context.storage.commitFile(outputPath, aacFile)
-  await insertAnalysis(transaction, take.id, result)
+  await insertAnalysis(transaction, take.id, analysis)
   await updateTake(transaction, take.id, {
     status: 'ready',
     aacByteCount: await context.storage.getByteCount(aacFile),
-    thumbnailPeaks: JSON.stringify(result.thumbnailPeaks)
+    thumbnailPeaks: JSON.stringify(analysis.thumbnailPeaks)
   })
 
-  const clampedCount = await clampCommentTimes(transaction, take.id, result.durationMs)
+  const clampedCount = await clampCommentTimes(transaction, take.id, analysis.durationMs)
   if (clampedCount > 0) {
     await publishAlbumChange(context, transaction, take.albumId, { payload: { takeId: take.id } })
   }
@@ -59,7 +59,7 @@ async function storeOutput (context, transaction, take, { outputPath, result }) 
 }
 
 function completeConversion (context, { id, uploaderId }, output) {
-  const { durationMs, sourceExtension, recordedAt } = output.result
+  const { durationMs, sourceExtension, recordedAt } = output.analysis
   return context.database.transaction(async transaction => {
     await lockUsers(transaction, [uploaderId])
     const take = await lockTake(transaction, id)
@@ -86,11 +86,11 @@ export async function convertTake (context, takeId, signal) {
   const { sourceType, trimStartMs, timeZone } = take
   const sourcePath = storage.getPath(getSourceFile(take))
   try {
-    await storage.useTemporaryPath(async outputPath => {
-      const result = await context.convertSource({
+    await storage.runWithTemporaryPath(async outputPath => {
+      const analysis = await context.convertSource({
         sourcePath, outputPath, sourceType, trimStartMs, timeZone, signal
       })
-      await completeConversion(context, take, { outputPath, result })
+      await completeConversion(context, take, { outputPath, analysis })
     })
   } catch (error) {
     if (!(error instanceof MediaError)) throw error

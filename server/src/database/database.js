@@ -6,7 +6,7 @@ import { convertResult, convertToSnakeCase } from './identifiers.js'
 
 const MIGRATION_DIRECTORY = join(import.meta.dirname, '../../migrations')
 const CONNECTION_TIMEOUT_MS = 20 * SECOND_MS
-// Releases the row locks of a process whose machine vanished without closing its connections.
+// Releases the row locks of a process whose host failed without closing its connections.
 const IDLE_TRANSACTION_TIMEOUT_MS = 5 * MINUTE_MS
 
 /** Returns the options that all of a process's PostgreSQL connections share. */

@@ -18,7 +18,7 @@ export function findDeletion (database, id) {
 }
 
 /** Stamps one new deletion on the target and its live descendants. */
-export async function stampDeletion (transaction, target, userId) {
+export async function assignDeletion (transaction, target, userId) {
   const [{ id: deletionId }] = await transaction('deletions')
     .insert({ albumId: target.album.id, deletedBy: userId }, 'id')
   for (const [tableName, filter] of listSubtreeFilters(target)) {

@@ -16,7 +16,7 @@ export const deleteTakeSchema = buildRouteSchema('Delete a take, restorable for 
 export const restoreAlbumSchema = buildRouteSchema('Restore an album', albumProperties)
 export const restoreTrackSchema = buildRouteSchema('Restore a track', trackProperties)
 export const restoreTakeSchema = buildRouteSchema('Restore a take and its track', takeProperties)
-export const eraseTakeSchema = buildRouteSchema("Erase one's own take and its files for good")
+export const eraseTakeSchema = buildRouteSchema('Permanently erase an own take and its files')
 
 export const listDeletedItemsSchema = {
   summary: 'List what the caller can restore or erase, newest first',

@@ -6,14 +6,14 @@ import { getCurrentRevisions, publishAlbumChange, publishUserChanges } from '../
 import { lockMemberTake } from '../takes/access.js'
 import { lockMemberTrack } from '../tracks/access.js'
 import { clearMainTake, findTrack } from '../tracks/queries.js'
-import { getDeletionId, listUsageByUploader, separateDeletion, stampDeletion } from './queries.js'
+import { getDeletionId, listUsageByUploader, separateDeletion, assignDeletion } from './queries.js'
 
 /** Soft-deletes a target whose album is locked, and returns the write response. */
 export async function markDeleted (context, transaction, { userId, ...target }) {
   if (getDeletionId(target)) return { revisions: getCurrentRevisions(target.album) }
 
   const usages = await listUsageByUploader(transaction, target)
-  await stampDeletion(transaction, target, userId)
+  await assignDeletion(transaction, target, userId)
   publishUserChanges(context, transaction, usages.map(usage => usage.uploaderId))
   return { revisions: await publishAlbumChange(context, transaction, target.album.id) }
 }
@@ -23,7 +23,7 @@ export function deleteAlbum (context, { albumId, userId }) {
     const album = await lockMemberAlbum(transaction, { albumId, userId, allowsDeleted: true })
     const memberIds = await listMemberIds(transaction, albumId)
     if (!canDeleteAlbum({ createdBy: album.createdBy, memberIds, userId })) {
-      throw new ApiError('album_creator_only', 'only its creator can delete a shared album')
+      throw new ApiError('album_creator_only', `user ${userId} did not create album ${albumId}`)
     }
     return markDeleted(context, transaction, { userId, album })
   })

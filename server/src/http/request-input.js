@@ -47,7 +47,7 @@ export async function * readBodyChunks (request, { maxByteCount, errorCode }) {
       yield chunk
     }
   } catch (error) {
-    // A phone that loses its connection is routine, and no server error.
+    // An aborted request is a client error, and is not logged as a server error.
     throw request.raw.readableAborted ? createFieldError('body', 'is incomplete') : error
   } finally {
     // A client reads the error response only after the rest of its body has been consumed.

@@ -38,7 +38,7 @@ export function createAppleProvider ({ credentials, baseUrl }) {
       const body = await response.json()
       return { subject: decodeJwt(body.id_token).sub, refreshToken: body.refresh_token }
     } catch (cause) {
-      throw new ApiError('service_unavailable', 'Cannot exchange authorizationCode', { cause })
+      throw new ApiError('service_unavailable', 'cannot exchange authorizationCode', { cause })
     }
   }
 

@@ -34,7 +34,7 @@ export function createTokenVerifier ({ jwksUrl, issuer, audience }) {
       if (INVALID_TOKEN_ERROR_CLASSES.some(ErrorClass => cause instanceof ErrorClass)) {
         throw new ApiError('identity_token_invalid', `identityToken is invalid: ${cause.message}`)
       }
-      throw new ApiError('service_unavailable', `Cannot fetch the key set ${jwksUrl}`, { cause })
+      throw new ApiError('service_unavailable', `cannot fetch jwksUrl ${jwksUrl}`, { cause })
     }
   }
 

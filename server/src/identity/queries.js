@@ -20,10 +20,6 @@ export async function consumeNonce (database, nonce) {
   return rowCount > 0
 }
 
-export function deleteExpiredNonces (database) {
-  return database('signInNonces').where('expiresAt', '<=', database.fn.now()).delete()
-}
-
 /** Returns the identity, if it exists. The lock is advisory because the row may not exist yet. */
 export async function lockIdentity (transaction, { provider, subject }) {
   await acquireAdvisoryLock(transaction, `${provider}:${subject}`)

@@ -5,8 +5,7 @@ import { generateToken } from '../auth/tokens.js'
 import { ApiError } from '../http/api-error.js'
 import { updateUser, upsertUserByEmail } from '../users/queries.js'
 import {
-  consumeNonce, deleteExpiredNonces, insertNonce, listAppleRefreshTokens, lockIdentity,
-  upsertIdentity
+  consumeNonce, insertNonce, listAppleRefreshTokens, lockIdentity, upsertIdentity
 } from './queries.js'
 
 export const TOKEN_REVOCATION_QUEUE = 'revoke-apple-token'
@@ -14,7 +13,6 @@ const NONCE_LENGTH = 32
 
 export async function issueNonce ({ database }) {
   const nonce = generateToken(NONCE_LENGTH)
-  await deleteExpiredNonces(database)
   await insertNonce(database, nonce)
   return { nonce }
 }

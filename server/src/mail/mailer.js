@@ -2,7 +2,7 @@ import nodemailer from 'nodemailer'
 import { SECOND_MS } from '@takesheet/common/time.js'
 import { ApiError } from '../http/api-error.js'
 
-// A request waits for its email, so a silent SMTP server must fail before the app's own timeout.
+// A request waits for its email, so this must be shorter than the app's request timeout.
 const SMTP_TIMEOUT_MS = 10 * SECOND_MS
 
 export function createMailer (config, log) {

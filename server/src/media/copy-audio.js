@@ -1,12 +1,12 @@
 // A source that is already in the output format is remuxed, which is many times faster than
 // encoding and avoids a second lossy generation.
 import { sumNumbers } from '@takesheet/common/numbers.js'
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import {
+  BIT_RATE, CHANNEL_COUNT, FRAMES_PER_PACKET, SAMPLE_RATE
+} from '@takesheet/common/stream-format.js'
 
 import { measureOutputFile } from './measure-audio.js'
-import {
-  BIT_RATE, buildM4aOutputArgs, CHANNEL_COUNT, SAMPLES_PER_MS, SAMPLES_PER_PACKET
-} from './output-format.js'
+import { buildM4aOutputArgs, FRAMES_PER_MS } from './output-format.js'
 import { readPacketLayout } from './packet-index.js'
 import { runFfmpeg } from './run-ffmpeg.js'
 
@@ -21,23 +21,23 @@ function hasOutputCodec ({ codec, profile, sampleRate, channelCount }) {
 
 /** Measures the packets, because ADTS declares no bit rate. */
 function hasOutputBitRate ({ packetSizes }) {
-  const durationSeconds = packetSizes.length * SAMPLES_PER_PACKET / SAMPLE_RATE
+  const durationSeconds = packetSizes.length * FRAMES_PER_PACKET / SAMPLE_RATE
   const bitRate = sumNumbers(packetSizes) * BITS_PER_BYTE / durationSeconds
   return Math.abs(bitRate - BIT_RATE) <= BIT_RATE_TOLERANCE
 }
 
 /** ffmpeg skips a packet that it cannot decode, and a phone's decoder may stop at it. */
 function hasUndecodablePacket ({ firstPacketPts, packetSizes }, { sampleCount }) {
-  const expectedSampleCount = firstPacketPts + packetSizes.length * SAMPLES_PER_PACKET
-  return Math.abs(expectedSampleCount - sampleCount) >= SAMPLES_PER_PACKET
+  const expectedSampleCount = firstPacketPts + packetSizes.length * FRAMES_PER_PACKET
+  return Math.abs(expectedSampleCount - sampleCount) >= FRAMES_PER_PACKET
 }
 
 /** Rounds `trimStartMs` down to a packet boundary, so that the first note is whole. */
 function buildTrimArgs (trimStartMs) {
-  const packetCount = Math.floor(trimStartMs * SAMPLES_PER_MS / SAMPLES_PER_PACKET)
+  const packetCount = Math.floor(trimStartMs * FRAMES_PER_MS / FRAMES_PER_PACKET)
   // `-ss 0` would drop an m4a's priming packets, whose timestamps are negative.
   if (packetCount === 0) return []
-  const startSeconds = packetCount * SAMPLES_PER_PACKET / SAMPLE_RATE
+  const startSeconds = packetCount * FRAMES_PER_PACKET / SAMPLE_RATE
   return ['-ss', `${Math.floor(startSeconds * MICROSECONDS_PER_SECOND)}us`]
 }
 

@@ -1,11 +1,8 @@
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
-
+import { BIT_RATE, FRAMES_PER_PACKET, SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { hasCoderOverload } from './coder-overload.js'
 import { measureAudio, PCM_OUTPUT_ARGS } from './measure-audio.js'
 import { MediaError } from './media-error.js'
-import {
-  BIT_RATE, buildM4aOutputArgs, SAMPLES_PER_MS, SAMPLES_PER_PACKET
-} from './output-format.js'
+import { buildM4aOutputArgs, FRAMES_PER_MS } from './output-format.js'
 import { readPacketLayout } from './packet-index.js'
 import { findMaxPeak } from './peaks.js'
 import { streamFfmpegOutput } from './run-ffmpeg.js'
@@ -23,7 +20,7 @@ const ENCODER_ARGS = [
   // At this bit rate, noise shaping costs a tenth of the time and reduces no pre-echo.
   '-aac_tns', '0',
   // Closes any gap in the source's timestamps. Packet 0 holds the encoder's priming samples.
-  '-bsf:a', `setts=ts=(N-1)*${SAMPLES_PER_PACKET}`
+  '-bsf:a', `setts=ts=(N-1)*${FRAMES_PER_PACKET}`
 ]
 
 /**
@@ -42,7 +39,7 @@ function buildMixFilter (source, trimStartMs, inputFilters = []) {
     ...inputFilters,
     buildPanFilter(source.channelCount),
     `aresample=${SAMPLE_RATE}`,
-    `atrim=start_sample=${Math.round(trimStartMs * SAMPLES_PER_MS)}`
+    `atrim=start_sample=${Math.round(trimStartMs * FRAMES_PER_MS)}`
   ].join(',')
 }
 

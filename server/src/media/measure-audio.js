@@ -1,7 +1,7 @@
 import { MAX_TAKE_DURATION_MS } from '@takesheet/common/limits.js'
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { CHANNEL_COUNT, SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 
-import { assertDurationWithinLimit, CHANNEL_COUNT, SAMPLES_PER_MS } from './output-format.js'
+import { assertDurationWithinLimit, FRAMES_PER_MS } from './output-format.js'
 import { streamFfmpegOutput } from './run-ffmpeg.js'
 
 export const WINDOWS_PER_SECOND = 100
@@ -11,7 +11,7 @@ export const PCM_OUTPUT_ARGS = ['-flush_packets', '0', '-f', 'f32le', 'pipe:1']
 const FRAME_BYTE_COUNT = CHANNEL_COUNT * Float32Array.BYTES_PER_ELEMENT
 const FRAMES_PER_WINDOW = SAMPLE_RATE / WINDOWS_PER_SECOND
 // One more, because a duration is rounded before it is compared with the limit.
-const MAX_WINDOW_COUNT = MAX_TAKE_DURATION_MS * SAMPLES_PER_MS / FRAMES_PER_WINDOW + 1
+const MAX_WINDOW_COUNT = MAX_TAKE_DURATION_MS * FRAMES_PER_MS / FRAMES_PER_WINDOW + 1
 
 /** Returns the peak amplitude of interleaved `samples` and the RMS level of the louder channel. */
 function measureWindow (samples) {
@@ -30,7 +30,7 @@ function measureWindow (samples) {
 }
 
 function getDurationMs (byteCount) {
-  return Math.round(byteCount / FRAME_BYTE_COUNT / SAMPLES_PER_MS)
+  return Math.round(byteCount / FRAME_BYTE_COUNT / FRAMES_PER_MS)
 }
 
 /**

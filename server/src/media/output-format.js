@@ -1,14 +1,10 @@
-// The format that every take is streamed in: 48 kHz stereo AAC-LC at 192 kbps in a faststart m4a.
 import { MAX_TAKE_DURATION_MS } from '@takesheet/common/limits.js'
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
 import { MediaError } from './media-error.js'
 
-export const CHANNEL_COUNT = 2
-export const BIT_RATE = 192_000
-export const SAMPLES_PER_PACKET = 1024
-export const SAMPLES_PER_MS = SAMPLE_RATE / SECOND_MS
+export const FRAMES_PER_MS = SAMPLE_RATE / SECOND_MS
 
 /** The source's metadata is left out, because it can hold a location or a device's name. */
 export function buildM4aOutputArgs (outputPath) {

@@ -7,8 +7,8 @@ import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 
 import { sumNumbers } from '@takesheet/common/numbers.js'
+import { FRAMES_PER_PACKET } from '@takesheet/common/stream-format.js'
 
-import { SAMPLES_PER_PACKET } from './output-format.js'
 import { streamFfmpegOutput } from './run-ffmpeg.js'
 
 // A framecrc line starts with the stream index, dts, pts, duration and size of one packet.
@@ -31,7 +31,7 @@ async function listPackets (m4aPath, signal) {
     if (!fields) continue
     const pts = Number(fields.pts)
     firstPacketPts ??= pts
-    hasTimeGap ||= pts !== firstPacketPts + packetSizes.length * SAMPLES_PER_PACKET
+    hasTimeGap ||= pts !== firstPacketPts + packetSizes.length * FRAMES_PER_PACKET
     packetSizes.push(Number(fields.size))
   }
   return { firstPacketPts, packetSizes, hasTimeGap }

@@ -1,10 +1,10 @@
 // Runs ffmpeg and ffprobe below the API's CPU priority and streams their standard output.
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { constants, getPriority, setPriority } from 'node:os'
 import { text } from 'node:stream/consumers'
 
 import { MINUTE_MS } from '@takesheet/common/time.js'
+import { lowerProcessPriority } from './process-priority.js'
 
 const INACTIVITY_TIMEOUT_MS = 5 * MINUTE_MS
 const MAX_STDERR_LENGTH = 2000
@@ -35,8 +35,7 @@ async function * streamProcessOutput (command, args, options = {}) {
   })
 
   try {
-    // A higher number is a lower priority, and only root may lower the number.
-    setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
+    lowerProcessPriority(child.pid)
     for await (const chunk of child.stdout) {
       inactivityTimer.refresh()
       signal?.throwIfAborted()

@@ -12,7 +12,7 @@ export function removeMember (context, { albumId, userId }, memberId) {
     const memberIds = await listMemberIds(transaction, albumId)
     const isLeaving = memberId === userId
     if (!isLeaving && !canRemoveMembers({ createdBy: album.createdBy, memberIds, userId })) {
-      throw new ApiError('album_creator_only', "only the album's creator can remove a member")
+      throw new ApiError('album_creator_only', `user ${userId} did not create album ${albumId}`)
     }
     if (!memberIds.includes(memberId)) return { revisions: getCurrentRevisions(album) }
 

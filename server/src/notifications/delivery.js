@@ -27,7 +27,7 @@ function enqueueRetry ({ database, jobs }, delivery, retryDelayMs) {
   })
 }
 
-/** Checks the session, the membership and the switch again on every attempt. */
+/** Checks the session, the membership and the preference again on every attempt. */
 export async function deliverPush (context, delivery) {
   const { database, log, pushSender } = context
   const { event, sessionId, retryCount } = delivery

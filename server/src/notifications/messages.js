@@ -47,7 +47,7 @@ async function findCommentNotification (database, commentId) {
   if (!comment) return null
   const { albumId, authorId } = comment
   return {
-    audience: { albumId, authorId, switchName: 'notifiesOnComment' },
+    audience: { albumId, authorId, preferenceName: 'notifiesOnComment' },
     renderMessage: t => renderCommentMessage(t, comment)
   }
 }
@@ -57,7 +57,7 @@ async function findTakeNotification (database, takeIds) {
   if (takes.length === 0) return null
   const [{ albumId, authorId }] = takes
   return {
-    audience: { albumId, authorId, switchName: 'notifiesOnTake' },
+    audience: { albumId, authorId, preferenceName: 'notifiesOnTake' },
     renderMessage: t => renderTakeMessage(t, takes.filter(take => take.albumId === albumId))
   }
 }

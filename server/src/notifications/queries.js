@@ -12,12 +12,12 @@ export function deletePushToken (database, token) {
   return database('pushTokens').where({ token }).delete()
 }
 
-/** Returns a query for the devices of the album's other members who have `switchName` on. */
-export function selectRecipientDevices (database, { albumId, authorId, switchName }) {
+/** Returns a query for the devices of the album's other members who have `preferenceName` on. */
+export function selectRecipientDevices (database, { albumId, authorId, preferenceName }) {
   return database('pushTokens')
     .join('users', 'users.id', 'pushTokens.userId')
     .join('memberships', 'memberships.userId', 'users.id')
-    .where({ albumId, [switchName]: true })
+    .where({ albumId, [preferenceName]: true })
     .whereNot('users.id', authorId)
     .select('sessionId', 'token', 'platform', 'environment', {
       userLocale: 'users.locale',

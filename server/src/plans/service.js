@@ -9,9 +9,9 @@ import { getPlansByUserId } from './queries.js'
 /** The pool has the seats of the largest active subscription. Without one, it keeps its claims. */
 async function updateSeatCount (transaction, teacherId) {
   const productIds = await listActiveProductIds(transaction, teacherId)
-  const seats = Math.max(0, ...productIds.map(id => SEAT_COUNT_BY_PRODUCT_ID[id] ?? 0))
-  if (seats === 0) return updatePool(transaction, teacherId, { isActive: false })
-  return activatePool(transaction, { teacherId, seats, code: generateSeatCode() })
+  const seatCount = Math.max(0, ...productIds.map(id => SEAT_COUNT_BY_PRODUCT_ID[id] ?? 0))
+  if (seatCount === 0) return updatePool(transaction, teacherId, { isActive: false })
+  return activatePool(transaction, { teacherId, seats: seatCount, code: generateSeatCode() })
 }
 
 /**

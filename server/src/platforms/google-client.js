@@ -19,7 +19,7 @@ async function requestAccessToken ({ email, privateKey, tokenUrl }, scope) {
   await assertResponseOk(response, 'Google OAuth token endpoint')
   const body = await response.json()
   return {
-    value: body.access_token,
+    token: body.access_token,
     renewAtMs: Date.now() + body.expires_in * SECOND_MS - TOKEN_RENEWAL_MARGIN_MS
   }
 }
@@ -34,7 +34,7 @@ export function createGoogleClient (serviceAccount, scope) {
     }
     const response = await fetchWithTimeout(url, {
       method,
-      headers: { authorization: `Bearer ${accessToken.value}`, 'content-type': 'application/json' },
+      headers: { authorization: `Bearer ${accessToken.token}`, 'content-type': 'application/json' },
       body: body && JSON.stringify(body)
     })
     if (response.status === 401) accessToken = null

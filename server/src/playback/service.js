@@ -1,4 +1,5 @@
 import { create as createContentDisposition } from 'content-disposition'
+import { sanitizeFileName } from '@takesheet/common/text.js'
 import { createUnauthorizedError, getBearerToken } from '../auth/authentication.js'
 import { hashToken } from '../auth/tokens.js'
 import { ApiError, createNotFoundError } from '../http/api-error.js'
@@ -11,7 +12,6 @@ import { findAnalysis, findStreamAccess } from './queries.js'
 import { buildStreamUrl, verifyStreamQuery } from './stream-url.js'
 
 const AAC_HEADERS = { 'content-type': 'audio/mp4' }
-const RESERVED_FILE_NAME_PATTERN = /[\p{Cc}/\\:*?"<>|]/gu
 
 function getSessionFilter (config, request) {
   const token = getBearerToken(request)
@@ -47,7 +47,7 @@ export async function getMemberAnalysis ({ database }, access, column) {
 }
 
 function buildAttachmentHeader (take, extension) {
-  const fileName = `${take.name.replace(RESERVED_FILE_NAME_PATTERN, '_')}.${extension}`
+  const fileName = `${sanitizeFileName(take.name)}.${extension}`
   return { 'content-disposition': createContentDisposition(fileName) }
 }
 
@@ -66,7 +66,7 @@ export async function authorizeExport ({ database }, { takeId, userId }, format)
 
   assertUploader(take, userId)
   if (take.receivedBytes !== take.sourceByteCount) {
-    throw new ApiError('take_not_ready', `the source has only ${take.receivedBytes} bytes so far`)
+    throw new ApiError('take_not_ready', `source is incomplete at byte ${take.receivedBytes}`)
   }
   return {
     file: getSourceFile(take),

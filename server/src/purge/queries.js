@@ -6,6 +6,7 @@ const IDLE_SESSION_LIFETIME_MS = 365 * DAY_MS
 
 const EXPIRING_TABLES = [
   { tableName: 'signInCodes', column: 'expiresAt', retentionMs: 0 },
+  { tableName: 'signInNonces', column: 'expiresAt', retentionMs: 0 },
   { tableName: 'rateLimits', column: 'expiresAt', retentionMs: 0 },
   // An expired invite is kept, so that its link says "expired" and not "invalid".
   { tableName: 'invites', column: 'expiresAt', retentionMs: 90 * DAY_MS },

@@ -23,7 +23,7 @@ function expireUpload (context, { id, progressedAt }) {
     await updateTake(transaction, id, {
       status: 'failed',
       failureCode: 'upload_expired',
-      // A new key, so that the pending removal cannot hit the file of a retry.
+      // A new key, so that the pending removal cannot delete the file of a retry.
       sourceKey: randomUUID(),
       sourceByteCount: null,
       receivedBytes: 0

@@ -6,7 +6,7 @@ import { getOwnUser } from '../users/service.js'
 const REPORT_RATE_LIMIT = { maxCount: 10, windowMs: HOUR_MS }
 
 /** Mails the operator. Text that users wrote goes only into the plain-text body. */
-export async function reportAlbum ({ config, database, mailer }, { userId, albumId, reason }) {
+export async function reportAlbum ({ config, database, mailer }, { albumId, userId }, reason) {
   const album = await getMemberAlbum(database, { albumId, userId })
   const reporter = await getOwnUser(database, userId)
   await consumeRateLimit(database, {

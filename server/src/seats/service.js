@@ -55,18 +55,22 @@ export function assertPoolActive (pool) {
   if (!pool.isActive) throw new ApiError('seats_ended', "the pool's subscription has ended")
 }
 
-export function createInvalidCodeError () {
+function createInvalidCodeError () {
   return new ApiError('seat_code_invalid', 'code does not belong to a seat pool')
 }
 
-/** The attempt is counted first, so that concurrent requests cannot pass the limit together. */
-async function assertKnownCode (database, { studentId, code }) {
-  const key = `seat-code:${studentId}`
+/**
+ * Returns the pool of `code`. A wrong code counts against `rateLimitKey`. The attempt is counted
+ * first, so that concurrent requests cannot pass the limit together.
+ */
+export async function getPoolByCode (database, { code, rateLimitKey }) {
   await consumeRateLimit(database, {
-    key, limit: WRONG_SEAT_CODE_RATE_LIMIT, errorCode: 'too_many_seat_attempts'
+    key: rateLimitKey, limit: WRONG_SEAT_CODE_RATE_LIMIT, errorCode: 'too_many_seat_attempts'
   })
-  if (!await findPool(database, { code })) throw createInvalidCodeError()
-  await refundRateLimit(database, key)
+  const pool = await findPool(database, { code })
+  if (!pool) throw createInvalidCodeError()
+  await refundRateLimit(database, rateLimitKey)
+  return pool
 }
 
 /** The pool's lock serializes its claims, so two students cannot both take the last seat. */
@@ -91,7 +95,7 @@ async function claimSeat (transaction, pool, studentId) {
 
 export async function redeemSeatCode (context, { studentId, enteredCode }) {
   const code = normalizeSeatCode(enteredCode)
-  await assertKnownCode(context.database, { studentId, code })
+  await getPoolByCode(context.database, { code, rateLimitKey: `seat-code:${studentId}` })
 
   return context.database.transaction(async transaction => {
     const pool = await lockRedeemablePool(transaction, { studentId, code })

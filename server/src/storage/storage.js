@@ -38,7 +38,7 @@ export async function createStorage (rootDirectory) {
   }
 
   /** Calls `callback(temporaryPath)`, then removes whatever it left at that path. */
-  async function useTemporaryPath (callback) {
+  async function runWithTemporaryPath (callback) {
     const temporaryPath = join(temporaryDirectory, randomUUID())
     try {
       return await callback(temporaryPath)
@@ -75,7 +75,7 @@ export async function createStorage (rootDirectory) {
   }
 
   function writeFile (file, bytes) {
-    return useTemporaryPath(async temporaryPath => {
+    return runWithTemporaryPath(async temporaryPath => {
       await writeTemporaryFile(temporaryPath, bytes)
       await commitFile(temporaryPath, file)
     })
@@ -110,7 +110,7 @@ export async function createStorage (rootDirectory) {
 
   return {
     getPath,
-    useTemporaryPath,
+    runWithTemporaryPath,
     writeTemporaryFile,
     commitFile,
     commitChunk,

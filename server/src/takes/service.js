@@ -66,7 +66,7 @@ export async function createTake (context, { userId, ...fields }) {
     if (await isErasedTake(transaction, { takeId: id, userId })) throw createNotFoundError()
 
     const { album } = await lockMemberTrack(transaction, { trackId, userId })
-    // A take of unknown duration still needs some room, or its upload would be in vain.
+    // A take of unknown duration needs some quota, or its conversion would certainly fail.
     assertQuota(await getUsage(transaction, userId), Math.max(durationMs, 1))
     const isInserted = await insertTake(transaction, { ...row, albumId: album.id })
     if (!isInserted) throw createIdConflictError(id)

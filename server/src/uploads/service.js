@@ -41,7 +41,7 @@ async function authorizeChunk (database, take, { userId, range }) {
 }
 
 /** A media backup that is older than the database's can hold less than `receivedBytes`. */
-function rewindToStoredBytes ({ database, storage }, takeId) {
+function clampReceivedBytes ({ database, storage }, takeId) {
   return database.transaction(async transaction => {
     const take = await lockTakeRow(transaction, takeId)
     if (take?.status !== 'uploading') return
@@ -82,7 +82,7 @@ function commitChunk (context, { takeId, userId, range, temporaryPath }) {
 
 function receiveChunk (context, { takeId, userId, range, body }) {
   const { storage } = context
-  return storage.useTemporaryPath(async temporaryPath => {
+  return storage.runWithTemporaryPath(async temporaryPath => {
     const byteCount = await storage.writeTemporaryFile(temporaryPath, body)
     if (range && byteCount !== range.byteCount) {
       throw createFieldError('body', `has ${byteCount} bytes, content-range ${range.byteCount}`)
@@ -103,7 +103,7 @@ export async function writeSource (context, { takeId, userId }, { range, body })
   await authorizeChunk(database, take, { userId, range: range ?? buildWholeFileRange(0) })
   assertQuota(await getUsage(database, userId))
   if (await storage.getByteCount(getSourceFile(take)) < take.receivedBytes) {
-    await rewindToStoredBytes(context, takeId)
+    await clampReceivedBytes(context, takeId)
   }
 
   const byteCount = range?.byteCount ?? MAX_TAKE_BYTE_COUNT

@@ -10,7 +10,7 @@ export const localeSchema = buildNullableSchema({
   type: 'string', pattern: '^[A-Za-z]{2,3}([-_][A-Za-z0-9]{1,8}){0,8}$'
 })
 
-const switchProperties = {
+const preferenceProperties = {
   notifiesOnTake: booleanSchema,
   notifiesOnComment: booleanSchema,
   sharesListening: booleanSchema
@@ -26,7 +26,7 @@ export const userSchema = buildObjectSchema({
   usedMs: integerSchema,
   limitSeconds: integerSchema,
   locale: localeSchema,
-  ...switchProperties,
+  ...preferenceProperties,
   createdAt: timestampSchema
 })
 
@@ -35,11 +35,11 @@ const userResponses = { 200: userSchema }
 export const getUserSchema = { summary: 'Get the signed-in user', response: userResponses }
 
 export const editUserSchema = {
-  summary: 'Change the name, language or switches',
+  summary: 'Change the name, language or preferences',
   body: buildChangesSchema({
     displayName: buildTextSchema(MAX_DISPLAY_NAME_LENGTH),
     locale: localeSchema,
-    ...switchProperties
+    ...preferenceProperties
   }),
   response: userResponses
 }

@@ -1,18 +1,16 @@
 // The pages that a browser shows for an invite, seat or sign-in link. Mail scanners and chat apps
 // prefetch links, so a page only reads: it never joins an album or consumes a code.
 import { HTTP_STATUS_BY_ERROR_CODE } from '@takesheet/common/error-codes.js'
-import { SIGN_IN_CODE_LIFETIME_MS, WRONG_SEAT_CODE_RATE_LIMIT } from '@takesheet/common/limits.js'
+import { SIGN_IN_CODE_LIFETIME_MS } from '@takesheet/common/limits.js'
 import { buildAppLink, buildWebLink, parseLink } from '@takesheet/common/links.js'
 import { getLimitMs } from '@takesheet/common/plans.js'
 import { formatSeatCode, isSeatCode, normalizeSeatCode } from '@takesheet/common/seat-codes.js'
 import { HOUR_MS, MINUTE_MS } from '@takesheet/common/time.js'
 
+import { isLiveSignInCode } from '../auth/queries.js'
 import { ApiError, createFieldError } from '../http/api-error.js'
 import { getInvitePreview } from '../invites/service.js'
-import { consumeRateLimit, refundRateLimit } from '../rate-limits/service.js'
-import { findPool } from '../seats/queries.js'
-import { assertPoolActive, createInvalidCodeError } from '../seats/service.js'
-import { isLiveSignInCode } from './queries.js'
+import { assertPoolActive, getPoolByCode } from '../seats/service.js'
 
 const ERROR_PAGE_BY_CODE = {
   invite_expired: { messageKey: 'inviteExpired', icon: 'hourglass' },
@@ -49,21 +47,14 @@ export async function getInvitePage (request) {
   }
 }
 
-/** Past the limit of wrong codes every code passes, so that this page cannot be used to guess. */
+/** Past the rate limit every code is accepted, so that this page cannot enumerate codes. */
 async function assertRedeemableCode (database, { code, ipAddress }) {
-  const key = `seat-page:${ipAddress}`
-  const errorCode = 'too_many_seat_attempts'
   try {
-    await consumeRateLimit(database, { key, limit: WRONG_SEAT_CODE_RATE_LIMIT, errorCode })
+    const pool = await getPoolByCode(database, { code, rateLimitKey: `seat-page:${ipAddress}` })
+    assertPoolActive(pool)
   } catch (error) {
-    if (error.code === errorCode) return
-    throw error
+    if (error.code !== 'too_many_seat_attempts') throw error
   }
-
-  const pool = await findPool(database, { code })
-  if (!pool) throw createInvalidCodeError()
-  await refundRateLimit(database, key)
-  assertPoolActive(pool)
 }
 
 export async function getSeatPage (request) {

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 
 /** Returns the amplitude of the sine of `frequencyHz` in `samples`: one bin of a DFT. */
 export function measureToneAmplitude (samples, frequencyHz) {

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
 const PCM_FORMAT_TAG = 1

@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict'
 import { OfflineAudioContext } from 'node-web-audio-api'
 import { sumNumbers } from '@takesheet/common/numbers.js'
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
-import { CHANNEL_COUNT, getChannels } from '#audio/frames.js'
+import { CHANNEL_COUNT, SAMPLE_RATE } from '@takesheet/common/stream-format.js'
+import { getChannels } from '#audio/frames.js'
 import {
   createPhoneBuffer, createPhoneGainNode, createPhoneSourceNode, restrictMembers
 } from './phone-nodes.js'

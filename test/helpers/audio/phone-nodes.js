@@ -1,7 +1,7 @@
 // The nodes and buffers of phone-context.js. Each has only the members that behave the same in
 // react-native-audio-api and in Web Audio, and any other member throws.
 import assert from 'node:assert/strict'
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { getChannels } from '#audio/frames.js'
 
 const MAX_AUTOMATION_EVENT_COUNT = 64

@@ -1,6 +1,6 @@
 import { OfflineAudioContext } from 'node-web-audio-api'
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
-import { CHANNEL_COUNT, sliceChannels } from '#audio/frames.js'
+import { CHANNEL_COUNT, SAMPLE_RATE } from '@takesheet/common/stream-format.js'
+import { sliceChannels } from '#audio/frames.js'
 
 function getGainValue (automationEvents, seconds) {
   const previousIndex = automationEvents.findLastIndex(event => event.seconds <= seconds)

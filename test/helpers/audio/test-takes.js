@@ -1,6 +1,6 @@
 // Takes as the server converts them. The right channel is the inverted left one.
 import assert from 'node:assert/strict'
-import { SAMPLE_RATE } from '@takesheet/common/takes.js'
+import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { convertMsToFrames } from '#audio/frames.js'
 import { createBufferPlayer, createTakeAudio } from '#audio/index.js'
 import {

@@ -34,7 +34,6 @@ export function createFakeFileSystem (device) {
     readText: async path => getFile(path).bytes.toString(),
     writeText: async (path, text) => writeFile(path, text),
     statFile: async path => device.files.has(path) ? describeFile(path) : null,
-    copyFile: async (sourcePath, targetPath) => writeFile(targetPath, getFile(sourcePath).bytes),
     getFreeByteCount: async () => device.capacityByteCount - getUsedByteCount(),
     getFileUri: async path => `file:///documents/${path}`,
 
@@ -64,13 +63,12 @@ export function createFakeFileSystem (device) {
       if (isExcludedFromBackup) device.pathsExcludedFromBackup.add(path)
     },
 
-    async downloadFile ({ url, headers, path, signal, onProgress }) {
+    async downloadFile ({ url, headers, path, signal }) {
       if (!device.networkStatus.isConnected) throw new Error(`No connection to download ${path}`)
       const response = await fetch(url, { headers, signal })
       const bytes = new Uint8Array(await response.arrayBuffer())
       if (response.ok) {
         writeFile(path, bytes)
-        onProgress?.({ receivedBytes: bytes.length, totalBytes: bytes.length })
       }
       return { statusCode: response.status }
     }

@@ -75,7 +75,6 @@ export function createFakeSystem ({ device, platform }) {
     },
 
     audioRoute: {
-      openOutputSwitcher: async () => { device.openedSystemScreens.push('outputSwitcher') },
       openCastSettings: async () => { device.openedSystemScreens.push('castSettings') }
     }
   }

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { FRAMES_PER_PACKET } from '@takesheet/common/stream-format.js'
 
 import { readIndexedPackets } from '#test/helpers/audio-files/analysis.js'
 import {
   buildAudioFile, buildWav, convertBytes, decodeChannels, getSineSample
 } from '#test/helpers/audio-files/index.js'
 
-const SAMPLES_PER_PACKET = 1024
 const ADTS_HEADER_BYTE_COUNT = 7
 // Two seconds, rounded up to whole packets, and the encoder's priming packet.
 const ADTS_PACKET_COUNT = 95
@@ -28,7 +28,7 @@ test('copies every packet of a 192 kbps ADTS recording', async () => {
 })
 
 test('trims a copy to the last packet boundary before trimStartMs', async () => {
-  const expectedStartSample = 23 * SAMPLES_PER_PACKET
+  const expectedStartSample = 23 * FRAMES_PER_PACKET
 
   const { m4aBytes, packetIndex } = await convertRecording(adtsBytes, { trimStartMs: 510 })
 
@@ -37,8 +37,8 @@ test('trims a copy to the last packet boundary before trimStartMs', async () => 
   assert.equal(packetIndex.firstPacketPts, 0)
   // The first packet decodes without the overlap of its predecessor.
   assert.deepEqual(
-    samples.subarray(SAMPLES_PER_PACKET),
-    sourceSamples.subarray(expectedStartSample + SAMPLES_PER_PACKET)
+    samples.subarray(FRAMES_PER_PACKET),
+    sourceSamples.subarray(expectedStartSample + FRAMES_PER_PACKET)
   )
 })
 
@@ -48,7 +48,7 @@ test('indexes only the remaining packets of a trimmed copy', async () => {
   const conversion = await convertRecording(adtsBytes, { trimStartMs: 510 })
 
   assert.equal(countCopiedPackets(conversion, adtsBytes), expectedPacketCount)
-  assert.equal(conversion.packetIndex.sampleCount, expectedPacketCount * SAMPLES_PER_PACKET)
+  assert.equal(conversion.packetIndex.sampleCount, expectedPacketCount * FRAMES_PER_PACKET)
 })
 
 test('drops only the partial last packet of a truncated recording', async () => {
@@ -77,7 +77,7 @@ test('encodes a recording that has an undecodable packet', async () => {
   const conversion = await convertRecording(damagedBytes)
 
   assert.equal(countCopiedPackets(conversion, damagedBytes), 0)
-  assert.equal(conversion.packetIndex.sampleCount, (ADTS_PACKET_COUNT - 1) * SAMPLES_PER_PACKET)
+  assert.equal(conversion.packetIndex.sampleCount, (ADTS_PACKET_COUNT - 1) * FRAMES_PER_PACKET)
 })
 
 test('encodes a recording whose damaged packet header stops a copy', async () => {
@@ -90,7 +90,7 @@ test('encodes a recording whose damaged packet header stops a copy', async () =>
 
   const { packetIndex } = await convertRecording(damagedBytes)
 
-  assert.equal(packetIndex.sampleCount, (ADTS_PACKET_COUNT - 1) * SAMPLES_PER_PACKET)
+  assert.equal(packetIndex.sampleCount, (ADTS_PACKET_COUNT - 1) * FRAMES_PER_PACKET)
 })
 
 test('encodes a recording of another bit rate', async () => {
