@@ -38,3 +38,17 @@ export async function captureSheet ({ captureScreen }, phone, name) {
   await phone.page.keyboard.press('Escape')
   await sheet.waitFor({ state: 'hidden' })
 }
+
+/** Captures `locator` under a finger, which then slides off it, so that nothing is activated. */
+export async function capturePressed ({ captureScreen }, phone, { locator, name }) {
+  const { mouse } = phone.page
+  await locator.hover()
+  await mouse.down()
+  await captureScreen(phone, name)
+  await mouse.move(0, 0)
+  await mouse.up()
+}
+
+export function scrollToEnd (listLocator) {
+  return listLocator.evaluate(list => { list.scrollTop = list.scrollHeight })
+}

@@ -6,6 +6,7 @@ import {
 
 import { createLargeAlbum } from '../large-album.js'
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+import { captureAboveKeyboard, failRequests, scrollToEnd } from '../scene-steps.js'
 
 async function chooseMenuAction (phone, t, labelKey) {
   await getPageButton(phone, t('album.actions')).tap()
@@ -43,6 +44,30 @@ export async function captureAlbum (scene) {
   await captureScreen(phone, 'downloaded-and-swiped')
   await getPageButton(phone, t('common.colour')).tap()
   await captureSheet(scene, phone, { messageKey: 'album.colourDetail', name: 'track-colour' })
+
+  await phone.page.keyboard.press('Escape')
+  await scrollToEnd(getFocusedPage(phone).getByTestId('track-list'))
+  await captureScreen(phone, 'end')
+  // A drag this short drops the row where it was.
+  await phone.holdAndDrag(getFocusedPage(phone).getByTestId('track-row').last(), {
+    deltaY: -20, beforeRelease: () => captureScreen(phone, 'dragging')
+  })
+}
+
+export async function captureMemberView (scene) {
+  const { harness, t, openPhone, captureScreen } = scene
+  const { member } = await createLargeAlbum(harness.server)
+  const phone = await openPhone(member.user)
+  await openAlbum(phone, LONG_TITLE)
+  await phone.goOffline()
+  await getPageButton(phone, t('album.actions')).tap()
+  await getSheetButton(phone, t('album.leaveAlbum')).scrollIntoViewIfNeeded()
+  await captureScreen(phone, 'menu-offline')
+
+  await getSheetButton(phone, t('common.rename')).tap()
+  await phone.page.getByRole('textbox').fill(`${LONG_TITLE} ${LONG_TITLE}`)
+  await getSheetButton(phone, t('common.save')).tap()
+  await captureAboveKeyboard(scene, phone, 'rename-too-long')
 }
 
 export async function captureMembers (scene) {
@@ -54,6 +79,7 @@ export async function captureMembers (scene) {
 
   await chooseMenuAction(phone, t, 'album.report')
   await captureSheet(scene, phone, { messageKey: 'album.reportMessage', name: 'report' })
+  await captureAboveKeyboard(scene, phone, 'report-above-keyboard')
   await cancelSheet(phone, t)
 
   await getPageButton(phone, t('common.memberCount', { count: 7 })).tap()
@@ -63,6 +89,9 @@ export async function captureMembers (scene) {
   await cancelSheet(phone, t)
   await getSheetButton(phone, t('album.leaveAlbum')).tap()
   await captureSheet(scene, phone, { messageKey: 'album.leaveMessage', name: 'leave' })
+  await failRequests(phone, '**/members/*', 'internal_error')
+  await getSheetButton(phone, t('album.leaveAlbum')).tap()
+  await captureSheet(scene, phone, { messageKey: 'errors.internal_error', name: 'leave-error' })
   await cancelSheet(phone, t)
 
   await phone.goOffline()

@@ -7,6 +7,7 @@ import { createTestUser } from '#test/helpers/server/index.js'
 
 import { createLargeAlbum } from '../large-album.js'
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+import { captureAboveKeyboard } from '../scene-steps.js'
 
 export async function captureLibrary ({ t, openPhone, captureScreen }) {
   const phone = await openPhone(MARA)
@@ -36,31 +37,31 @@ export async function captureLibrary ({ t, openPhone, captureScreen }) {
   await captureScreen(phone, 'person')
 }
 
-export async function captureFirstUse ({ harness, t, openPhone, captureScreen }) {
+export async function captureFirstUse (scene) {
+  const { harness, t, openPhone, captureScreen } = scene
   const { user } = await createTestUser(harness.server)
   const phone = await openPhone(user)
   await phone.page.getByText(t('library.emptyTitle')).waitFor()
   await captureScreen(phone, 'empty')
 
-  await phone.updateSettings({ isStalled: true })
-  await phone.restartApp()
-  await phone.page.getByRole('progressbar', { name: t('common.loading') }).waitFor()
-  await captureScreen(phone, 'loading')
-
   await phone.goOffline()
-  await phone.page.getByText(t('library.errorTitle')).waitFor()
-  await captureScreen(phone, 'offline-nothing-stored')
-
   await getPageButton(phone, t('library.newAlbum')).tap()
   await phone.page.getByRole('textbox').fill('Basement tapes')
-  await captureScreen(phone, 'new-album')
+  await captureAboveKeyboard(scene, phone, 'new-album')
+  await phone.page.keyboard.press('Escape')
+  await captureScreen(phone, 'discard-question')
+  await getSheetButton(phone, t('common.keepEditing')).tap()
   await getSheetButton(phone, t('library.create')).tap()
+  await getFocusedPage(phone).getByText(t('library.pending')).waitFor()
+  await captureScreen(phone, 'pending-album')
+
   await getPageButton(phone, t('common.backTo', { page: t('library.title') })).tap()
+  await getPageButton(phone, t('library.shareAlbum', { title: 'Basement tapes' })).tap()
   await captureScreen(phone, 'pending')
 }
 
 export async function captureLongText ({ harness, t, openPhone, captureScreen }) {
-  const { user } = await createLargeAlbum(harness.server)
+  const { user, client, album, member } = await createLargeAlbum(harness.server)
   const phone = await openPhone(user)
   await getAlbumItem(phone, LONG_TITLE).waitFor()
   await captureScreen(phone, 'long-grid')
@@ -75,4 +76,8 @@ export async function captureLongText ({ harness, t, openPhone, captureScreen })
   await captureScreen(phone, 'long-search')
   await getFocusedPage(phone).getByRole('button', { name: LONG_NAME }).tap()
   await captureScreen(phone, 'long-person')
+
+  await client.delete(`/albums/${album.id}/members/${member.user.id}`)
+  await phone.page.getByText(t('library.noSharedAlbumsTitle')).waitFor()
+  await captureScreen(phone, 'person-gone')
 }

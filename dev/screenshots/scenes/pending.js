@@ -29,9 +29,9 @@ async function importFiles (phone, track) {
   await phone.openLink(buildAppLink('library'))
 }
 
-export async function captureWaitingList (context) {
-  const { captureScreen } = context
-  const { phone, track } = await openOfflinePhone(context)
+export async function captureWaitingList (scene) {
+  const { captureScreen } = scene
+  const { phone, track } = await openOfflinePhone(scene)
   await importFiles(phone, track)
   await phone.getButton('library.newAlbum').tap()
   await phone.page.getByRole('dialog').getByRole('textbox').fill('Wedding set')
@@ -56,9 +56,9 @@ export async function captureWaitingList (context) {
   await captureScreen(phone, 'discard')
 }
 
-export async function captureLostDestination (context) {
-  const { captureScreen } = context
-  const { phone, client, album, track } = await openOfflinePhone(context)
+export async function captureLostDestination (scene) {
+  const { captureScreen } = scene
+  const { phone, client, album, track } = await openOfflinePhone(scene)
   await importFiles(phone, track)
   await client.delete(`/albums/${album.id}`)
   await phone.goOnline()
@@ -71,8 +71,8 @@ export async function captureLostDestination (context) {
   await captureScreen(phone, 'take-menu')
 }
 
-export async function captureAllSent (context) {
-  const { phone } = await openOfflinePhone(context)
+export async function captureAllSent (scene) {
+  const { phone } = await openOfflinePhone(scene)
   await phone.getPageButton('offline.banner.offline').tap()
-  await context.captureScreen(phone, 'all-sent')
+  await scene.captureScreen(phone, 'all-sent')
 }

@@ -1,15 +1,14 @@
 // The loading and error states of pages whose content is not stored, and the crash screen.
-import { HTTP_STATUS_BY_ERROR_CODE } from '@takesheet/common/error-codes.js'
+import { randomUUID } from 'node:crypto'
+
 import { buildAppLink, LINK_TOKEN_LENGTH } from '@takesheet/common/links.js'
 
-import { createStudent, createTeacher } from '#test/helpers/billing/fixtures.js'
 import { getFocusedPage, getPageButton } from '#test/helpers/e2e/library.js'
 import { createTestUser } from '#test/helpers/server/index.js'
 
-const SERVER_ERROR_RESPONSE = {
-  status: HTTP_STATUS_BY_ERROR_CODE.internal_error,
-  json: { code: 'internal_error' }
-}
+import { failRequests, holdRequests } from '../scene-steps.js'
+
+const LIBRARY_URL_PATTERN = '**/albums'
 
 async function openEmptyLibrary ({ harness, t, openPhone }) {
   const { user } = await createTestUser(harness.server)
@@ -18,56 +17,56 @@ async function openEmptyLibrary ({ harness, t, openPhone }) {
   return phone
 }
 
-/** Leaves matching requests pending, and returns the list that collects their routes. */
-async function holdRequests ({ page }, urlPattern) {
-  const heldRoutes = []
-  await page.route(urlPattern, route => heldRoutes.push(route))
-  return heldRoutes
-}
-
-async function captureLoading ({ t, captureScreen }, phone, name) {
-  await getFocusedPage(phone).getByRole('progressbar', { name: t('common.loading') }).waitFor()
-  await captureScreen(phone, name)
-}
-
-async function captureError ({ t, captureScreen }, phone, name) {
-  await getPageButton(phone, t('common.retry')).waitFor()
-  await captureScreen(phone, name)
-}
-
-// Seats can lead to a student's album before the library holds it. Links wait for the library.
-export async function captureAlbum (scene) {
-  const { harness: { server }, t, openPhone } = scene
-  const teacher = await createTeacher(server)
-  const phone = await openPhone(teacher.user)
-  await holdRequests(phone, '**/albums/*')
-  await createStudent(server, teacher, { displayName: 'Tõnu' })
-  await phone.restartApp()
-  await getPageButton(phone, t('settings.title')).tap()
-  await getPageButton(phone, t('settings.seats')).tap()
-  await getFocusedPage(phone).getByText('Tõnu').tap()
-  await captureLoading(scene, phone, 'album-loading')
-
-  await phone.goOffline()
-  await captureError(scene, phone, 'album-offline')
-}
-
-export async function captureRecentlyDeleted (scene) {
-  const { t } = scene
+/** Captures the page that `openPage` opens while its request is pending, offline and failing. */
+async function captureStates (scene, { name, urlPattern, openPage }) {
+  const { t, captureScreen } = scene
   const phone = await openEmptyLibrary(scene)
-  const heldRoutes = await holdRequests(phone, '**/me/deleted')
-  await getPageButton(phone, t('settings.title')).tap()
-  await getPageButton(phone, t('trash.title')).tap()
-  await captureLoading(scene, phone, 'deleted-loading')
+  const heldRoutes = await holdRequests(phone, urlPattern)
+  await openPage(phone)
+  await getFocusedPage(phone).getByRole('progressbar', { name: t('common.loading') }).waitFor()
+  await captureScreen(phone, `${name}-loading`)
 
   await phone.goOffline()
   await Promise.all(heldRoutes.map(route => route.abort()))
-  await captureError(scene, phone, 'deleted-offline')
+  await phone.page.unroute(urlPattern)
+  await getPageButton(phone, t('common.retry')).waitFor()
+  await captureScreen(phone, `${name}-offline`)
 
-  await phone.page.route('**/me/deleted', route => route.fulfill(SERVER_ERROR_RESPONSE))
+  await failRequests(phone, urlPattern, 'internal_error')
   await phone.goOnline()
-  await getFocusedPage(phone).getByText(t('common.errorTitle'), { exact: true }).waitFor()
-  await captureError(scene, phone, 'deleted-error')
+  await getFocusedPage(phone).getByText(t('errors.internal_error')).waitFor()
+  await captureScreen(phone, `${name}-error`)
+}
+
+export function captureLibrary (scene) {
+  const openPage = phone => phone.restartApp()
+  return captureStates(scene, { name: 'library', urlPattern: LIBRARY_URL_PATTERN, openPage })
+}
+
+export function captureAlbum (scene) {
+  const openPage = phone => phone.openLink(buildAppLink('albums', randomUUID()))
+  return captureStates(scene, { name: 'album', urlPattern: LIBRARY_URL_PATTERN, openPage })
+}
+
+export function captureTrack (scene) {
+  const openPage = phone => phone.openLink(buildAppLink('tracks', randomUUID()))
+  return captureStates(scene, { name: 'track', urlPattern: LIBRARY_URL_PATTERN, openPage })
+}
+
+export function captureRecentlyDeleted (scene) {
+  async function openPage (phone) {
+    await getPageButton(phone, scene.t('settings.title')).tap()
+    await getPageButton(phone, scene.t('trash.title')).tap()
+  }
+
+  return captureStates(scene, { name: 'deleted', urlPattern: '**/me/deleted', openPage })
+}
+
+export async function captureTakeLink (scene) {
+  const phone = await openEmptyLibrary(scene)
+  await holdRequests(phone, LIBRARY_URL_PATTERN)
+  await phone.openLink(buildAppLink('takes', randomUUID()))
+  await scene.captureScreen(phone, 'take-loading')
 }
 
 export async function captureCrash (scene) {

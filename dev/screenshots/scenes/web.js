@@ -28,9 +28,11 @@ async function createSeededInvite (harness) {
 }
 
 export async function captureInvitePages (scene) {
-  const { capturePage } = await openBrowser(scene)
+  const { page, capturePage } = await openBrowser(scene)
   const { token } = await createSeededInvite(scene.harness)
   await capturePage(`/invite/${token}`, 'invite')
+  await page.getByRole('contentinfo').scrollIntoViewIfNeeded()
+  await scene.captureScreen({ page }, 'invite-end')
   await capturePage(`/invite/${UNKNOWN_TOKEN}`, 'invite-invalid')
 
   const { client } = await createTestUser(scene.harness.server, { displayName: LONG_NAME })
