@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { Provider, useSelector } from 'react-redux'
+import { Provider, useDispatch, useSelector } from 'react-redux'
 
+import { retryRequests, selectIsStorageUnreadable } from '#core/device/index.js'
 import { selectUser } from '#core/profile/index.js'
 import { selectSessionStatus } from '#core/session/index.js'
 import { createAppStore } from '#core/store.js'
@@ -9,7 +10,7 @@ import { createAppStore } from '#core/store.js'
 import { AppOverlay } from './components/app/app-overlay.jsx'
 import { ToastHost } from './components/app/toast-host.jsx'
 import { ServicesProvider } from './hooks/use-services.js'
-import { RootLayout } from './layouts/index.js'
+import { CrashScreen, RootLayout } from './layouts/index.js'
 import { StackNavigator } from './navigation/index.js'
 import { displayNameRoutes, routes, signInRoutes } from './routes.js'
 
@@ -23,9 +24,12 @@ function renderToastHost () {
 
 /** The keys remount the pages when the account changes. */
 function SessionPages () {
+  const dispatch = useDispatch()
+  const isStorageUnreadable = useSelector(selectIsStorageUnreadable)
   const sessionStatus = useSelector(selectSessionStatus)
   const hasDisplayName = useSelector(state => Boolean(selectUser(state)?.displayName))
 
+  if (isStorageUnreadable) return <CrashScreen onRetry={() => dispatch(retryRequests())} />
   if (sessionStatus === 'loading') return null
   if (sessionStatus === 'signedOut') {
     return <StackNavigator key='signIn' routes={signInRoutes} renderOverlay={renderToastHost} />

@@ -51,6 +51,18 @@ async function submitEmail (text) {
   await pressControl('Email me a sign-in link')
 }
 
+test('offers Retry in the language of the phone while its storage is unreadable', async () => {
+  const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => {})
+  const storedValues = new Map()
+  jest.spyOn(storedValues, 'get').mockImplementationOnce(() => { throw new Error('SQLITE_IOERR') })
+  await launchApp({ user: USER, deviceState: { storedValues, languageTags: ['es-ES'] } })
+  logWarning.mockRestore()
+
+  await pressControl('Reintentar')
+
+  expect(screen.getByRole('heading', { name: 'Biblioteca' })).toBeOnTheScreen()
+})
+
 test('shows the error beside an incomplete address, and sends nothing', async () => {
   await launchApp()
 
@@ -80,6 +92,15 @@ test('offers Retry for a sign-in link that opened the app offline', async () => 
   await pressControl('Retry')
 
   expect(screen.getByText(`Signed in as ${USER.email}`)).toBeOnTheScreen()
+})
+
+test('says that a refused sign-in link is invalid or expired', async () => {
+  const refusal = new ApiError({ code: 'sign_in_code_invalid', status: 401 })
+  const deviceState = { queuedLinks: [`https://server.test/sign-in/${TOKEN}`] }
+
+  await launchApp({ responsesByPath: { '/auth/sessions': refusal }, deviceState })
+
+  expect(screen.getByText('Link invalid or expired')).toBeOnTheScreen()
 })
 
 test('keeps the typed address for a correction', async () => {
@@ -125,6 +146,14 @@ async function openInvite ({ members = [USER], joinResponse }) {
   act(() => controls.emitLink(`takesheet://invite/${TOKEN}`))
   await finishAnimations()
 }
+
+test("previews an invite with the album's title, counts and members", async () => {
+  await openInvite({ members: [{ id: 'javi', displayName: 'Javi' }] })
+
+  expect(screen.getByRole('heading', { name: 'Spring EP' })).toBeOnTheScreen()
+  expect(screen.getByText('1 track · 1 take · 0:01')).toBeOnTheScreen()
+  expect(screen.getByText(/^Join Javi/)).toBeOnTheScreen()
+})
 
 test('says that an album is full before Join is pressed', async () => {
   const members = Array.from({ length: MAX_MEMBERS_PER_ALBUM }, (_, index) => ({ id: `${index}` }))

@@ -3,10 +3,11 @@ import { test } from 'node:test'
 
 import { selectCommentThreads } from '#core/comments/index.js'
 import {
-  changeCommentDraft, closeComposer, openComposer, selectOpenCommentDraft, submitComposer
+  changeCommentDraft, closeComposer, openComposer, selectCommentDrafts, selectOpenCommentDraft,
+  submitComposer
 } from '#core/composer/index.js'
 import { selectIsPlaying, showTake } from '#core/player/index.js'
-import { startAppSuite } from '#test/helpers/app/index.js'
+import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import { startTake } from '#test/helpers/app/player.js'
 import { createReadyTake } from '#test/helpers/server/index.js'
 
@@ -68,6 +69,29 @@ test('a dismissed draft keeps its text and time', async () => {
   app.dispatch(openComposer({ takeId }))
 
   assert.deepEqual(app.selectState(selectOpenCommentDraft), { takeId, atMs: 300, body: 'late sn' })
+})
+
+test('a draft outlasts a restart', async () => {
+  const app = await startApp(owner)
+  writeComment(app, 'late sn')
+  await waitForStorage()
+
+  await app.restartApp()
+  app.dispatch(openComposer({ takeId }))
+
+  assert.deepEqual(app.selectState(selectOpenCommentDraft), { takeId, atMs: 300, body: 'late sn' })
+})
+
+test('a posted comment leaves no stored draft', async () => {
+  const app = await startApp(owner)
+  writeComment(app, 'late snare')
+  await waitForStorage()
+
+  app.dispatch(submitComposer())
+  await waitForStorage()
+  await app.restartApp()
+
+  assert.deepEqual(app.selectState(selectCommentDrafts), {})
 })
 
 test('submitting twice posts one comment', async () => {

@@ -8,13 +8,15 @@ import {
 } from '#core/player/index.js'
 import { openRecorder, selectIsRecorderBusy } from '#core/recorder/index.js'
 import { selectSessionStatus, signOut } from '#core/session/index.js'
-import { startAppSuite } from '#test/helpers/app/index.js'
+import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import {
   getAnchoredPositionMs, getToastKey, stallStream, startTake, waitForStream
 } from '#test/helpers/app/player.js'
 import {
   createMember, createReadyTake, createTrack, uploadTake
 } from '#test/helpers/server/index.js'
+
+const LOOP = { startMs: 1000, endMs: 2000 }
 
 const { testServer, startApp } = await startAppSuite()
 const owner = await createReadyTake(testServer, { durationMs: 3000 })
@@ -106,18 +108,51 @@ test('switching to a take that ends before the position starts it over', async (
   assert.equal(getAnchoredPositionMs(app), 0)
 })
 
-test('each take remembers its loop', async () => {
+async function startWithLoop () {
   const app = await startApp(owner)
-  const loop = { startMs: 1000, endMs: 2000 }
   app.dispatch(showTake({ takeId: mainTake.id }))
-  app.dispatch(setLoop(loop))
+  app.dispatch(setLoop(LOOP))
+  return app
+}
+
+test('each take remembers its loop', async () => {
+  const app = await startWithLoop()
 
   const loops = [olderTake, mainTake].map(take => {
     app.dispatch(switchTake(take.id))
     return app.selectState(selectLoop)
   })
 
-  assert.deepEqual(loops, [null, loop])
+  assert.deepEqual(loops, [null, LOOP])
+})
+
+test('a loop outlasts a restart', async () => {
+  const app = await startWithLoop()
+  await waitForStorage()
+
+  await app.restartApp()
+  app.dispatch(showTake({ takeId: mainTake.id }))
+
+  assert.deepEqual(app.selectState(selectLoop), LOOP)
+})
+
+test('an album plays a take without its loop', async () => {
+  const app = await startWithLoop()
+
+  app.dispatch(playAlbum({ albumId: album.id }))
+
+  assert.equal(app.selectState(selectLoop), null)
+})
+
+test('a take still has its loop after the album has played it', async () => {
+  const app = await startWithLoop()
+  app.dispatch(playAlbum({ albumId: album.id }))
+  app.dispatch(pausePlayback())
+
+  app.dispatch(switchTake(olderTake.id))
+  app.dispatch(switchTake(mainTake.id))
+
+  assert.deepEqual(app.selectState(selectLoop), LOOP)
 })
 
 test('a progress event from before a seek does not move the playhead back', async () => {

@@ -2,11 +2,13 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { renameAlbum } from '#core/albums/index.js'
+import { retryRequests, selectIsStorageUnreadable } from '#core/device/index.js'
 import { selectAlbum } from '#core/library/index.js'
 import { selectMutations } from '#core/queue/index.js'
 import { selectSessionStatus, signOut } from '#core/session/index.js'
+import { selectDraftRecords } from '#core/uploads/index.js'
 import { createSession } from '#server/auth/service.js'
-import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
+import { addDraft, startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import { waitUntil } from '#test/helpers/server/index.js'
 
 const { testServer, startOwnerApp } = await startAppSuite()
@@ -90,4 +92,23 @@ test('keeps the session after a background launch with a locked keychain', async
   })
 
   assert.equal(app.selectState(selectSessionStatus), 'signedIn')
+})
+
+test('recovers a recording once when loading fails and is retried', async context => {
+  context.mock.method(console, 'warn', () => {})
+  const { app } = await startOwnerApp()
+  const ioError = new Error('EIO')
+  addDraft(app)
+  // Loading removes an empty file, after it has recovered the one before.
+  addDraft(app, { bytes: Buffer.alloc(0) })
+  const restart = app.restartApp(({ device, fileSystem }) => {
+    device.storedValues.clear()
+    context.mock.method(fileSystem, 'removePath', () => Promise.reject(ioError), { times: 1 })
+  })
+  await app.waitForState(selectIsStorageUnreadable)
+
+  app.dispatch(retryRequests())
+  await restart
+
+  assert.equal(app.selectState(selectDraftRecords).length, 1)
 })

@@ -1,4 +1,6 @@
-import { all, call, put, race, select, take as takeAction, takeEvery } from 'redux-saga/effects'
+import {
+  all, call, getContext, put, race, select, take as takeAction, takeEvery
+} from 'redux-saga/effects'
 
 import { editComment, postComment } from '#core/comments/index.js'
 import { getPositionMs } from '#core/player/engine-sagas.js'
@@ -7,8 +9,14 @@ import { waitForChange, waitForState } from '#core/utils/saga-effects.js'
 
 import {
   changeCommentDraft, closeComposer, openComposer, selectCommentDraft, selectIsComposerOpen,
-  selectOpenCommentDraft, showCommentDraft, submitComposer
+  selectOpenCommentDraft, setCommentDrafts, showCommentDraft, submitComposer
 } from './slice.js'
+
+export function * loadCommentDrafts () {
+  const storage = yield getContext('storage')
+  const draftsByKey = yield call(storage.commentDrafts.readTable, draft => draft.body?.trim())
+  yield put(setCommentDrafts(draftsByKey))
+}
 
 function * showDraft ({ payload: target }) {
   const keptDraft = yield select(selectCommentDraft, target)

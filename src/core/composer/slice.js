@@ -10,6 +10,9 @@ export const composerSlice = createSlice({
   name: 'composer',
   initialState: { openKey: null, draftsByKey: {} },
   reducers: {
+    setCommentDrafts (state, { payload: draftsByKey }) {
+      state.draftsByKey = draftsByKey
+    },
     showCommentDraft (state, { payload: draft }) {
       state.openKey = getDraftKey(draft)
       state.draftsByKey[state.openKey] = draft
@@ -25,6 +28,7 @@ export const composerSlice = createSlice({
   },
   selectors: {
     selectIsComposerOpen: state => state.openKey !== null,
+    selectCommentDrafts: state => state.draftsByKey,
     selectOpenCommentDraft: state => state.draftsByKey[state.openKey],
     selectCommentDraft: (state, target) => state.draftsByKey[getDraftKey(target)]
   }
@@ -37,7 +41,9 @@ export const composerSlice = createSlice({
 export const openComposer = createAction('composer/openComposer')
 export const submitComposer = createAction('composer/submitComposer')
 
-export const { changeCommentDraft, closeComposer, showCommentDraft } = composerSlice.actions
 export const {
-  selectCommentDraft, selectIsComposerOpen, selectOpenCommentDraft
+  changeCommentDraft, closeComposer, setCommentDrafts, showCommentDraft
+} = composerSlice.actions
+export const {
+  selectCommentDraft, selectCommentDrafts, selectIsComposerOpen, selectOpenCommentDraft
 } = composerSlice.selectors

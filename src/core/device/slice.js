@@ -3,7 +3,12 @@ import { createAction, createSlice } from '@reduxjs/toolkit'
 export const deviceSlice = createSlice({
   name: 'device',
   initialState: {
-    isOnline: true, isCellular: false, isActive: true, isSystemDialogOpen: false, languageTags: []
+    isOnline: true,
+    isCellular: false,
+    isActive: true,
+    isSystemDialogOpen: false,
+    isStorageUnreadable: false,
+    languageTags: []
   },
   reducers: {
     setOnline (state, { payload: isOnline }) {
@@ -20,6 +25,9 @@ export const deviceSlice = createSlice({
     setSystemDialogOpen (state, { payload: isSystemDialogOpen }) {
       state.isSystemDialogOpen = isSystemDialogOpen
     },
+    setStorageUnreadable (state, { payload: isStorageUnreadable }) {
+      state.isStorageUnreadable = isStorageUnreadable
+    },
     setLanguageTags (state, { payload: languageTags }) {
       state.languageTags = languageTags
     }
@@ -29,6 +37,7 @@ export const deviceSlice = createSlice({
     selectIsCellular: state => state.isCellular,
     selectIsActive: state => state.isActive,
     selectIsSystemDialogOpen: state => state.isSystemDialogOpen,
+    selectIsStorageUnreadable: state => state.isStorageUnreadable,
     selectLanguageTags: state => state.languageTags
   }
 })
@@ -37,8 +46,9 @@ export const deviceSlice = createSlice({
 export const retryRequests = createAction('device/retryRequests')
 
 export const {
-  setActive, setLanguageTags, setNetworkStatus, setOnline, setSystemDialogOpen
+  setActive, setLanguageTags, setNetworkStatus, setOnline, setStorageUnreadable, setSystemDialogOpen
 } = deviceSlice.actions
 export const {
-  selectIsActive, selectIsCellular, selectIsOnline, selectIsSystemDialogOpen, selectLanguageTags
+  selectIsActive, selectIsCellular, selectIsOnline, selectIsStorageUnreadable,
+  selectIsSystemDialogOpen, selectLanguageTags
 } = deviceSlice.selectors

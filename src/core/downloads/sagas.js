@@ -5,7 +5,7 @@ import { ApiError, getErrorCode } from '#core/api/index.js'
 import { downloadFile, retryUntilSettled } from '#core/api/sagas.js'
 import { selectIsCellular } from '#core/device/index.js'
 import { finishSync, selectAlbum, selectConfirmedAlbums, selectTake } from '#core/library/index.js'
-import { readStoredFile, writeStoredFile } from '#core/storage/index.js'
+import { readStoredFile, writeCachedList } from '#core/storage/index.js'
 import { selectOpenTakeId } from '#core/take-data/index.js'
 import { cacheTakeData } from '#core/take-data/sagas.js'
 import { showErrorToast } from '#core/toasts/index.js'
@@ -36,12 +36,7 @@ export function * loadDownloads () {
 function * saveAlbumDownloads (takeIds) {
   const fileSystem = yield call(getService, 'fileSystem')
   const { paths } = yield getContext('storage')
-  try {
-    if (takeIds.length === 0) yield call(fileSystem.removePath, paths.albumDownloadsPath)
-    else yield call(writeStoredFile, fileSystem, paths.albumDownloadsPath, takeIds)
-  } catch (error) {
-    console.warn(`writing ${paths.albumDownloadsPath} failed: ${error.message}`)
-  }
+  yield call(writeCachedList, fileSystem, paths.albumDownloadsPath, takeIds)
 }
 
 function selectNextTakeId (state) {

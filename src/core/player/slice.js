@@ -19,12 +19,15 @@ const initialState = {
   // The stream player's measurement of what it has loaded, or 0.
   loadedDurationMs: 0,
   loopsByTakeId: {},
+  // The current take plays without its loop, which would keep an album from advancing.
+  isLoopBypassed: false,
   isClickOn: false,
   beatErrorCode: null,
   canPlayAiff: true
 }
 
 function getLoop (state) {
+  if (state.isLoopBypassed) return null
   return state.loopsByTakeId[state.takeId] ?? null
 }
 
@@ -77,9 +80,11 @@ export const playerSlice = createSlice({
   name: 'player',
   initialState,
   reducers: {
-    setCurrentTake (state, { payload: { takeId, positionMs = 0, isPlaying, isAlbumPlayback } }) {
+    setCurrentTake (state, { payload }) {
+      const { takeId, positionMs = 0, isPlaying, isAlbumPlayback, isLoopBypassed = false } = payload
       if (takeId !== state.takeId) state.loadedDurationMs = 0
-      Object.assign(state, { takeId, isPlaying, isAlbumPlayback, beatErrorCode: null })
+      Object.assign(state, { takeId, isPlaying, isAlbumPlayback, isLoopBypassed })
+      state.beatErrorCode = null
       resetSource(state, positionMs)
     },
     /** Payload: the id of an upload record, which loads paused. */
@@ -128,8 +133,12 @@ export const playerSlice = createSlice({
       const wasAdvancing = state.anchor.timestampMs !== null
       holdAnchor(state, nowMs)
       state.loopsByTakeId[state.takeId] = loop
+      state.isLoopBypassed = false
       if (wasAdvancing) releaseAnchor(state, nowMs)
     }),
+    setStoredLoops (state, { payload: loopsByTakeId }) {
+      state.loopsByTakeId = loopsByTakeId
+    },
     toggleClick (state) {
       state.isClickOn = !state.isClickOn
       state.beatErrorCode = null
@@ -176,6 +185,7 @@ export const playerSlice = createSlice({
     selectAnchor: state => state.anchor,
     selectSeekCount: state => state.seekCount,
     selectLoadedDurationMs: state => state.loadedDurationMs,
+    selectLoopsByTakeId: state => state.loopsByTakeId,
     selectLoop: getLoop,
     selectLoopMode: getLoopMode,
     selectAudibleLoop: getAudibleLoop,
@@ -188,11 +198,11 @@ export const playerSlice = createSlice({
 export const {
   closeDraft, finishScrub, openDraft, pausePlayback, reportDuration, reportPosition, reportStall,
   seekTo, seekToComment, setAiffSupport, setBeatError, setCurrentTake, setEngine, setLoop,
-  startPlayback, startScrub, toggleClick
+  setStoredLoops, startPlayback, startScrub, toggleClick
 } = playerSlice.actions
 export const {
   selectAnchor, selectAudibleLoop, selectBeatErrorCode, selectCanPlayAiff, selectCurrentTakeId,
   selectDraftId, selectEngine, selectIsAlbumPlayback, selectIsBuffering, selectIsClickOn,
   selectIsPlaying, selectIsRunning, selectIsScrubbing, selectIsStalled, selectLoadedDurationMs,
-  selectLoop, selectLoopMode, selectSeekCount
+  selectLoop, selectLoopMode, selectLoopsByTakeId, selectSeekCount
 } = playerSlice.selectors

@@ -17,7 +17,7 @@ import {
 } from './selectors.js'
 import {
   pausePlayback, reportPosition, seekTo, seekToComment, selectCurrentTakeId, selectDraftId,
-  selectIsAlbumPlayback, selectIsPlaying, setCurrentTake, setLoop, startPlayback
+  selectIsAlbumPlayback, selectIsPlaying, setCurrentTake, startPlayback
 } from './slice.js'
 
 /** Play starts over from a position this close to the end. */
@@ -74,10 +74,10 @@ function * handleSwitchTake ({ payload: takeId }) {
   })
 }
 
-/** Clears the take's loop, which would keep the album from advancing. */
 function * playAlbumTake (take) {
-  yield put(setCurrentTake({ takeId: take.id, isPlaying: true, isAlbumPlayback: true }))
-  yield put(setLoop(null))
+  yield put(setCurrentTake({
+    takeId: take.id, isPlaying: true, isAlbumPlayback: true, isLoopBypassed: true
+  }))
 }
 
 function * handlePlayAlbum ({ payload }) {

@@ -4,7 +4,7 @@ import {
 
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
 import { CACHE_DIRECTORY, createAccountStorage } from '#core/storage/index.js'
-import { saveUnsentWork } from '#core/storage/sagas.js'
+import { loadStoredData, saveUnsentWork } from '#core/storage/sagas.js'
 import { getService, superviseSaga, waitForState, watchState } from '#core/utils/saga-effects.js'
 
 import { revokeToken } from './revocation-sagas.js'
@@ -60,7 +60,7 @@ export function * runSessions ({ loadAccountData, accountSagas }) {
     const storage = createAccountStorage(services, user.id)
     yield setContext({ storage })
     yield call(storage.createCacheDirectory)
-    yield call(loadAccountData)
+    yield call(loadStoredData, loadAccountData)
 
     const sagaEffects = [watchSessionUser, ...accountSagas].map(saga => call(superviseSaga, saga))
     const [endAction] = yield race([

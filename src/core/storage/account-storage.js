@@ -9,6 +9,7 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
   const mutations = createTable('mutations/')
   const uploads = createTable('uploads/')
   const returnedComments = createTable('returned-comments/')
+  const commentDrafts = createTable('comment-drafts/')
   const albums = createFileTableStorage(fileSystem, paths.albumDirectory)
   const takes = createTakeStorage(fileSystem, paths.takeDirectory)
   let lastSave = Promise.resolve()
@@ -19,10 +20,12 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
     await mutations.writeChangedEntries(tables.mutations)
     await uploads.writeChangedEntries(tables.uploads)
     await returnedComments.writeChangedEntries(tables.returnedComments)
+    await commentDrafts.writeChangedEntries(tables.commentDrafts)
     await albums.removeMissingEntries(tables.albums)
     await albums.writeChangedEntries(tables.albums).catch(error => {
       console.warn(`writing to ${paths.albumDirectory} failed: ${error.message}`)
     })
+    await commentDrafts.removeMissingEntries(tables.commentDrafts)
     await uploads.removeMissingEntries(tables.uploads)
     await mutations.removeMissingEntries(tables.mutations)
     await returnedComments.removeMissingEntries(tables.returnedComments)
@@ -47,7 +50,9 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
   }
 
   async function removeUnsentWork () {
-    await saveTables({ mutations: {}, uploads: {}, returnedComments: {}, albums: {} })
+    await saveTables({
+      mutations: {}, uploads: {}, returnedComments: {}, commentDrafts: {}, albums: {}
+    })
     await fileSystem.removePath(paths.recordingDirectory)
     await fileSystem.removePath(paths.unsentImageDirectory)
   }
@@ -57,6 +62,7 @@ export function createAccountStorage ({ fileSystem, keyValueStorage }, userId) {
     mutations,
     uploads,
     returnedComments,
+    commentDrafts,
     albums,
     takes,
     saveTables,

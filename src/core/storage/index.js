@@ -1,5 +1,5 @@
 export { createAccountStorage } from './account-storage.js'
 export { CACHE_DIRECTORY, getAccountPaths } from './paths.js'
 export {
-  decodeStoredValue, encodeStoredValue, readStoredFile, writeStoredFile
+  decodeStoredValue, encodeStoredValue, readStoredFile, writeCachedList, writeStoredFile
 } from './stored-value.js'

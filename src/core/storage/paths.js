@@ -13,6 +13,7 @@ export function getAccountPaths (userId) {
     imageDirectory: `${CACHE_DIRECTORY}/${userId}/images`,
     pickedFileDirectory: `${CACHE_DIRECTORY}/${userId}/picked-files`,
     albumDownloadsPath: `${CACHE_DIRECTORY}/${userId}/album-downloads.json`,
+    loopsPath: `${CACHE_DIRECTORY}/${userId}/loops.json`,
     exportPath: `${CACHE_DIRECTORY}/${userId}/export`
   }
 }

@@ -32,3 +32,13 @@ export async function writeStoredFile (fileSystem, path, value) {
   await fileSystem.writeText(temporaryPath, encodeStoredValue(value))
   await fileSystem.moveFile(temporaryPath, path)
 }
+
+/** An empty list has no file. The app works without a cache, so a failure is only logged. */
+export async function writeCachedList (fileSystem, path, list) {
+  try {
+    if (list.length === 0) await fileSystem.removePath(path)
+    else await writeStoredFile(fileSystem, path, list)
+  } catch (error) {
+    console.warn(`writing ${path} failed: ${error.message}`)
+  }
+}

@@ -11,7 +11,8 @@ import { createId } from '#core/utils/create-id.js'
 import { getService } from '#core/utils/saga-effects.js'
 
 import {
-  addUploadRecord, removeUploadRecord, selectUploadFailure, selectUploadRecord, updateUploadRecord
+  addUploadRecord, removeUploadRecord, selectUploadFailure, selectUploadRecord,
+  selectUploadRecordsById, updateUploadRecord
 } from './slice.js'
 import { buildUploadRecord, isValidUploadRecord } from './upload-record.js'
 
@@ -91,7 +92,9 @@ export function * loadUploadRecords () {
   const fileSystem = yield call(getService, 'fileSystem')
   const { paths, uploads } = yield getContext('storage')
   const files = yield call(fileSystem.listFiles, paths.recordingDirectory)
-  const records = Object.values(yield call(uploads.readTable, isValidUploadRecord))
+  const storedRecordsById = yield call(uploads.readTable, isValidUploadRecord)
+  // On a retry, the state holds the drafts that the failed attempt recovered.
+  const records = Object.values({ ...yield select(selectUploadRecordsById), ...storedRecordsById })
     .sort((first, second) => compareStrings(first.createdAt, second.createdAt))
   // If the app was killed while replacing a record, the newer of the two applies.
   const recordsByPath = Object.fromEntries(records.map(record => [record.filePath, record]))

@@ -1,4 +1,5 @@
 export { BottomBar, useBottomInset } from './bottom-inset.jsx'
+export { CrashScreen } from './crash-screen.jsx'
 export { PageHeader } from './page-header.jsx'
 export { PageLayout } from './page-layout.jsx'
 export { RootLayout } from './root-layout.jsx'

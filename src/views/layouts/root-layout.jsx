@@ -7,6 +7,11 @@ import { SheetQueueProvider } from '#views/components/sheets/sheet-queue.jsx'
 import { BottomInsetProvider } from './bottom-inset.jsx'
 import { CrashScreen } from './crash-screen.jsx'
 
+/** Retry remounts the views; the store and sagas keep running. */
+function renderCrashScreen ({ resetErrorBoundary }) {
+  return <CrashScreen onRetry={resetErrorBoundary} />
+}
+
 function RootView ({ children }) {
   const styles = useStyles(createStyles)
   return <GestureHandlerRootView style={styles.root}>{children}</GestureHandlerRootView>
@@ -18,7 +23,7 @@ export function RootLayout ({ children }) {
     <ThemeProvider>
       <RootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ErrorBoundary fallbackRender={renderCrashScreen}>
             <BottomInsetProvider>
               <SheetQueueProvider>{children}</SheetQueueProvider>
             </BottomInsetProvider>
