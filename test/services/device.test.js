@@ -1,11 +1,12 @@
 import NetInfo from '@react-native-community/netinfo'
-import { AppState } from 'react-native'
+import { AccessibilityInfo, AppState } from 'react-native'
 import { setGenericPassword } from 'react-native-keychain'
 
 import { createAppState } from '#services/app-state.js'
 import { createKeyValueStorage } from '#services/key-value-storage.js'
 import { createKeychain } from '#services/keychain.js'
 import { createNetwork } from '#services/network.js'
+import { createScreenReader } from '#services/screen-reader.js'
 import { collectEvents, emitNativeEvent } from '#test/helpers/jest/native-events.js'
 
 describe('keychain', () => {
@@ -54,6 +55,31 @@ describe('network', () => {
     NetInfo.addEventListener.mock.lastCall[0](state)
 
     expect(statuses).toEqual([expectedStatus])
+  })
+})
+
+describe('screen reader', () => {
+  afterEach(() => jest.useRealTimers())
+
+  test('moves the focus only to a view that is still mounted', () => {
+    jest.useFakeTimers()
+    const mountedView = { isConnected: true }
+
+    createScreenReader().moveFocus(mountedView)
+    createScreenReader().moveFocus({ isConnected: false })
+    jest.runAllTimers()
+
+    expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls).toEqual([[mountedView, 'focus']])
+  })
+
+  test.each([
+    [false, 8000],
+    [true, 32_000]
+  ])('when enabled is %s, recommends %i ms for 8 s', async (isEnabled, expectedTimeoutMs) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(isEnabled)
+    AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(timeoutMs => timeoutMs)
+
+    expect(await createScreenReader().getRecommendedTimeoutMs(8000)).toBe(expectedTimeoutMs)
   })
 })
 

@@ -108,6 +108,27 @@ test('a prompt submits trimmed text', async () => {
   expect(onSubmit).toHaveBeenCalledWith('Demos')
 })
 
+test('a prompt submits once for the return key and then its button', async () => {
+  const onSubmit = jest.fn()
+  await openSheet(PromptSheet, { label: 'Title', initialValue: 'Demos', onSubmit })
+
+  fireEvent(screen.getByLabelText('Title'), 'submitEditing')
+  pressButton('Save')
+
+  expect(onSubmit).toHaveBeenCalledTimes(1)
+})
+
+test('a prompt submits a corrected text at once', async () => {
+  const onSubmit = jest.fn()
+  await openSheet(PromptSheet, { label: 'Title', onSubmit })
+  pressButton('Save')
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Demos')
+  pressButton('Save')
+
+  expect(onSubmit).toHaveBeenCalledWith('Demos')
+})
+
 test.each([
   ['  ', 'Fill this in to continue.'],
   ['Spring EP', 'Use 5 characters or fewer.']
