@@ -6,8 +6,8 @@ import sharp from 'sharp'
 import { pickCover } from '#core/albums/index.js'
 import { selectCommentThreads } from '#core/comments/index.js'
 import {
-  clearDownloads, downloadAlbum, requestDownloads, selectCacheByteCount, selectDownloadReasons,
-  selectIsTakeCached
+  clearDownloads, downloadAlbum, requestDownloads, selectTotalCachedByteCount,
+  selectDownloadReasons, selectIsTakeCached
 } from '#core/downloads/index.js'
 import { selectImageUri } from '#core/images/index.js'
 import { selectAlbum } from '#core/library/index.js'
@@ -94,7 +94,7 @@ test('downloads a take again when the response is not its audio', async () => {
 
   app.dispatch(downloadAlbum(album.id))
 
-  assert.equal(await app.waitForState(selectCacheByteCount), take.aacByteCount)
+  assert.equal(await app.waitForState(selectTotalCachedByteCount), take.aacByteCount)
 })
 
 test('cancels a running download when the user loses its album', async () => {

@@ -47,7 +47,7 @@ function * fetchProducts () {
   return indexById(yield call(callStore, billing => billing.getProducts()))
 }
 
-/** The user has paid, so a failure that can pass is reported as a delay and not as an error. */
+/** The user has paid, so a transient failure is reported as a delay and not as an error. */
 function * verifyNewPurchase (purchase) {
   try {
     yield call(verifyPurchase, purchase)

@@ -7,7 +7,7 @@ import { selectConfirmedComments } from './slice.js'
 
 const NO_COMMENTS = {}
 
-const applyMutationOnce = weakMapMemoize((mutation, commentsById) =>
+const applyMutationMemoized = weakMapMemoize((mutation, commentsById) =>
   getDefinition(mutation).applyToComments(commentsById, mutation.payload)
 )
 
@@ -16,7 +16,7 @@ export const selectCommentsById = createSelector(
   (confirmedComments, mutations, takeId) => mutations
     .filter(mutation => mutation.payload.takeId === takeId)
     .reduce(
-      (commentsById, mutation) => applyMutationOnce(mutation, commentsById),
+      (commentsById, mutation) => applyMutationMemoized(mutation, commentsById),
       confirmedComments ?? NO_COMMENTS
     )
 )

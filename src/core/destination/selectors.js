@@ -9,13 +9,13 @@ import {
 const RESTORE_TYPES = ['restoreAlbum', 'restoreTrack']
 
 /** True from the user's own delete until its Undo has expired or taken effect. */
-function selectMayDestinationReturn (state) {
+function selectIsDestinationRestorable (state) {
   const hasUndo = Boolean(selectToast(state)?.button)
   const isRestoring = selectMutations(state).some(({ type }) => RESTORE_TYPES.includes(type))
   return hasUndo || isRestoring
 }
 
-/** A take that the server may hold has to return itself; for any other, its track is enough. */
+/** With `isCreateSent`, the take must be in the library again; otherwise only its track must. */
 export function selectIsDestinationRestored (state, { id, trackId, isCreateSent }) {
   const albumsById = selectConfirmedAlbums(state)
   return Boolean(findTake(albumsById, id) || (!isCreateSent && findTrack(albumsById, trackId)))
@@ -24,7 +24,7 @@ export function selectIsDestinationRestored (state, { id, trackId, isCreateSent 
 /** The unsent takes of one deleted track, or none while asking would interrupt the user. */
 export function selectRecordsNeedingDestination (state) {
   const failure = selectUploadPrompt(state, 'not_found')
-  if (!failure || selectIsRecorderBusy(state) || selectMayDestinationReturn(state)) return []
+  if (!failure || selectIsRecorderBusy(state) || selectIsDestinationRestorable(state)) return []
 
   const trackId = selectUploadRecord(state, failure.id)?.trackId
   return selectUnsentRecords(state).filter(record =>

@@ -26,7 +26,7 @@ export const downloadsSlice = createSlice({
   },
   selectors: {
     selectCachedByteCounts: state => state.cachedByteCounts,
-    selectCacheByteCount: state => sumNumbers(Object.values(state.cachedByteCounts)),
+    selectTotalCachedByteCount: state => sumNumbers(Object.values(state.cachedByteCounts)),
     selectIsTakeCached: (state, takeId) => takeId in state.cachedByteCounts,
     selectDownloadReasons: state => state.requestReasons
   }
@@ -41,5 +41,5 @@ export const {
   cancelDownloads, finishDownload, requestDownloads, setCachedByteCounts
 } = downloadsSlice.actions
 export const {
-  selectCacheByteCount, selectCachedByteCounts, selectDownloadReasons, selectIsTakeCached
+  selectTotalCachedByteCount, selectCachedByteCounts, selectDownloadReasons, selectIsTakeCached
 } = downloadsSlice.selectors

@@ -80,7 +80,7 @@ function * downloadImage (imageUrl) {
   }
 }
 
-function * synchronizeImages () {
+function * syncImages () {
   const fileSystem = yield call(getService, 'fileSystem')
   const { paths } = yield getContext('storage')
   const storedPaths = new Set(yield call(listImagePaths))
@@ -114,7 +114,7 @@ function * releaseUnsentImage ({ payload: { mutation, response } }) {
 
 export function * watchImages () {
   yield all([
-    takeLatest(finishSync.match, synchronizeImages),
+    takeLatest(finishSync.match, syncImages),
     takeEvery(isAnyOf(confirmMutation, rejectMutation, discardMutation), releaseUnsentImage)
   ])
 }

@@ -1,5 +1,5 @@
 // Recognizes the accepted formats by content, since names and MIME types are often wrong. This
-// only saves an upload: the server decodes the file and has the last word.
+// only saves an upload: the server's decoding decides whether the file is valid.
 import { containsMp3Frames } from './mp3-frames.js'
 
 const WINDOW_BYTE_COUNT = 65_536

@@ -8,11 +8,11 @@ import { getService, waitForState, watchEvents } from '#core/utils/saga-effects.
 import { deleteImportDrafts, importFile, keepImportDrafts } from './draft-sagas.js'
 import {
   discardImports, finishImportBatch, keepImports, pickImportFiles, selectIsPreparingImport,
-  selectStagedFileCount, setIsStaging, setStagedFileCount, startImportBatch
+  selectStagedFileCount, setStaging, setStagedFileCount, startImportBatch
 } from './slice.js'
 import { listStagedFiles, removeInterruptedCopies, stageSharedFiles } from './staged-files.js'
 
-/** Holds the sheets back while `saga` runs, so that they show its files together. */
+/** Hides the import sheets while `saga` runs, so that they show its files together. */
 function * runBatch (saga, ...sagaArguments) {
   yield put(startImportBatch())
   try {
@@ -70,12 +70,12 @@ function * countStagedFiles () {
 }
 
 function * collectSharedFiles () {
-  yield put(setIsStaging(true))
+  yield put(setStaging(true))
   try {
     yield call(stageSharedFiles, yield getContext('services'))
     yield call(countStagedFiles)
   } finally {
-    yield put(setIsStaging(false))
+    yield put(setStaging(false))
   }
 }
 

@@ -12,7 +12,7 @@ export const importsSlice = createSlice({
     finishImportBatch (state) {
       state.runningBatchCount--
     },
-    setIsStaging (state, { payload: isStaging }) {
+    setStaging (state, { payload: isStaging }) {
       state.isStaging = isStaging
     },
     setStagedFileCount (state, { payload: fileCount }) {
@@ -29,7 +29,7 @@ export const importsSlice = createSlice({
   selectors: {
     /** True while files are being picked, copied or checked. */
     selectIsPreparingImport: state => state.runningBatchCount > 0,
-    /** True also while shared files are copied, which does not hold the sheets back. */
+    /** True also while shared files are copied, which does not hide the import sheets. */
     selectIsCopyingFiles: state => state.isStaging || state.runningBatchCount > 0,
     /** The number of shared files that wait for sign-in. */
     selectStagedFileCount: state => state.stagedFileCount,
@@ -45,7 +45,7 @@ export const keepImports = createAction('imports/keepImports')
 export const discardImports = createAction('imports/discardImports')
 
 export const {
-  clearRejectedFiles, finishImportBatch, rejectImportFile, setIsStaging, setStagedFileCount,
+  clearRejectedFiles, finishImportBatch, rejectImportFile, setStaging, setStagedFileCount,
   startImportBatch
 } = importsSlice.actions
 export const {

@@ -8,7 +8,7 @@ import { takeOperation } from '#core/utils/operations.js'
 
 import { joinAlbum, loadInvite } from './actions.js'
 
-// The link still works after these refusals, once there is room.
+// The invite stays valid after these refusals, and succeeds once the count is below its limit.
 const LIMIT_ERROR_CODES = ['too_many_members', 'too_many_albums']
 
 function isLinkRefused (error) {

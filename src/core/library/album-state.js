@@ -36,7 +36,7 @@ export function removeTake (album, takeId) {
 }
 
 /** Opening a take changes no revision, so a current snapshot can lack the latest marks. */
-export function keepOpenedMarks (storedTake, take) {
+export function mergeOpenedState (storedTake, take) {
   const seenTimes = [storedTake?.seenCommentAt, take.seenCommentAt].filter(Boolean).sort()
   return {
     ...take,
@@ -47,7 +47,7 @@ export function keepOpenedMarks (storedTake, take) {
 
 /** Builds the album from a response of `GET /albums/:id`, reusing each unchanged entity. */
 export function mergeSnapshot (storedAlbum, { album, members, tracks, takes }) {
-  const markedTakes = takes.map(take => keepOpenedMarks(storedAlbum?.takesById[take.id], take))
+  const markedTakes = takes.map(take => mergeOpenedState(storedAlbum?.takesById[take.id], take))
   return {
     ...album,
     members: reuseIfEqual(storedAlbum?.members, members),

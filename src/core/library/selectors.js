@@ -13,7 +13,9 @@ import { selectConfirmedAlbums } from './slice.js'
 import { summarizeAlbum } from './summaries.js'
 
 // Each step is memoized, so an edit recomputes one step of one album and the rest keep identity.
-const applyMutationOnce = weakMapMemoize((mutation, album) => applyMutationToAlbum(album, mutation))
+const applyMutationMemoized = weakMapMemoize(
+  (mutation, album) => applyMutationToAlbum(album, mutation)
+)
 const addLocalTake = weakMapMemoize((record, album) => ({
   ...album, takesById: addEntity(album.takesById, buildLocalTake(record))
 }))
@@ -21,7 +23,7 @@ const addLocalTake = weakMapMemoize((record, album) => ({
 function applyMutations (albumsById, mutations) {
   for (const mutation of mutations) {
     for (const albumId of getMutationAlbumIds(mutation)) {
-      const album = applyMutationOnce(mutation, albumsById[albumId])
+      const album = applyMutationMemoized(mutation, albumsById[albumId])
       if (album) albumsById[albumId] = album
       else delete albumsById[albumId]
     }
@@ -52,6 +54,10 @@ export const selectAlbums = createSelector([selectAlbumsById], Object.values)
 
 export function selectAlbum (state, albumId) {
   return selectAlbumsById(state)[albumId]
+}
+
+export function selectMember (state, albumId, userId) {
+  return selectAlbum(state, albumId)?.members.find(({ id }) => id === userId)
 }
 
 export const selectTrack = createSelector([selectAlbumsById, (state, id) => id], findTrack)

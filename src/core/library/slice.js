@@ -5,7 +5,7 @@ import {
   applyMutationToAlbum, confirmMutation, getDefinition, getMutationAlbumIds, rejectMutation
 } from '#core/queue/index.js'
 
-import { UNSYNCED_REVISION, keepOpenedMarks } from './album-state.js'
+import { UNSYNCED_REVISION, mergeOpenedState } from './album-state.js'
 
 function raiseLatestRevisions (state, revisions) {
   for (const [albumId, revision] of Object.entries(revisions)) {
@@ -80,7 +80,7 @@ export const librarySlice = createSlice({
     receiveTake (state, { payload: { take, revision } }) {
       const album = state.albumsById[take.albumId]
       if (album && revision > album.revision && revision >= state.latestRevisions[album.id]) {
-        album.takesById[take.id] = keepOpenedMarks(album.takesById[take.id], take)
+        album.takesById[take.id] = mergeOpenedState(album.takesById[take.id], take)
       }
       raiseLatestRevisions(state, { [take.albumId]: revision })
     },

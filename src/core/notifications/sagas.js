@@ -104,7 +104,7 @@ export function * watchNotifications () {
   ])
 }
 
-/** Stops delivery on the device, because a sign-out can happen out of the server's reach. */
+/** Stops delivery on the device, because a sign-out can happen while offline. */
 export function * watchPushSessionEnd () {
   const push = yield call(getService, 'push')
   yield takeEvery(clearSession.match, () => push.unregisterDevice())

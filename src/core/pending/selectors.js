@@ -7,16 +7,16 @@ import {
   selectLastMutationFailure, selectMutations, selectPendingEdits
 } from '#core/queue/index.js'
 import {
-  buildLocalTake, selectUnsentRecords, selectUploadFailure, selectUploadRecord
+  buildLocalTake, selectKeptRecords, selectUnsentRecords, selectUploadFailure, selectUploadRecord
 } from '#core/uploads/index.js'
 
-const buildLocalTakeOnce = weakMapMemoize(record => buildLocalTake(record))
+const buildLocalTakeMemoized = weakMapMemoize(record => buildLocalTake(record))
 
 /** The kept takes that are not `ready`, including those whose track or album is gone. */
 export const selectWaitingTakes = createSelector(
   [selectUnsentRecords, selectAlbumsById],
   (records, albumsById) =>
-    records.map(record => findTake(albumsById, record.id) ?? buildLocalTakeOnce(record))
+    records.map(record => findTake(albumsById, record.id) ?? buildLocalTakeMemoized(record))
 )
 
 /** A failure that reconnecting will not resolve. */
@@ -58,14 +58,14 @@ function selectEditState (state, { id, payload }) {
 }
 
 function selectOfflineStatus (state) {
-  const takeCount = selectUnsentRecords(state).filter(record => record.stage === 'kept').length
+  const takeCount = selectKeptRecords(state).length
   const editCount = selectPendingEdits(state).length
   if (takeCount > 0) return { kind: 'offlineWithTakes', count: takeCount }
   if (editCount > 0) return { kind: 'offlineWithEdits', count: editCount }
   return { kind: 'offline' }
 }
 
-/** Returns `{ kind, count? }` for the most pressing problem, or null while all is being sent. */
+/** Returns `{ kind, count? }` for the highest-priority problem, or null while all is being sent. */
 export function selectBannerStatus (state) {
   if (selectIsOverQuota(state)) return { kind: 'overQuota' }
   if (!selectIsOnline(state)) return selectOfflineStatus(state)

@@ -24,7 +24,7 @@ import {
   toggleClick
 } from './slice.js'
 
-/** The returned function looks for the cached file each time, since that can come and go. */
+/** The returned function checks for the cached file on each call, because the cache changes. */
 function * createByteReader (takeId) {
   const { fileSystem, serverUrl } = yield getContext('services')
   const storage = yield getContext('storage')
@@ -55,7 +55,7 @@ function selectClick (state) {
   return grid && { grid, volume: selectPreference(state, 'clickVolume') }
 }
 
-function * followCommands (player) {
+function * watchEngineCommands (player) {
   let isStarted = false
 
   function * applyCommand ({ isRunning }) {
@@ -75,11 +75,11 @@ function * followCommands (player) {
   yield call(watchLatestState, state => selectEngineCommand(state, 'buffer'), applyCommand)
 }
 
-function * followAudioRoute (player) {
+function * watchAudioRoute (player) {
   yield takeLatest(changeAudioRoute.match, player.refreshLatency)
 }
 
-function * followEvents (eventChannel) {
+function * watchPlayerEvents (eventChannel) {
   while (true) {
     const event = yield takeAction(eventChannel)
     if (event.type === 'failed') throw event.error
@@ -100,11 +100,11 @@ function * playBuffers (loadedTake) {
     yield call(player.preloadAudio, yield call(getPositionMs))
     yield put(setEngine('buffer'))
     yield all([
-      call(followEvents, eventChannel),
+      call(watchPlayerEvents, eventChannel),
       call(watchLatestState, selectLoop, player.setLoop),
       call(watchLatestState, selectClick, player.setClick),
-      call(followCommands, player),
-      call(followAudioRoute, player)
+      call(watchEngineCommands, player),
+      call(watchAudioRoute, player)
     ])
   } finally {
     player.pausePlayback()

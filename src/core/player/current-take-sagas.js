@@ -1,4 +1,4 @@
-// What opening and playing a take mean to the rest of the app: its data, its cache and its marks.
+// Side effects of the current take: loading its data, caching it and marking it as opened.
 import { all, call, put, select } from 'redux-saga/effects'
 
 import { ApiError } from '#core/api/index.js'
@@ -41,7 +41,7 @@ function * registerPlay (takeId) {
   yield call(reportListening, takeId)
 }
 
-/** Says so when another member moves the current take. The user's own move has its own toast. */
+/** Shows a toast when another member moves the current take. */
 function * reportMoves (takeId) {
   const selectTrackId = state => selectCurrentTake(state).trackId
   while (true) {
@@ -53,14 +53,14 @@ function * reportMoves (takeId) {
   }
 }
 
-function * followTake (takeId) {
+function * openCurrentTake (takeId) {
   yield put(setOpenTake(takeId))
   if (takeId) yield call(reportMoves, takeId)
 }
 
 export function * watchCurrentTake () {
   yield all([
-    call(watchLatestState, state => selectCurrentTake(state)?.id ?? null, followTake),
+    call(watchLatestState, state => selectCurrentTake(state)?.id ?? null, openCurrentTake),
     call(watchLatestState, selectPlayingTakeId, registerPlay)
   ])
 }

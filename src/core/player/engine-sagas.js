@@ -1,4 +1,4 @@
-// What the stream engine and the buffer engine have in common.
+// Sagas that the stream engine and the buffer engine share.
 import { call, put, select } from 'redux-saga/effects'
 
 import { ApiError } from '#core/api/index.js'

@@ -5,7 +5,9 @@ import { all, call, getContext, put, select } from 'redux-saga/effects'
 import { selectIsActive } from '#core/device/index.js'
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
 import { selectUploadRecord } from '#core/uploads/index.js'
-import { getService, waitForState, watchLatestState } from '#core/utils/saga-effects.js'
+import {
+  getService, runWhileSelected, waitForState, watchLatestState
+} from '#core/utils/saga-effects.js'
 
 import { runBufferEngine, runScrubber } from './buffer-engine.js'
 import { selectIsCurrentTakeReady } from './click-selectors.js'
@@ -55,20 +57,16 @@ function * runEngines (takeId) {
     yield engine === 'buffer' ? call(runBufferEngine, loadedTake) : put(setEngine('stream'))
   }
 
-  function * switchScrubber (isAudible) {
-    if (isAudible) yield call(runScrubber, loadedTake)
-  }
-
   yield all([
     call(watchAudioSession),
     call(watchLatestState, selectRequiredEngine, switchEngine),
-    call(watchLatestState, selectIsScrubAudible, switchScrubber),
+    call(runWhileSelected, selectIsScrubAudible, runScrubber, loadedTake),
     call(runStreamEngine, takeId)
   ])
 }
 
 /** Without a connection, a take plays on for as long as it has data. */
-function selectMustPause (state) {
+function selectShouldPause (state) {
   if (!selectIsPlaying(state)) return false
   const blocker = selectCurrentBlocker(state)
   return !selectLoadedId(state) || (blocker === 'offline' ? selectIsStalled(state) : blocker)
@@ -76,7 +74,7 @@ function selectMustPause (state) {
 
 function * pauseBlockedPlayback () {
   while (true) {
-    yield call(waitForState, selectMustPause)
+    yield call(waitForState, selectShouldPause)
     const blocker = yield select(selectCurrentBlocker)
     yield put(pausePlayback())
     if (blocker) yield put(showBlockerToast(blocker))

@@ -64,7 +64,7 @@ function * storeDuration (stream, fileDurationMs) {
 }
 
 /** Follows a command from the lock screen, which the player has already carried out. */
-function * followPlayState (isPlaying) {
+function * applyRemotePlayState (isPlaying) {
   const streamPlayer = yield call(getService, 'streamPlayer')
   const isRefused = isPlaying && (yield select(selectCurrentBlocker))
   if (isRefused) streamPlayer.pausePlayback()
@@ -86,7 +86,7 @@ function * handleEvent (stream, event) {
       if (isCurrent) yield call(correctDrift, Math.max(event.positionMs - stream.offsetMs, 0))
       return
     case 'playStateChanged':
-      if (isCurrent) yield call(followPlayState, event.isPlaying)
+      if (isCurrent) yield call(applyRemotePlayState, event.isPlaying)
       return
     case 'ended':
       if (yield select(selectShouldRun)) yield put(finishTake())

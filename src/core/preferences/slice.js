@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
+import { DEFAULT_TEMPO_BPM } from '#audio/index.js'
 
 /** Settings of this device, which outlast a sign-out. */
 export const preferencesSlice = createSlice({
@@ -8,7 +9,7 @@ export const preferencesSlice = createSlice({
     albumSortOrder: 'manual',
     takeSortOrder: 'newest',
     recordButtonSide: 'right',
-    lastTempo: 120,
+    lastTempo: DEFAULT_TEMPO_BPM,
     countInBars: 0,
     isRecorderClickOn: false,
     clickVolume: 0.7,

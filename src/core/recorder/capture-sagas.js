@@ -15,7 +15,7 @@ import {
 } from './slice.js'
 import { createTakeMeter, getMaxLeadInMs } from './take-meter.js'
 
-/** What to say when a recording ends before it has a take. */
+/** The notice for a recording that ends without any audio after the count-in. */
 const EMPTY_NOTICE_BY_STOP_REASON = {
   interrupted: 'microphoneUnavailable',
   stalled: 'microphoneUnavailable',
@@ -61,7 +61,7 @@ function * captureAudio (capture) {
 }
 
 /** Returns false only where the file certainly holds nothing after the count-in. */
-function * checkForTake ({ filePath, settings, startTimeMs }) {
+function * hasRecordedAudio ({ filePath, settings, startTimeMs }) {
   const fileSystem = yield call(getService, 'fileSystem')
   if (startTimeMs === null) return false
   // Without progress reports the phase does not advance, although the file may.
@@ -73,7 +73,7 @@ function * checkForTake ({ filePath, settings, startTimeMs }) {
 function * finishCapture (capture) {
   const { recordId, meter } = capture
   const stopReason = yield select(selectStopReason)
-  if (!(yield call(checkForTake, capture))) {
+  if (!(yield call(hasRecordedAudio, capture))) {
     yield call(deleteUploadRecord, recordId)
     return yield put(enterReadyPhase(EMPTY_NOTICE_BY_STOP_REASON[stopReason]))
   }

@@ -56,7 +56,7 @@ function * publishBeatClock (metronome) {
   if (driftMs > MAX_BEAT_CLOCK_DRIFT_MS) yield put(setBeatClock(beatClock))
 }
 
-function * followClickMode (metronome) {
+function * applyClickMode (metronome) {
   metronome.setAudible(yield select(selectIsClickAudible))
   yield call(attemptTask, metronome.refreshLatency)
 }
@@ -87,7 +87,7 @@ export function * playClick ({ meter, settings: { tempoBpm, countInBars } }) {
     meter.setTrimEstimator(estimator)
     yield call(publishBeatClock, metronome)
     yield all([
-      call(watchState, selectClickMode, () => followClickMode(metronome)),
+      call(watchState, selectClickMode, () => applyClickMode(metronome)),
       call(watchEvents, recorder.subscribeToProgress, () => publishBeatClock(metronome))
     ])
   } finally {

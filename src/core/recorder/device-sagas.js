@@ -55,7 +55,7 @@ function * handleSessionEvent ({ type }) {
 }
 
 /** Runs until cancelled. */
-export function * followDevice () {
+export function * watchRecorderDevice () {
   const audioSession = yield call(getService, 'audioSession')
   const { setKeepAwake } = yield call(getService, 'systemIntegration')
   try {

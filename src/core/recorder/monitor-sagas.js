@@ -39,7 +39,7 @@ function * checkFreeSpace () {
   if (freeByteCount < MIN_FREE_BYTE_COUNT) yield put(stopRecording('diskFull'))
 }
 
-function * followProgress (capture) {
+function * handleProgress (capture) {
   const { recordId, meter } = capture
   const record = yield select(selectUploadRecord, recordId)
   const isFirstTakeReport = record.durationMs === 0 && meter.hasPassedDownbeat()
@@ -84,7 +84,7 @@ export function * monitorCapture (capture) {
   const recorder = yield call(getService, 'recorder')
   yield all([
     call(runMetronome, capture),
-    call(watchEvents, recorder.subscribeToProgress, () => followProgress(capture)),
+    call(watchEvents, recorder.subscribeToProgress, () => handleProgress(capture)),
     call(repeatTask, STORE_INTERVAL_MS, storeMeasurements, capture),
     call(repeatTask, DISK_CHECK_INTERVAL_MS, checkFreeSpace),
     call(repeatTask, HEADPHONE_CHECK_INTERVAL_MS, checkHeadphonesInBackground),

@@ -5,14 +5,14 @@ import { selectIsActive } from '#core/device/index.js'
 import { RECORDER_PATH, pushPage } from '#core/navigation/index.js'
 import { pausePlayback } from '#core/player/index.js'
 import { selectUser } from '#core/profile/index.js'
-import { waitForState, watchLatestState } from '#core/utils/saga-effects.js'
+import { runWhileSelected, waitForState, watchLatestState } from '#core/utils/saga-effects.js'
 
 import {
   discardDraft, finishReview, focusRecorder, openRecorder, startRecording
 } from './actions.js'
 import { recordTake } from './capture-sagas.js'
 import { playPreview, selectIsPreviewAudible } from './click-sagas.js'
-import { attemptTask, followDevice } from './device-sagas.js'
+import { attemptTask, watchRecorderDevice } from './device-sagas.js'
 import {
   discardReviewedDraft, leaveReview, loadDraft, offerNextDraft, selectReviewedDraftId,
   showDraftReminder
@@ -48,13 +48,8 @@ function * offerDraftsAtLaunch () {
   yield put(openRecorder({ albumId: draft.albumId, trackId: draft.trackId }))
 }
 
-function * switchDevice (isOpen) {
-  if (!isOpen) return
-  yield all([put(pausePlayback()), call(followDevice)])
-}
-
-function * switchPreview (isAudible) {
-  if (isAudible) yield call(attemptTask, playPreview)
+function * acquireDevice () {
+  yield all([put(pausePlayback()), call(watchRecorderDevice)])
 }
 
 export function * watchRecorder () {
@@ -65,8 +60,8 @@ export function * watchRecorder () {
     takeLeading(startRecording.match, recordTake),
     takeEvery(finishReview.match, leaveReview),
     takeEvery(discardDraft.match, discardReviewedDraft),
-    call(watchLatestState, selectIsRecorderOpen, switchDevice),
-    call(watchLatestState, selectIsPreviewAudible, switchPreview),
+    call(runWhileSelected, selectIsRecorderOpen, acquireDevice),
+    call(runWhileSelected, selectIsPreviewAudible, attemptTask, playPreview),
     call(watchLatestState, selectReviewedDraftId, loadDraft),
     call(offerDraftsAtLaunch)
   ])

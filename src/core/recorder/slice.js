@@ -81,7 +81,7 @@ export const recorderSlice = createSlice({
     },
     setHeadphones (state, { payload: hasHeadphones }) {
       state.hasHeadphones = hasHeadphones
-      // Otherwise, headphones that come loose would put the click into the take.
+      // Otherwise, disconnecting them would play the click into the microphone.
       if (hasHeadphones) state.isClickAloud = false
     },
     setClickAloud (state, { payload: isClickAloud }) {

@@ -3,15 +3,11 @@ import { MINUTE_MS } from '@takesheet/common/time.js'
 import { call, delay, getContext, race, select, take as takeAction } from 'redux-saga/effects'
 
 import { selectIsActive } from '#core/device/index.js'
-import { selectUnsentRecords, selectUploadFailure, setUploadProgress } from '#core/uploads/index.js'
+import { selectKeptRecords, selectUploadFailure, setUploadProgress } from '#core/uploads/index.js'
 import { getService, waitForState, watchState } from '#core/utils/saga-effects.js'
 
-/** Long enough for a tunnel, and short enough to spare the battery of a phone that is offline. */
+/** Covers a brief loss of connection, and limits the battery use of a phone that is offline. */
 export const STALL_TIMEOUT_MS = 5 * MINUTE_MS
-
-function selectKeptRecords (state) {
-  return selectUnsentRecords(state).filter(record => record.stage === 'kept')
-}
 
 function selectHasTakesToSend (state) {
   return selectKeptRecords(state).some(record => !selectUploadFailure(state, record.id)?.isRefused)

@@ -77,7 +77,7 @@ function * fetchOpenTake (takeId) {
   }
 }
 
-function * followOpenTake ({ payload: takeId }) {
+function * syncOpenTake ({ payload: takeId }) {
   if (!takeId) return
   yield call(loadStoredDetails, takeId)
   while (true) {
@@ -88,5 +88,5 @@ function * followOpenTake ({ payload: takeId }) {
 }
 
 export function * watchOpenTake () {
-  yield takeLatest(setOpenTake.match, followOpenTake)
+  yield takeLatest(setOpenTake.match, syncOpenTake)
 }

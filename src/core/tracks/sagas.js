@@ -16,7 +16,7 @@ function * enqueueTrackDeletion ({ payload: trackId }) {
 }
 
 /** The star of an unsent take is held in the queue, and would otherwise overwrite a later one. */
-function * discardSupersededStars ({ payload: { id, type, payload } }) {
+function * discardSupersededMainTakes ({ payload: { id, type, payload } }) {
   if (type !== 'setMainTake') return
   for (const mutation of yield select(selectMutations)) {
     if (mutation.id === id) return
@@ -26,6 +26,6 @@ function * discardSupersededStars ({ payload: { id, type, payload } }) {
 }
 
 export function * watchTracks () {
-  yield takeEvery(enqueueMutation.match, discardSupersededStars)
+  yield takeEvery(enqueueMutation.match, discardSupersededMainTakes)
   yield takeEvery(deleteTrackWithUndo.match, enqueueTrackDeletion)
 }

@@ -29,7 +29,7 @@ function * resendRecord (id) {
   yield put(clearUploadFailure(id))
 }
 
-function * resumeUploadIfFits (id) {
+function * resumeUploadWithinQuota (id) {
   const record = yield select(selectUploadRecord, id)
   const take = yield select(selectTake, id)
   const isRetryQueued = record.stage === 'sent' && take?.status !== 'failed'
@@ -47,7 +47,7 @@ function * reconcileSentRecord ({ id }, take) {
     if (yield select(selectUploadFailure, id)) return
     yield put(setUploadFailure({ id, errorCode: take.failureCode, isRefused: true }))
     // Room can have been made while the app was closed.
-    if (take.failureCode === 'quota_exceeded') yield call(resumeUploadIfFits, id)
+    if (take.failureCode === 'quota_exceeded') yield call(resumeUploadWithinQuota, id)
   } else {
     yield put(clearUploadFailure(id))
     if (take.status === 'ready') yield put(updateUploadRecord({ id, changes: { stage: 'ready' } }))
@@ -112,9 +112,9 @@ function selectRemainingMs (state) {
   return getRemainingMs(selectConfirmedUser(state))
 }
 
-function * resumeUploadsThatFit () {
+function * resumeUploadsWithinQuota () {
   for (const { id, errorCode } of Object.values(yield select(selectUploadFailuresById))) {
-    if (errorCode === 'quota_exceeded') yield call(resumeUploadIfFits, id)
+    if (errorCode === 'quota_exceeded') yield call(resumeUploadWithinQuota, id)
   }
 }
 
@@ -123,7 +123,7 @@ export function * watchUploads () {
     takeEvery(keepUpload.match, keepUploadRecord),
     takeEvery(retryUpload.match, retryRefusedUpload),
     call(watchState, selectReconcileInputs, reconcileRecords),
-    call(watchState, selectRemainingMs, resumeUploadsThatFit),
+    call(watchState, selectRemainingMs, resumeUploadsWithinQuota),
     call(sendKeptTakes)
   ])
 }

@@ -72,3 +72,8 @@ export const selectDeletedRecords = createRecordsSelector(record => record.delet
 export const selectUnsentRecords = createRecordsSelector(
   record => ['kept', 'sent'].includes(record.stage) && !record.deletedAt
 )
+
+/** Kept takes whose source the server does not have in full. */
+export const selectKeptRecords = createRecordsSelector(
+  record => record.stage === 'kept' && !record.deletedAt
+)

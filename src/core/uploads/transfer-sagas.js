@@ -11,7 +11,7 @@ import { moveTake } from '#core/takes/index.js'
 import { getService, waitForState } from '#core/utils/saga-effects.js'
 
 import {
-  clearUploadFailure, keepUpload, selectUnsentRecords, selectUploadFailure, selectUploadRecord,
+  clearUploadFailure, keepUpload, selectKeptRecords, selectUploadFailure, selectUploadRecord,
   setUploadFailure, setUploadProgress, updateUploadRecord
 } from './slice.js'
 
@@ -33,8 +33,7 @@ function isMovePending (state, id) {
 
 function selectSendableIds (state) {
   if (!selectIsOnline(state)) return null
-  const records = selectUnsentRecords(state).filter(record =>
-    record.stage === 'kept' &&
+  const records = selectKeptRecords(state).filter(record =>
     !selectUploadFailure(state, record.id)?.isRefused &&
     !isDestinationPending(state, record) &&
     !isMovePending(state, record.id)

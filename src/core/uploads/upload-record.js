@@ -4,6 +4,7 @@
 //   kept   waiting for its upload, or uploading
 //   sent   the server has the whole source, and the take is `processing` or `failed`
 //   ready  the take is `ready`; the file plays in place of the AAC copy until that is cached
+import { DEFAULT_BEAT_CORRECTION } from '#audio/index.js'
 
 export function buildUploadRecord (fields) {
   return {
@@ -12,9 +13,14 @@ export function buildUploadRecord (fields) {
     trackId: null,
     name: null,
     durationMs: 0,
+    // True while `durationMs` can be shorter than the file, as during or after a killed recording.
+    isDurationPartial: false,
     trimStartMs: 0,
     tempoBpm: null,
     peaks: null,
+    // The file came from another app, which may have kept no copy.
+    isShared: false,
+    // `POST /takes` was sent, so the server may have the take; then, it confirmed the take.
     isCreateSent: false,
     isCreated: false,
     deletedAt: null,
@@ -50,8 +56,7 @@ export function buildLocalTake (record) {
     colour: 'none',
     status: 'uploading',
     failureCode: null,
-    beatOffsetFix: 0,
-    beatRateMultiplier: 1,
+    ...DEFAULT_BEAT_CORRECTION,
     openCommentCount: 0,
     lastCommentAt: null,
     lastCommentAuthorId: null,

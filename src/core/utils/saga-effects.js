@@ -42,6 +42,13 @@ export function * watchLatestState (selector, handleValue) {
   }
 }
 
+/** Starts `saga` whenever `selector` becomes true, and cancels it when that becomes false. */
+export function * runWhileSelected (selector, saga, ...sagaArguments) {
+  yield call(watchLatestState, selector, function * runIfSelected (isSelected) {
+    if (isSelected) yield call(saga, ...sagaArguments)
+  })
+}
+
 /**
  * Calls `handleEvent` for each event in order, until cancelled. `subscribe` receives a listener
  * and returns the function that removes it.

@@ -93,7 +93,6 @@ export function createFormatters ({ t, localeTag, uses24HourClock }) {
     formatDate,
     formatDateTime,
     formatDay,
-    formatNameList: (names, maxNameCount) => formatNameList(t, names, maxNameCount),
-    formatTimeSpan
+    formatNameList: (names, maxNameCount) => formatNameList(t, names, maxNameCount)
   }
 }

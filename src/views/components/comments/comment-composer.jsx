@@ -14,6 +14,7 @@ import {
   pausePlayback, resumePlayback, seekToComment, selectDurationMs, selectIsPlaying
 } from '#core/player/index.js'
 import { BORDER_WIDTH, PAGE_MARGIN, SPACING, useStyles } from '#styles/index.js'
+import { getLengthError } from '#views/components/fields/text-validation.js'
 import {
   Button, ErrorText, IconButton, Text, TextField, TimeBadge
 } from '#views/components/index.js'
@@ -21,22 +22,22 @@ import { useServices } from '#views/hooks/use-services.js'
 import { useBackInterceptor } from '#views/navigation/index.js'
 
 const MAX_LINE_COUNT = 5
-const NUDGE_DISTANCE_MS = SECOND_MS
+const TIME_STEP_MS = SECOND_MS
 
-function NudgeButton ({ atMs, distanceMs, ...buttonProps }) {
+function TimeStepButton ({ atMs, distanceMs, ...buttonProps }) {
   const dispatch = useDispatch()
   const { screenReader } = useServices()
-  const nudgedAtMs = clampCommentTime(atMs + distanceMs, useSelector(selectDurationMs))
+  const steppedAtMs = clampCommentTime(atMs + distanceMs, useSelector(selectDurationMs))
 
   function handlePress () {
-    dispatch(changeCommentDraft({ atMs: nudgedAtMs }))
-    screenReader.announceMessage(formatDuration(nudgedAtMs))
+    dispatch(changeCommentDraft({ atMs: steppedAtMs }))
+    screenReader.announceMessage(formatDuration(steppedAtMs))
   }
 
   return (
     <IconButton
       isRepeatable
-      isDisabled={nudgedAtMs === atMs}
+      isDisabled={steppedAtMs === atMs}
       onPress={handlePress}
       {...buttonProps}
     />
@@ -47,18 +48,18 @@ function TimeStepper ({ atMs }) {
   const { t } = useTranslation()
   return (
     <>
-      <NudgeButton
+      <TimeStepButton
         icon='chevron-left'
         label={t('comments.earlier')}
         atMs={atMs}
-        distanceMs={-NUDGE_DISTANCE_MS}
+        distanceMs={-TIME_STEP_MS}
       />
       <TimeBadge atMs={atMs} variant='bodyBold' />
-      <NudgeButton
+      <TimeStepButton
         icon='chevron-right'
         label={t('comments.later')}
         atMs={atMs}
-        distanceMs={NUDGE_DISTANCE_MS}
+        distanceMs={TIME_STEP_MS}
       />
     </>
   )
@@ -104,8 +105,8 @@ export function CommentComposer () {
   const draft = useSelector(selectOpenCommentDraft)
   const title = useComposerTitle(draft)
   const { atMs, body, parentId, commentId } = draft
-  const length = [...body.trim()].length
-  const isTooLong = length > MAX_COMMENT_LENGTH
+  const trimmedBody = body.trim()
+  const lengthError = getLengthError(t, trimmedBody, MAX_COMMENT_LENGTH)
   const handleClose = () => dispatch(closeComposer())
   useBackInterceptor(handleClose)
 
@@ -145,14 +146,12 @@ export function CommentComposer () {
         <Button
           variant='accent'
           label={commentId ? t('common.save') : t('comments.post')}
-          isDisabled={length === 0 || isTooLong}
+          isDisabled={trimmedBody === '' || Boolean(lengthError)}
           onPress={handleSubmit}
           style={styles.submit}
         />
       </View>
-      {isTooLong && (
-        <ErrorText message={t('common.textTooLong', { maxLength: MAX_COMMENT_LENGTH })} />
-      )}
+      <ErrorText message={lengthError} />
     </View>
   )
 }

@@ -65,14 +65,14 @@ function ThreadActions ({ parent: { id, takeId, atMs, done } }) {
   )
 }
 
-function Byline ({ comment, author, colour, isPending }) {
+function AuthorLine ({ comment, author, colour, isPending }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const age = useFormatters().formatAge(comment.createdAt)
   const sentLabel = comment.editedAt ? t('comments.edited', { age }) : age
 
   return (
-    <View style={styles.byline}>
+    <View style={styles.authorLine}>
       {!comment.parentId && <TimeButton atMs={comment.atMs} />}
       {!comment.isDeleted && (
         <>
@@ -119,7 +119,7 @@ export const CommentRow = memo(function CommentRow ({
         />
         <View style={styles.content}>
           <View style={styles.header}>
-            <Byline comment={comment} author={author} colour={colour} isPending={isPending} />
+            <AuthorLine comment={comment} author={author} colour={colour} isPending={isPending} />
             {isOwn && !comment.isDeleted && (
               <IconButton
                 icon='dots-horizontal'
@@ -155,7 +155,7 @@ const createStyles = ({ colours }) => StyleSheet.create({
   dimmed: { opacity: OPACITY.pending },
   content: { flex: 1, gap: 2 },
   header: { flexDirection: 'row' },
-  byline: {
+  authorLine: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,7 +14,7 @@ function getReasonKeys (errorCode) {
   return errorCode === 'not_found' ? 'comments.targetGone' : getErrorMessageKeys(errorCode)
 }
 
-/** Hands the text of a refused or discarded comment back to its author. */
+/** Shows the text of a refused or discarded comment, so that its author can copy it. */
 export function ReturnedCommentSheet () {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)

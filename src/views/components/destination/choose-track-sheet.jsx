@@ -54,7 +54,7 @@ function SubmitButtons ({ form, movedTake, onSubmit, onSubmitAndRecord, children
       <ErrorText message={form.limitErrorCode && t(getErrorMessageKeys(form.limitErrorCode))} />
       <Button
         variant='accent'
-        label={form.isUndecided ? t('chooseTrack.title') : t(labelKey, { title: form.trackTitle })}
+        label={form.needsTrack ? t('chooseTrack.title') : t(labelKey, { title: form.trackTitle })}
         isDisabled={!form.isValid}
         onPress={() => form.submitForm(onSubmit)}
       />

@@ -12,7 +12,7 @@ export function TrackOptions ({ form, currentTrackId, isCurrentTrackHidden }) {
   const styles = useStyles(createStyles)
   const { tracks = [], trackSummariesById } = form.albumSummary ?? {}
   const currentTrack = form.album?.tracksById[currentTrackId]
-  const isNewTrack = !form.track && !form.isUndecided
+  const isNewTrack = !form.track && !form.needsTrack
 
   function renderTrack (track) {
     const count = trackSummariesById[track.id].takeCount

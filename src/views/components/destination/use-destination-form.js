@@ -10,6 +10,7 @@ import { buildNextName, findExceededLimit, findSuggestedAlbum } from '#core/dest
 import { selectAlbums, selectAlbumSummary } from '#core/library/index.js'
 import { createTrack } from '#core/tracks/index.js'
 import { createId } from '#core/utils/create-id.js'
+import { getLengthError } from '#views/components/fields/text-validation.js'
 import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 
 import { useDefaultTakeName } from './use-default-take-name.js'
@@ -53,19 +54,18 @@ export function useDestinationForm (options) {
   const trackSummary = albumSummary?.trackSummariesById[values.trackId]
   const track = trackSummary?.track
   // A move suggests no track, unless a new one is the only choice.
-  const isUndecided = Boolean(movedTake) && !track && values.trackId !== null &&
+  const needsTrack = Boolean(movedTake) && !track && values.trackId !== null &&
     Boolean(albumSummary?.tracks.some(({ id }) => id !== movedTake.trackId))
   const nextTakeName = useDefaultTakeName(track?.id)
 
   /** Returns the props of a TextField. Left empty, the field submits its placeholder. */
   function buildField (name, placeholder, maxLength) {
     const value = values[name] ?? placeholder
-    const isTooLong = [...value.trim()].length > maxLength
     return {
       label: t(`chooseTrack.${name}`),
       value,
       placeholder,
-      error: isTooLong ? t('common.textTooLong', { maxLength }) : null,
+      error: getLengthError(t, value.trim(), maxLength),
       enterKeyHint: 'done',
       onChangeText: text => changeValues({ [name]: text })
     }
@@ -105,8 +105,8 @@ export function useDestinationForm (options) {
     fields,
     values,
     limitErrorCode,
-    isUndecided,
-    isValid: !isUndecided && !limitErrorCode && Object.values(fields).every(field => !field?.error),
+    needsTrack,
+    isValid: !needsTrack && !limitErrorCode && Object.values(fields).every(field => !field?.error),
     changeValues,
     submitForm
   }

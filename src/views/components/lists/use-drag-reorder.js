@@ -72,11 +72,11 @@ export function useDragReorder ({ listRef, items, horizontalPadding, bottomInset
   }
 
   function scrollNearEdges (elapsedMs) {
-    const travelY = translationY.get()
-    if (Math.abs(travelY) < MIN_AUTO_SCROLL_DRAG_DISTANCE) return
+    const distanceY = translationY.get()
+    if (Math.abs(distanceY) < MIN_AUTO_SCROLL_DRAG_DISTANCE) return
     const list = listRef.current
     const visibleHeight = list.getWindowSize().height - bottomInset
-    const velocity = getAutoScrollVelocity(dragRef.current.startPointerY + travelY, visibleHeight)
+    const velocity = getAutoScrollVelocity(dragRef.current.startPointerY + distanceY, visibleHeight)
     if (velocity === 0) return
 
     const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height

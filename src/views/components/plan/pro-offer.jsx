@@ -24,7 +24,9 @@ export function ProOffer () {
           <DisplayText role='heading' style={TEXT_STYLES.title}>{t('plan.proTitle')}</DisplayText>
           {product && <Text variant='detailBold'>{formatPrice(t, product)}</Text>}
         </View>
-        <Text variant='detail' colour='textMuted' style={styles.pitch}>{t('plan.proPitch')}</Text>
+        <Text variant='detail' colour='textMuted' style={styles.description}>
+          {t('plan.proPitch')}
+        </Text>
         <PurchaseButton productId={PRO_PRODUCT_ID} products={products} label={t('plan.upgrade')} />
         <RestoreLink />
       </PlanCard>
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md
   },
-  pitch: { marginTop: SPACING.xs, marginBottom: SPACING.md }
+  description: { marginTop: SPACING.xs, marginBottom: SPACING.md }
 })

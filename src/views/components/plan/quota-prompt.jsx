@@ -19,8 +19,8 @@ import { Button, Meter, Sheet, Text } from '#views/components/index.js'
 import { ProOffer } from './pro-offer.jsx'
 
 /** Freeing space cannot help takes that are longer than the whole plan. */
-function getRemedy (takes, exceedsPlan) {
-  if (!exceedsPlan) return { labelKey: 'plan.freeUpSpace', action: pushPage(FREE_SPACE_PATH) }
+function getAlternative (takes, isOverPlanLimit) {
+  if (!isOverPlanLimit) return { labelKey: 'plan.freeUpSpace', action: pushPage(FREE_SPACE_PATH) }
   const action = takes.length === 1
     ? exportTake({ take: takes[0], format: 'original' })
     : pushPage(PENDING_PATH)
@@ -49,7 +49,7 @@ function RefusedUsage ({ user, takes }) {
   )
 }
 
-/** Offers an upgrade or another remedy, once for each batch of takes that the plan refuses. */
+/** Offers an upgrade or an alternative, once for each batch of takes that the plan refuses. */
 export function QuotaPrompt () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -61,9 +61,9 @@ export function QuotaPrompt () {
   const chosenActionRef = useRef(null)
 
   const canUpgrade = user.plan === 'free'
-  const exceedsPlan = takes.every(take => take.durationMs > getLimitMs(user.plan))
-  const textKey = exceedsPlan ? 'plan.tooLong' : 'plan.noRoom'
-  const remedy = getRemedy(takes, exceedsPlan)
+  const isOverPlanLimit = takes.every(take => take.durationMs > getLimitMs(user.plan))
+  const textKey = isOverPlanLimit ? 'plan.tooLong' : 'plan.noRoom'
+  const alternative = getAlternative(takes, isOverPlanLimit)
   if (isOfferVisible && !canUpgrade) setIsOfferVisible(false)
 
   function dismissPrompt () {
@@ -75,8 +75,8 @@ export function QuotaPrompt () {
     setIsOfferVisible(true)
   }
 
-  function chooseRemedy () {
-    chosenActionRef.current = remedy.action
+  function chooseAlternative () {
+    chosenActionRef.current = alternative.action
     dismissPrompt()
   }
 
@@ -90,8 +90,8 @@ export function QuotaPrompt () {
       {canUpgrade && <Button variant='accent' label={t('plan.upgradeToPro')} onPress={showOffer} />}
       <Button
         variant={canUpgrade ? 'outline' : 'accent'}
-        label={t(remedy.labelKey)}
-        onPress={chooseRemedy}
+        label={t(alternative.labelKey)}
+        onPress={chooseAlternative}
       />
       <Button variant='ghost' label={t('common.notNow')} onPress={dismissPrompt} />
     </>

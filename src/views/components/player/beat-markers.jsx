@@ -39,14 +39,14 @@ export function BarNumbers ({ bars, scale, onTap }) {
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: event => scheduleOnRN(onTap, convertXToTime(scale, event.x))
   })
-  const hasRoom = ({ x, barNumber }) =>
+  const canFitNumber = ({ x, barNumber }) =>
     x + SPACING.xs + String(barNumber).length * getGlyphWidth(TEXT_STYLES.label) <= scale.width
 
   return (
     <View aria-hidden style={styles.row}>
       <GestureDetector gesture={gesture}>
         <View testID='bar-numbers' collapsable={false} style={styles.target}>
-          {bars.filter(hasRoom).map(({ barNumber, x }) => (
+          {bars.filter(canFitNumber).map(({ barNumber, x }) => (
             <Text
               key={barNumber}
               variant='label'

@@ -3,9 +3,7 @@ import { useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { useSelector, useStore } from 'react-redux'
 
-import { MINUTE_MS } from '@takesheet/common/time.js'
-
-import { DEFAULT_TEMPO_BPM, getLocalTempo } from '#audio/index.js'
+import { DEFAULT_TEMPO_BPM, getBeatIntervalMs, getLocalTempo } from '#audio/index.js'
 import { selectBeatGrid, selectDurationMs, selectLoop, selectLoopMode } from '#core/player/index.js'
 
 import { alignViewport, clampViewport, isInViewport } from './viewport.js'
@@ -37,7 +35,7 @@ export function useViewport (positionMs) {
 
   const zoomToBeats = useCallback(timeMs => {
     const tempoBpm = getLocalTempo(selectBeatGrid(store.getState()), timeMs) ?? DEFAULT_TEMPO_BPM
-    const beatSpanMs = TAPPABLE_BEAT_COUNT * MINUTE_MS / tempoBpm
+    const beatSpanMs = TAPPABLE_BEAT_COUNT * getBeatIntervalMs(tempoBpm)
     setViewport(current =>
       current.spanMs > beatSpanMs ? alignViewport({ timeMs, spanMs: beatSpanMs }) : current
     )

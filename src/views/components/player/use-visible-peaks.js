@@ -27,21 +27,21 @@ export function useVisiblePeaks (take, viewport) {
   const coarsePeaks = useSelector(state => selectPeaks(state, take))
   const durationMs = useSelector(selectDurationMs)
   const isOnline = useSelector(selectIsOnline)
-  const { result: fine, runOperation: fetchPeaks } = useOperation(fetchFinePeaks)
+  const { result: finePeaks, runOperation: fetchPeaks } = useOperation(fetchFinePeaks)
   const needsFinePeaks = take.status === 'ready' && durationMs > MAX_COARSE_ZOOM * viewport.spanMs
 
   // After a failure the coarse peaks stay, and a reconnection tries again.
   useEffect(() => {
-    if (needsFinePeaks && !fine) fetchPeaks(take.id)
-  }, [fetchPeaks, fine, isOnline, needsFinePeaks, take.id])
+    if (needsFinePeaks && !finePeaks) fetchPeaks(take.id)
+  }, [fetchPeaks, finePeaks, isOnline, needsFinePeaks, take.id])
 
   return useMemo(() => {
-    if (needsFinePeaks && fine) {
-      const fineDurationMs = fine.peaks.length / fine.peaksPerSecond * SECOND_MS
-      const peaks = slicePeaks(fine.peaks, viewport, fineDurationMs)
+    if (needsFinePeaks && finePeaks) {
+      const fineDurationMs = finePeaks.peaks.length / finePeaks.peaksPerSecond * SECOND_MS
+      const peaks = slicePeaks(finePeaks.peaks, viewport, fineDurationMs)
       return { peaks, fullHeightPeak: FULL_HEIGHT_FINE_PEAK }
     }
     const peaks = slicePeaks(coarsePeaks, viewport, durationMs)
     return { peaks, fullHeightPeak: getFullHeightPeak(coarsePeaks) }
-  }, [coarsePeaks, durationMs, fine, needsFinePeaks, viewport])
+  }, [coarsePeaks, durationMs, finePeaks, needsFinePeaks, viewport])
 }

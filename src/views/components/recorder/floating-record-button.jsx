@@ -29,7 +29,7 @@ export function FloatingRecordButton ({ route, params }) {
   const oppositeSide = OPPOSITE_SIDES[side]
 
   const moveToSide = recordButtonSide => dispatch(setPreferences({ recordButtonSide }))
-  const { gesture, dragStyle, isSettling } = useSideDrag(side, moveToSide)
+  const { gesture, dragStyle, isAnimating } = useSideDrag(side, moveToSide)
   const moveAction = {
     label: t(`recorder.moveButton.${oppositeSide}`),
     onPress: () => moveToSide(oppositeSide)
@@ -37,7 +37,7 @@ export function FloatingRecordButton ({ route, params }) {
 
   /** The button follows the finger, so the end of a drag can also arrive as a press. */
   function handlePress () {
-    if (!isSettling()) dispatch(openRecorder({ albumId, trackId }))
+    if (!isAnimating()) dispatch(openRecorder({ albumId, trackId }))
   }
 
   return (

@@ -41,7 +41,7 @@ export function useSideDrag (side, onSideChange) {
     transform: [{ translateX: x.get() }, { translateY: y.get() }]
   }))
 
-  const isSettling = () => Date.now() - releaseTimeMs.get() < MOVE_DURATION_MS
+  const isAnimating = () => Date.now() - releaseTimeMs.get() < MOVE_DURATION_MS
 
-  return { gesture, dragStyle, isSettling }
+  return { gesture, dragStyle, isAnimating }
 }

@@ -33,7 +33,7 @@ export function ListRow ({
   ...touchableProps
 }) {
   const styles = useStyles(createStyles)
-  const restingColour = isPending ? 'textMuted' : 'textPrimary'
+  const inactiveColour = isPending ? 'textMuted' : 'textPrimary'
   const bodyStyle = [
     styles.body,
     leadingAction && styles.afterAction,
@@ -47,7 +47,7 @@ export function ListRow ({
         <View style={[styles.titleLine, canWrapAccessory && styles.wrapping, titleLineStyle]}>
           <Text
             variant='bodyBold'
-            colour={isActive ? 'accentText' : restingColour}
+            colour={isActive ? 'accentText' : inactiveColour}
             numberOfLines={titleLineCount}
             style={styles.title}
           >

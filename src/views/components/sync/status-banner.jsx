@@ -20,7 +20,7 @@ const BANNER_BY_KIND = {
   takesNeedSpace: { icon: 'pause-circle-outline', path: PENDING_PATH }
 }
 
-/** The one banner for being over the limit, offline or unable to send. It leads to the remedy. */
+/** Shows `selectBannerStatus`, and links to the page that resolves it. */
 export function StatusBanner () {
   const { t } = useTranslation()
   const dispatch = useDispatch()

@@ -8,6 +8,11 @@ export function joinSpokenParts (parts) {
   return parts.filter(Boolean).join(', ')
 }
 
+/** Joins the titles that are known: "Spring EP / Night Bus". */
+export function formatLocation (albumTitle, trackTitle) {
+  return [albumTitle, trackTitle].filter(Boolean).join(' / ')
+}
+
 export function preventLineBreaks (text) {
   return text.replaceAll(' ', '\u00a0')
 }

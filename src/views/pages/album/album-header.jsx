@@ -20,7 +20,7 @@ import { useCoverSize } from './use-cover-size.js'
 
 const MAX_LINE_COUNT_BESIDE_COVER = 3
 
-function fitsBesideCover (title, coverSize, { width, fontScale }) {
+function canFitBesideCover (title, coverSize, { width, fontScale }) {
   const textWidth = width - 2 * PAGE_MARGIN - coverSize - SPACING.lg
   const columnCount = countColumns(textWidth, TEXT_STYLES.title, fontScale)
   return title.split(' ').every(word => word.length <= columnCount) &&
@@ -53,7 +53,7 @@ export function AlbumHeader ({ album, summary, onOpenSheet }) {
   const styles = useStyles(createStyles)
   const coverSize = useCoverSize()
   const pendingText = usePendingText(album.id)
-  const isTitleBesideCover = fitsBesideCover(album.title, coverSize, useWindowDimensions())
+  const isTitleBesideCover = canFitBesideCover(album.title, coverSize, useWindowDimensions())
   const heading = <ItemHeading>{album.title}</ItemHeading>
 
   return (

@@ -39,13 +39,13 @@ export function MissingAlbum ({ wasLoaded }) {
   const { resetStack } = useNavigation()
   const isLibraryCurrent = useSelector(selectIsLibraryCurrent)
   const errorCode = useSelector(selectSyncErrorCode)
-  const isGone = wasLoaded || isLibraryCurrent
-  useAnnouncement(isGone && t('album.goneTitle'))
-  if (!isGone && !errorCode) return <AlbumSkeleton />
+  const isRemoved = wasLoaded || isLibraryCurrent
+  useAnnouncement(isRemoved && t('album.goneTitle'))
+  if (!isRemoved && !errorCode) return <AlbumSkeleton />
 
   const libraryButton = (
     <Button
-      variant={isGone ? 'solid' : 'outline'}
+      variant={isRemoved ? 'solid' : 'outline'}
       label={t('library.openLibrary')}
       onPress={() => resetStack([LIBRARY_PATH])}
     />
@@ -53,12 +53,12 @@ export function MissingAlbum ({ wasLoaded }) {
 
   return (
     <PlaceholderScrollView>
-      {isGone && (
+      {isRemoved && (
         <EmptyState icon='album' title={t('album.goneTitle')} message={t('album.goneMessage')}>
           {libraryButton}
         </EmptyState>
       )}
-      {!isGone && (
+      {!isRemoved && (
         <SyncErrorState errorCode={errorCode} title={t('album.errorTitle')}>
           {libraryButton}
         </SyncErrorState>

@@ -75,7 +75,7 @@ export function TrackList ({ album, tracks, header }) {
       trackId={item.id}
       trackNumber={index + 1}
       moveActions={moveActions}
-      onColour={setTrackIdToColour}
+      onChooseColour={setTrackIdToColour}
       onRename={setTrackIdToRename}
     />
   ), [albumId])

@@ -22,7 +22,7 @@ export const TrackRow = memo(function TrackRow ({
   trackId,
   trackNumber,
   moveActions,
-  onColour,
+  onChooseColour,
   onRename
 }) {
   const { t } = useTranslation()
@@ -49,7 +49,7 @@ export const TrackRow = memo(function TrackRow ({
     getColourName(t, track.colour)
   ]
   const swipeActions = [
-    { icon: 'palette-outline', label: t('common.colour'), onPress: () => onColour(trackId) },
+    { icon: 'palette-outline', label: t('common.colour'), onPress: () => onChooseColour(trackId) },
     { icon: 'pencil-outline', label: t('common.rename'), onPress: () => onRename(trackId) },
     {
       icon: 'trash-can-outline',

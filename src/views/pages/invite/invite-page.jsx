@@ -86,8 +86,8 @@ export function InvitePage () {
   const { resetStack } = useNavigation()
   const isFocused = useIsFocused()
   const inviteQuery = useQuery(loadInvite, token)
-  const joining = useOperation(joinAlbum)
-  const { preview, albumId, refusalCode } = { ...inviteQuery.result, ...joining.result }
+  const joinOperation = useOperation(joinAlbum)
+  const { preview, albumId, refusalCode } = { ...inviteQuery.result, ...joinOperation.result }
 
   useEffect(() => {
     if (albumId && isFocused) resetStack([LIBRARY_PATH, getAlbumPath(albumId)])
@@ -99,9 +99,9 @@ export function InvitePage () {
     const footer = (
       <JoinFooter
         preview={preview}
-        isBusy={joining.isPending}
-        errorMessage={joining.errorMessage}
-        onJoin={() => joining.runOperation(token)}
+        isBusy={joinOperation.isPending}
+        errorMessage={joinOperation.errorMessage}
+        onJoin={() => joinOperation.runOperation(token)}
       />
     )
     return <InviteLayout footer={footer}><InvitePreview preview={preview} /></InviteLayout>

@@ -1,11 +1,13 @@
 import { formatDuration } from '@takesheet/common/time.js'
 
-import { joinDetails, preventLineBreaks } from '#views/components/text/text-parts.js'
+import {
+  formatLocation, joinDetails, preventLineBreaks
+} from '#views/components/text/text-parts.js'
 
 function describeLocation (t, { type, albumTitle, trackTitle }) {
   if (type === 'album' || !albumTitle) return t(`chooseTrack.${type}`)
   if (type === 'track') return t('trash.trackIn', { albumTitle })
-  return [albumTitle, trackTitle].filter(Boolean).join(' / ')
+  return formatLocation(albumTitle, trackTitle)
 }
 
 function describeSize (t, { type, takeCount, durationMs }) {

@@ -11,18 +11,18 @@ export function KeepSheet ({ isVisible, recordId, onClose }) {
   const dispatch = useDispatch()
   const { haptics } = useServices()
   const { albumId, trackId } = useSelector(selectRecorderDestination)
-  const submission = useRef(null)
+  const submissionRef = useRef(null)
 
   function keepDraft (destination, { shouldRecordAnother }) {
     dispatch(keepUpload({ id: recordId, ...destination }))
     haptics.triggerHaptic('success')
-    submission.current = { ...destination, shouldRecordAnother }
+    submissionRef.current = { ...destination, shouldRecordAnother }
     onClose()
   }
 
   function handleHidden () {
-    if (submission.current) dispatch(finishReview(submission.current))
-    submission.current = null
+    if (submissionRef.current) dispatch(finishReview(submissionRef.current))
+    submissionRef.current = null
   }
 
   return (

@@ -25,7 +25,7 @@ function selectReviewedRecord (state) {
 }
 
 /** The Recorder counts as open while its page is on top, however the user leaves it. */
-function useOpenState () {
+function useRecorderFocus () {
   const dispatch = useDispatch()
   const isFocused = useIsFocused()
 
@@ -53,7 +53,7 @@ export function RecorderPage () {
     else goBack()
   }
 
-  useOpenState()
+  useRecorderFocus()
   useBackInterceptor(isCapturing ? handleClose : null)
 
   const recordButton = !isDenied && (

@@ -24,10 +24,10 @@ function suggestTier (activeSeatCount, studentCount) {
     TIERS.findLast(({ seatCount }) => seatCount !== activeSeatCount)
 }
 
-export function SeatPitch ({ style }) {
+export function SeatBenefitsCard ({ style }) {
   const { t } = useTranslation()
   return (
-    <PlanCard style={[styles.pitch, style]}>
+    <PlanCard style={[styles.card, style]}>
       <DisplayText role='heading' style={TEXT_STYLES.title}>{t('seats.pitch')}</DisplayText>
       <BenefitList audience='teacher' />
     </PlanCard>
@@ -76,6 +76,6 @@ export function SeatOffer ({ pool, onPurchased }) {
 }
 
 const styles = StyleSheet.create({
-  pitch: { gap: SPACING.lg },
+  card: { gap: SPACING.lg },
   purchase: { paddingTop: SPACING.lg, paddingHorizontal: PAGE_MARGIN }
 })

@@ -15,7 +15,7 @@ import { PageHeader, PageLayout } from '#views/layouts/index.js'
 
 import { PoolHeader } from './pool-header.jsx'
 import { PoolSheets } from './pool-sheets.jsx'
-import { SeatOffer, SeatPitch } from './seat-offer.jsx'
+import { SeatOffer, SeatBenefitsCard } from './seat-offer.jsx'
 import { AVATAR_SIZE, OpenSeatsRow, StudentRow } from './student-row.jsx'
 import { StudentSheets } from './student-sheets.jsx'
 
@@ -100,7 +100,7 @@ export function SeatsPage () {
     >
       <PageHeading style={styles.inset}>{t('seats.title')}</PageHeading>
       {!hasLoaded && <LoadingState {...query} />}
-      {hasLoaded && <SeatPitch style={styles.inset} />}
+      {hasLoaded && <SeatBenefitsCard style={styles.inset} />}
       {hasLoaded && <SeatOffer />}
     </PageLayout>
   )

@@ -5,13 +5,14 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectLanguageTags } from '#core/device/index.js'
 import {
-  clearDownloads, selectCacheByteCount, selectCachedByteCounts
+  clearDownloads, selectTotalCachedByteCount, selectCachedByteCounts
 } from '#core/downloads/index.js'
 import { RECENTLY_DELETED_PATH } from '#core/navigation/index.js'
 import { updateProfile } from '#core/profile/index.js'
 import {
   Button, ChoiceSheet, ErrorText, Fieldset, MenuRow, Sheet, Text
 } from '#views/components/index.js'
+import { joinDetails } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 import { useOperation } from '#views/hooks/use-operation.js'
 import { useNavigation } from '#views/navigation/index.js'
@@ -56,9 +57,9 @@ function LanguageRow ({ locale }) {
 function DownloadsRow () {
   const { t } = useTranslation()
   const { formatByteCount } = useFormatters()
-  const sizeText = formatByteCount(useSelector(selectCacheByteCount))
+  const sizeText = formatByteCount(useSelector(selectTotalCachedByteCount))
   const takeCount = Object.keys(useSelector(selectCachedByteCounts)).length
-  const clearing = useOperation(clearDownloads)
+  const clearOperation = useOperation(clearDownloads)
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const hasDownloads = takeCount > 0
 
@@ -67,7 +68,7 @@ function DownloadsRow () {
   }
 
   async function removeDownloads () {
-    const { errorCode } = await clearing.runOperation()
+    const { errorCode } = await clearOperation.runOperation()
     if (!errorCode) closeSheet()
   }
 
@@ -77,14 +78,14 @@ function DownloadsRow () {
         <Button
           variant='accent'
           label={t('settings.clearDownloads')}
-          isBusy={clearing.isPending}
+          isBusy={clearOperation.isPending}
           onPress={removeDownloads}
         />
       )}
       <Button label={t('common.close')} onPress={closeSheet} />
     </>
   )
-  const summary = `${t('common.takeCount', { count: takeCount })} · ${sizeText}`
+  const summary = joinDetails([t('common.takeCount', { count: takeCount }), sizeText])
 
   return (
     <>
@@ -104,7 +105,7 @@ function DownloadsRow () {
       >
         <Text variant='paragraph'>{t('settings.downloadsMessage')}</Text>
         {hasDownloads && <Text variant='paragraph'>{t('settings.clearDownloadsMessage')}</Text>}
-        <ErrorText message={clearing.errorMessage} />
+        <ErrorText message={clearOperation.errorMessage} />
       </Sheet>
     </>
   )

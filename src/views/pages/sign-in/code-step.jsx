@@ -19,14 +19,14 @@ export function CodeStep ({ email }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const codeAttempt = useSelector(selectCodeAttempt)
-  const resending = useOperation(sendSignInEmail)
+  const resendOperation = useOperation(sendSignInEmail)
 
   function changeAddress () {
     dispatch(setRecipientEmail(null))
   }
 
   async function resendEmail () {
-    const { errorCode } = await resending.runOperation(email)
+    const { errorCode } = await resendOperation.runOperation(email)
     if (!errorCode) dispatch(showToast({ messageKey: 'signIn.resent' }))
   }
 
@@ -50,9 +50,13 @@ export function CodeStep ({ email }) {
         isBusy={codeAttempt?.isPending}
         onSubmit={link => dispatch(openLink(link))}
       />
-      <ErrorText message={resending.errorMessage} />
+      <ErrorText message={resendOperation.errorMessage} />
       <ButtonRow>
-        <Button label={t('signIn.resend')} isBusy={resending.isPending} onPress={resendEmail} />
+        <Button
+          label={t('signIn.resend')}
+          isBusy={resendOperation.isPending}
+          onPress={resendEmail}
+        />
         <Button label={t('signIn.changeAddress')} onPress={changeAddress} />
       </ButtonRow>
     </SignInLayout>

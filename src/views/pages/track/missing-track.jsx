@@ -16,14 +16,14 @@ import { useNavigation } from '#views/navigation/index.js'
 export function MissingTrack ({ wasLoaded, albumId }) {
   const { t } = useTranslation()
   const { resetStack } = useNavigation()
-  const isGone = useSelector(selectIsLibraryCurrent) || wasLoaded
+  const isRemoved = useSelector(selectIsLibraryCurrent) || wasLoaded
   const errorCode = useSelector(selectSyncErrorCode)
-  useAnnouncement(isGone && t('track.goneTitle'))
+  useAnnouncement(isRemoved && t('track.goneTitle'))
 
-  if (!isGone && errorCode) {
+  if (!isRemoved && errorCode) {
     return <SyncErrorState errorCode={errorCode} title={t('track.errorTitle')} />
   }
-  if (!isGone) {
+  if (!isRemoved) {
     return (
       <Skeleton style={styles.skeleton}>
         <SkeletonBlock width='55%' height={SPACING.xxl} style={styles.block} />

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectAlbum } from '#core/library/index.js'
+import { selectMember } from '#core/library/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Decoration } from '#views/components/index.js'
 import { CommentCount } from '#views/components/library/comment-count.jsx'
@@ -19,9 +19,7 @@ export function getActivityInset ({ openCommentCount }) {
 
 /** A take's open comments and uploader, beside the menu button of its row. */
 export function TakeActivity ({ take }) {
-  const uploader = useSelector(
-    state => selectAlbum(state, take.albumId)?.members.find(({ id }) => id === take.uploaderId)
-  )
+  const uploader = useSelector(state => selectMember(state, take.albumId, take.uploaderId))
   const formerMember = { id: take.uploaderId, displayName: take.uploaderName }
 
   return (

@@ -8,7 +8,7 @@ import { isTakeNew } from '#core/library/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Badge, ColourMark, getColourName, Icon, Text, Touchable } from '#views/components/index.js'
-import { joinSpokenParts } from '#views/components/text/text-parts.js'
+import { joinDetails, joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
 import { getActivityInset } from './take-activity.jsx'
@@ -27,8 +27,8 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
   const { formatDateTime } = useFormatters()
   const { isNew, isDownloaded } = useSelector(state => selectTakeMarks(state, take), shallowEqual)
   const date = formatDateTime(take.recordedAt)
-  const detail = status.label && !status.isLabelInTimeline ? `${date} · ${status.label}` : date
-  const restingColour = status.blocker || status.state === 'waiting' ? 'textMuted' : 'textPrimary'
+  const detail = joinDetails([date, !status.isLabelInTimeline && status.label])
+  const inactiveColour = status.blocker || status.state === 'waiting' ? 'textMuted' : 'textPrimary'
   const spokenParts = [
     take.name,
     isNew && t('track.new'),
@@ -53,7 +53,7 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
         <View style={styles.line}>
           <Text
             variant='bodyBold'
-            colour={isCurrent ? 'accentText' : restingColour}
+            colour={isCurrent ? 'accentText' : inactiveColour}
             numberOfLines={1}
             style={styles.shrinking}
           >
