@@ -1,19 +1,10 @@
 import { resolveLanguage } from '@takesheet/common/i18n.js'
-import axe from 'axe-core'
 
 import { getTranslator } from '#server/i18n.js'
 
-const TRANSITION_TIMEOUT_MS = 500
-const REPORTED_IMPACTS = ['serious', 'critical']
+import { findAccessibilityProblems } from './audit.js'
 
-async function findAccessibilityProblems (page) {
-  await page.evaluate(axe.source)
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
-  return violations
-    .filter(violation => REPORTED_IMPACTS.includes(violation.impact))
-    .flatMap(({ id, nodes }) => nodes.map(node => `axe ${id}: ${node.html}`))
-    .map(problem => problem.replace(/ (class|style)="[^"]*"/g, ''))
-}
+const TRANSITION_TIMEOUT_MS = 500
 
 /** Returns the argument of a scene; see main.js. */
 export function createSceneContext ({ harness, variant, pathPrefix, shouldAudit, reportProblem }) {

@@ -1,16 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Button, Platform, View } from 'react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 
 import { MAX_MEMBERS_PER_ALBUM } from '@takesheet/common/limits.js'
 
 import { sendHttpRequest } from '#core/api/client.js'
 import { ApiError } from '#core/api/index.js'
-import { SESSION_SECRET_NAME } from '#core/session/secrets.js'
-import { encodeStoredValue } from '#core/storage/index.js'
 import { pressControl } from '#test/helpers/jest/interactions.js'
+import { launchApp } from '#test/helpers/jest/launch-app.jsx'
 import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
-import { createFakeServices } from '#test/helpers/services/index.js'
-import { App } from '#views/app.jsx'
 
 jest.useFakeTimers()
 jest.mock('#core/api/client.js')
@@ -24,26 +21,6 @@ const USER = {
   plan: 'free',
   usedMs: 0,
   notifiesOnTake: true
-}
-const COMPONENTS = {
-  LinearGradient: View,
-  StreamPlayerHost: View,
-  PlatformSignInButton: ({ label, onPress }) => <Button title={label} onPress={onPress} />
-}
-
-/** `responsesByPath` holds bodies or ApiErrors. Any other path is unreachable. */
-async function launchApp ({ user, responsesByPath = {}, deviceState } = {}) {
-  sendHttpRequest.mockImplementation(async (connection, { path }) => {
-    const response = responsesByPath[path] ?? new ApiError({ code: 'offline' })
-    if (response instanceof ApiError) throw response
-    return response
-  })
-  const services = createFakeServices({ serverUrl: 'https://server.test', platform: Platform.OS })
-  const { secrets } = Object.assign(services.device, deviceState)
-  if (user) secrets.set(SESSION_SECRET_NAME, encodeStoredValue({ token: 'token', user }))
-  render(<App services={{ ...services, components: COMPONENTS }} />)
-  await finishAnimations()
-  return services
 }
 
 async function submitEmail (text) {
