@@ -71,7 +71,7 @@ async function startServers () {
     listEmails: () => inbox.messages,
     createTestSession: email => createTestSession(context, email)
   })
-  shutdownSteps.push(preview.close)
+  shutdownSteps.push(preview.stopServer)
 
   console.log('Preparing the test logins and their albums…')
   await seedDatabase({ createClient: email => createSignedInClient(context, apiUrl, email) })

@@ -33,7 +33,7 @@ export function createDevice (id) {
       })
     },
 
-    /** Informs the preview server first, so that the app never hears of a connection too early. */
+    /** Informs the preview server first, so that it relays requests before the app reconnects. */
     async updateSettings (changes) {
       const { isOffline, isStalled } = { ...readDeviceSettings(id), ...changes }
       await requestDevServer('PUT', `/devices/${id}/connection`, { isOffline, isStalled })

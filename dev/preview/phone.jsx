@@ -28,7 +28,7 @@ if (parameters.has('link')) controls.openLink(parameters.get('link'))
 // A reload keeps the device, and repeats neither the sign-in nor the link.
 history.replaceState(null, '', `?device=${device.id}`)
 
-// The preview server may have restarted since it last heard this device's settings.
+// The preview server may have restarted since it last received this device's settings.
 await device.updateSettings({ isLocked: false })
 
 if (device.getSettings().hasLargeText) applyLargeText()

@@ -12,7 +12,7 @@ const ALLOWED_HOSTNAMES = ['localhost', LOOPBACK_ADDRESS]
 
 /**
  * Serves the preview's files through the Fastify plugin `registerFiles`, its /dev routes, and each
- * previewed phone's connection to `apiUrl`. Returns `{ url, close }`.
+ * previewed phone's connection to `apiUrl`. Returns `{ url, stopServer }`.
  */
 export async function startPreviewServer ({ port, apiUrl, registerFiles, ...devRouteOptions }) {
   const deviceProxy = createDeviceProxy(apiUrl)
@@ -38,5 +38,6 @@ export async function startPreviewServer ({ port, apiUrl, registerFiles, ...devR
   server.register(registerFiles)
   await server.listen({ host: LOOPBACK_ADDRESS, port })
 
-  return { url: `http://localhost:${server.server.address().port}`, close: () => server.close() }
+  const url = `http://localhost:${server.server.address().port}`
+  return { url, stopServer: () => server.close() }
 }

@@ -1,18 +1,18 @@
-/** Passes push messages to the previewed phones, and holds them for a phone that is away. */
+/** Passes push messages to the previewed phones, and queues them for a disconnected one. */
 export function createPushRelay () {
   const listenerByToken = new Map()
-  let heldEntries = []
+  let queuedEntries = []
 
   function relayMessage ({ token, message }) {
     const listener = listenerByToken.get(token)
     if (listener) listener(message)
-    else heldEntries.push({ token, message })
+    else queuedEntries.push({ token, message })
   }
 
   function subscribeToMessages (token, listener) {
     listenerByToken.set(token, listener)
-    const entries = heldEntries
-    heldEntries = []
+    const entries = queuedEntries
+    queuedEntries = []
     entries.forEach(relayMessage)
 
     return () => {

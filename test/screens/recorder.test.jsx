@@ -6,7 +6,7 @@ import { RECORDER_PATH } from '#core/navigation/index.js'
 import { setPreferences } from '#core/preferences/index.js'
 import {
   enterCapturePhase, enterReviewPhase, selectIsRecorderBusy, selectStopReason, setBeatClock,
-  setHeadphones, setMicrophoneDenied, showRecorder
+  setHeadphonesConnected, setMicrophoneDenied, showRecorder
 } from '#core/recorder/index.js'
 import { addUploadRecord, selectDraftRecords } from '#core/uploads/index.js'
 import { buildUploadRecord } from '#core/uploads/upload-record.js'
@@ -80,7 +80,7 @@ test('the headphone warning goes when headphones are plugged in', async () => {
   const { store } = await renderRecorder(CLICK_ON_ACTION)
   expect(screen.getByText('Play it aloud')).toBeOnTheScreen()
 
-  act(() => store.dispatch(setHeadphones(true)))
+  act(() => store.dispatch(setHeadphonesConnected(true)))
 
   expect(screen.queryByText('Play it aloud')).toBeNull()
 })

@@ -37,7 +37,7 @@ test('the inbox refuses a request for another host name', async t => {
     registerFiles: async () => {},
     listEmails: () => []
   })
-  t.after(preview.close)
+  t.after(preview.stopServer)
 
   const response = await axios.get(`${preview.url}/dev/emails`, {
     headers: { host: 'other.example' },

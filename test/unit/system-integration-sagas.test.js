@@ -5,7 +5,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises'
 import { configureStore } from '@reduxjs/toolkit'
 import createSagaMiddleware from 'redux-saga'
 
-import { setActive, setLanguageTags } from '#core/device/index.js'
+import { setAppActive, setLanguageTags } from '#core/device/index.js'
 import { loadAlbums, removeAlbum } from '#core/library/index.js'
 import { reduceRootState } from '#core/reducers.js'
 import { activateSession, clearSession, startSession } from '#core/session/index.js'
@@ -106,7 +106,7 @@ describe('the snapshot', () => {
   test('is published without delay when the app leaves the foreground', async () => {
     await signIn()
 
-    await dispatchActions(removeAlbum('demos'), setActive(false))
+    await dispatchActions(removeAlbum('demos'), setAppActive(false))
 
     assert.deepEqual(services.device.systemSnapshot.searchItems, [])
   })
@@ -150,7 +150,7 @@ describe('the background upload', () => {
   })
 
   test('is renewed when the app returns to the foreground', async () => {
-    await dispatchActions(keepAction, setActive(false), setActive(true))
+    await dispatchActions(keepAction, setAppActive(false), setAppActive(true))
 
     assert.equal(listArguments('beginBackgroundUpload').length, 2)
   })
@@ -170,7 +170,7 @@ describe('the background upload', () => {
   })
 
   test('ends with waiting takes after a stall in the background', async () => {
-    await dispatchActions(keepAction, setActive(false))
+    await dispatchActions(keepAction, setAppActive(false))
 
     await advanceTime(STALL_TIMEOUT_MS)
 
@@ -178,7 +178,7 @@ describe('the background upload', () => {
   })
 
   test('outlasts the stall timeout while chunks are sent', async () => {
-    await dispatchActions(keepAction, setActive(false))
+    await dispatchActions(keepAction, setAppActive(false))
 
     await advanceTime(STALL_TIMEOUT_MS - 1)
     await dispatchActions(setUploadProgress({ id, progress: 0.5 }))

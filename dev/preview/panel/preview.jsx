@@ -19,7 +19,7 @@ function usePhoneControls () {
 
 export function Preview ({ deviceId, signInEmail }) {
   const controls = usePhoneControls()
-  const [isPanelOpen, setPanelOpen] = useState(false)
+  const [isPanelOpen, setIsPanelOpen] = useState(false)
   const query = new URLSearchParams({ device: deviceId })
   if (signInEmail) query.set('signIn', signInEmail)
 
@@ -29,7 +29,7 @@ export function Preview ({ deviceId, signInEmail }) {
       <button
         className='panel-toggle'
         aria-expanded={isPanelOpen}
-        onClick={() => setPanelOpen(!isPanelOpen)}
+        onClick={() => setIsPanelOpen(!isPanelOpen)}
       >
         {isPanelOpen ? 'Close panel' : 'Dev panel'}
       </button>

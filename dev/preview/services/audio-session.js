@@ -58,7 +58,7 @@ export function createAudioSession (device) {
         for (const track of stream.getTracks()) track.stop()
         return 'granted'
       } catch (error) {
-        console.warn('The browser gave no microphone', error)
+        console.warn('getUserMedia failed', error)
         return 'denied'
       }
     },

@@ -10,7 +10,7 @@ const NAME_SEPARATOR = ' & '
 const MAX_NAME_LENGTH = Math.floor((MAX_ALBUM_TITLE_LENGTH - NAME_SEPARATOR.length) / 2)
 const TITLE_WITHOUT_NAMES = 'Takesheet'
 
-export function buildTitle (users) {
+export function buildSharedAlbumTitle (users) {
   const names = users
     .filter(user => user.displayName)
     .map(user => truncateText(user.displayName, MAX_NAME_LENGTH).trimEnd())
@@ -34,9 +34,10 @@ export async function ensureSharedAlbum (context, transaction, { poolId, teacher
   const { albumId } = await findClaim(transaction, claimKey)
   if (albumId && await isSharedBy(transaction, albumId, users)) return albumId
 
-  const album = await insertAlbum(transaction, { title: buildTitle(users), createdBy: teacher.id })
+  const title = buildSharedAlbumTitle(users)
+  const album = await insertAlbum(transaction, { title, createdBy: teacher.id })
   for (const user of users) await addMember(transaction, { albumId: album.id, userId: user.id })
-  await updateClaim(transaction, claimKey, { albumId: album.id, generatedTitle: album.title })
+  await updateClaim(transaction, claimKey, { albumId: album.id, generatedTitle: title })
   await publishAlbumChange(context, transaction, album.id)
   return album.id
 }
@@ -44,7 +45,7 @@ export async function ensureSharedAlbum (context, transaction, { poolId, teacher
 /** Renames the albums that still have their generated title after the other user alone. */
 export async function removeNameFromTitles (context, transaction, userId) {
   for (const { albumId, displayName } of await listAlbumsWithGeneratedTitle(transaction, userId)) {
-    await updateAlbum(transaction, albumId, { title: buildTitle([{ displayName }]) })
+    await updateAlbum(transaction, albumId, { title: buildSharedAlbumTitle([{ displayName }]) })
     await publishAlbumChange(context, transaction, albumId, { isActivity: false })
   }
 }

@@ -3,7 +3,7 @@ import { canDeleteAlbum, canRemoveMembers } from '@takesheet/common/albums.js'
 import { sumNumbers } from '@takesheet/common/numbers.js'
 
 import { selectCachedByteCounts, selectDownloadReasons } from '#core/downloads/index.js'
-import { selectAlbums } from '#core/library/index.js'
+import { listReadyTakes, selectAlbums } from '#core/library/index.js'
 import { sortAlbums } from '#core/library/sorting.js'
 import { selectPreference } from '#core/preferences/index.js'
 import { selectLanguage } from '#core/profile/index.js'
@@ -40,7 +40,7 @@ export const selectAlbumPermissions = createSelector(
 export const selectAlbumDownload = createSelector(
   [(state, album) => album.takesById, selectCachedByteCounts, selectDownloadReasons],
   (takesById, cachedByteCounts, downloadReasons) => {
-    const takes = Object.values(takesById).filter(take => take.status === 'ready')
+    const takes = listReadyTakes(takesById)
     const missingTakes = takes.filter(take => !(take.id in cachedByteCounts))
     const queuedTakes = missingTakes.filter(take => downloadReasons[take.id] === 'album')
     return {

@@ -3,7 +3,7 @@ import { all, call, getContext, put } from 'redux-saga/effects'
 import { selectLanguage } from '#core/profile/index.js'
 import { getService, watchEvents, watchState } from '#core/utils/saga-effects.js'
 
-import { retryRequests, setActive, setLanguageTags, setNetworkStatus } from './slice.js'
+import { retryRequests, setAppActive, setLanguageTags, setNetworkStatus } from './slice.js'
 
 function * readLanguageTags () {
   const locale = yield call(getService, 'locale')
@@ -16,7 +16,7 @@ function * handleNetworkStatus (status) {
 }
 
 function * handleActivity (isActive) {
-  yield put(setActive(isActive))
+  yield put(setAppActive(isActive))
   if (!isActive) return
   yield call(readLanguageTags)
   yield put(retryRequests())

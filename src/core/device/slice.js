@@ -19,7 +19,7 @@ export const deviceSlice = createSlice({
       state.isOnline &&= isConnected
       state.isCellular = isCellular
     },
-    setActive (state, { payload: isActive }) {
+    setAppActive (state, { payload: isActive }) {
       state.isActive = isActive
     },
     setSystemDialogOpen (state, { payload: isSystemDialogOpen }) {
@@ -35,7 +35,7 @@ export const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectIsCellular: state => state.isCellular,
-    selectIsActive: state => state.isActive,
+    selectIsAppActive: state => state.isActive,
     selectIsSystemDialogOpen: state => state.isSystemDialogOpen,
     selectIsStorageUnreadable: state => state.isStorageUnreadable,
     selectLanguageTags: state => state.languageTags
@@ -46,9 +46,10 @@ export const deviceSlice = createSlice({
 export const retryRequests = createAction('device/retryRequests')
 
 export const {
-  setActive, setLanguageTags, setNetworkStatus, setOnline, setStorageUnreadable, setSystemDialogOpen
+  setAppActive, setLanguageTags, setNetworkStatus, setOnline, setStorageUnreadable,
+  setSystemDialogOpen
 } = deviceSlice.actions
 export const {
-  selectIsActive, selectIsCellular, selectIsOnline, selectIsStorageUnreadable,
+  selectIsAppActive, selectIsCellular, selectIsOnline, selectIsStorageUnreadable,
   selectIsSystemDialogOpen, selectLanguageTags
 } = deviceSlice.selectors

@@ -4,7 +4,9 @@ import { all, call, getContext, put, race, select, takeEvery } from 'redux-saga/
 import { ApiError, getErrorCode } from '#core/api/index.js'
 import { downloadFile, retryUntilSettled } from '#core/api/sagas.js'
 import { selectIsCellular } from '#core/device/index.js'
-import { finishSync, selectAlbum, selectConfirmedAlbums, selectTake } from '#core/library/index.js'
+import {
+  finishSync, listReadyTakes, selectAlbum, selectConfirmedAlbums, selectTake
+} from '#core/library/index.js'
 import { readStoredFile, writeCachedList } from '#core/storage/index.js'
 import { selectOpenTakeId } from '#core/take-data/index.js'
 import { cacheTakeData } from '#core/take-data/sagas.js'
@@ -61,7 +63,7 @@ function * downloadTakeFiles ({ id: takeId, aacByteCount }) {
   return byteCount
 }
 
-function * abandonDownload (takeId, errorCode) {
+function * failDownload (takeId, errorCode) {
   const reasons = yield select(selectDownloadReasons)
   if (reasons[takeId] === 'album') yield put(showErrorToast(errorCode))
   yield put(cancelDownloads([takeId]))
@@ -74,13 +76,13 @@ function * downloadTake (takeId) {
 
   const freeByteCount = yield call(fileSystem.getFreeByteCount)
   if (freeByteCount - take.aacByteCount < RESERVED_BYTE_COUNT) {
-    return yield call(abandonDownload, takeId, 'phone_storage_full')
+    return yield call(failDownload, takeId, 'phone_storage_full')
   }
   try {
     const byteCount = yield call(retryUntilSettled, downloadTakeFiles, take)
     yield put(finishDownload({ takeId, byteCount }))
   } catch (error) {
-    yield call(abandonDownload, takeId, getErrorCode(error))
+    yield call(failDownload, takeId, getErrorCode(error))
   }
 }
 
@@ -106,7 +108,7 @@ function * cancelDownloadsOfClosedTakes () {
 
 function * requestAlbumDownload ({ payload: albumId }) {
   const album = yield select(selectAlbum, albumId)
-  const readyTakes = Object.values(album.takesById).filter(take => take.status === 'ready')
+  const readyTakes = listReadyTakes(album.takesById)
   yield put(requestDownloads({ takeIds: readyTakes.map(take => take.id), reason: 'album' }))
 }
 
@@ -127,9 +129,9 @@ function * removeInaccessibleTakes () {
   if (keptEntries.length < entries.length) {
     yield put(setCachedByteCounts(Object.fromEntries(keptEntries)))
   }
-  const lostTakeIds = Object.keys(yield select(selectDownloadReasons))
+  const inaccessibleTakeIds = Object.keys(yield select(selectDownloadReasons))
     .filter(takeId => !takeIds.has(takeId))
-  if (lostTakeIds.length > 0) yield put(cancelDownloads(lostTakeIds))
+  if (inaccessibleTakeIds.length > 0) yield put(cancelDownloads(inaccessibleTakeIds))
   yield call(storage.takes.removeTakesExcept, takeId => takeIds.has(takeId))
 }
 

@@ -22,6 +22,10 @@ export function findTrack (albumsById, trackId) {
   return Object.values(albumsById).find(album => album.tracksById[trackId])?.tracksById[trackId]
 }
 
+export function listReadyTakes (takesById) {
+  return Object.values(takesById).filter(take => take.status === 'ready')
+}
+
 export function changeTake (album, takeId, changes) {
   return { ...album, takesById: updateEntity(album.takesById, takeId, changes) }
 }

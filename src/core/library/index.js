@@ -1,4 +1,4 @@
-export { compareBySortIndex, findTake, findTrack } from './album-state.js'
+export { compareBySortIndex, findTake, findTrack, listReadyTakes } from './album-state.js'
 export * from './selectors.js'
 export * from './slice.js'
 export { isTakeNew } from './summaries.js'

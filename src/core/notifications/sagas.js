@@ -8,7 +8,7 @@ import {
 import { finishAlbumShare } from '#core/albums/index.js'
 import { isRefusal } from '#core/api/index.js'
 import { sendRequest, waitBeforeRetry } from '#core/api/sagas.js'
-import { retryRequests, selectIsActive } from '#core/device/index.js'
+import { retryRequests, selectIsAppActive } from '#core/device/index.js'
 import { selectAlbums } from '#core/library/index.js'
 import { openLink } from '#core/links/index.js'
 import { selectLanguage } from '#core/profile/index.js'
@@ -41,7 +41,7 @@ function * requestPermissionAfterSharing () {
   yield race([takeAction(finishAlbumShare.match), call(waitForState, selectHasSharedAlbum)])
   if ((yield call(push.getPermissionStatus)) !== 'undetermined') return
 
-  yield call(waitForState, state => selectIsActive(state) && !selectIsRecorderBusy(state))
+  yield call(waitForState, state => selectIsAppActive(state) && !selectIsRecorderBusy(state))
   yield put(setPushPermissionStatus(yield call(push.requestPermission)))
 }
 
@@ -98,7 +98,7 @@ export function * watchNotifications () {
   yield all([
     takeLatest(receivePushMessage.match, showMessageToast),
     call(watchEvents, push.onMessage, handleMessage),
-    call(watchState, selectIsActive, readPermissionStatus),
+    call(watchState, selectIsAppActive, readPermissionStatus),
     call(watchLatestState, selectLanguage, registerDevice),
     call(requestPermissionAfterSharing)
   ])

@@ -9,7 +9,7 @@ import { getService } from '#core/utils/saga-effects.js'
 
 import { selectCurrentBlocker, selectPositionMs } from './selectors.js'
 import {
-  pausePlayback, reportPosition, selectAnchor, selectEngine, selectIsRunning, selectSeekCount
+  pausePlayback, reportPosition, selectAnchor, selectEngine, selectIsEngineRunning, selectSeekCount
 } from './slice.js'
 
 /** Above the jitter of progress events, so that steady playback dispatches nothing. */
@@ -18,7 +18,7 @@ const MAX_DRIFT_MS = 40
 /** Returns what `engine` should be doing. */
 export function selectEngineCommand (state, engine) {
   return {
-    isRunning: selectEngine(state) === engine && selectIsRunning(state),
+    isRunning: selectEngine(state) === engine && selectIsEngineRunning(state),
     seekCount: selectSeekCount(state)
   }
 }

@@ -2,7 +2,7 @@
 // state, so views never know which engine is active. See docs/audio.md.
 import { all, call, getContext, put, select } from 'redux-saga/effects'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { selectIsRecorderBusy } from '#core/recorder/index.js'
 import { selectUploadRecord } from '#core/uploads/index.js'
 import {
@@ -36,7 +36,7 @@ function selectCanDecode (state) {
 function selectRequiredEngine (state) {
   if (!selectCanDecode(state)) return 'stream'
   // Android restricts starting the other engine's service from the background.
-  if (!selectIsActive(state)) return selectEngine(state)
+  if (!selectIsAppActive(state)) return selectEngine(state)
   return selectLoop(state) || selectIsClickOn(state) ? 'buffer' : 'stream'
 }
 

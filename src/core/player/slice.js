@@ -47,12 +47,12 @@ function isRunning (state) {
 }
 
 /** Stops the position where it is at `nowMs`, until the engine reports that it plays. */
-function holdAnchor (state, nowMs) {
+function pauseAnchor (state, nowMs) {
   const positionMs = getPlayheadPosition({ ...state.anchor, loop: getAudibleLoop(state) }, nowMs)
   state.anchor = { positionMs, timestampMs: null }
 }
 
-function releaseAnchor (state, nowMs) {
+function resumeAnchor (state, nowMs) {
   if (isRunning(state) && !state.isStalled) state.anchor.timestampMs = nowMs
 }
 
@@ -90,7 +90,7 @@ export const playerSlice = createSlice({
     /** Payload: the id of an upload record, which loads paused. */
     openDraft: createTimedReducer((state, draftId, nowMs) => {
       if (draftId === state.draftId) return
-      holdAnchor(state, nowMs)
+      pauseAnchor(state, nowMs)
       if (!state.draftId) state.positionBeforeDraftMs = state.anchor.positionMs
       Object.assign(state, { draftId, isPlaying: false, loadedDurationMs: 0 })
       resetSource(state, 0)
@@ -106,7 +106,7 @@ export const playerSlice = createSlice({
     },
     pausePlayback: createTimedReducer((state, payload, nowMs) => {
       if (!state.isPlaying) return
-      holdAnchor(state, nowMs)
+      pauseAnchor(state, nowMs)
       state.isPlaying = false
     }),
     /** Payload: a position in ms. One outside the loop plays from the loop's start. */
@@ -121,7 +121,7 @@ export const playerSlice = createSlice({
       requestSeek(state, positionMs)
     },
     startScrub: createTimedReducer((state, payload, nowMs) => {
-      holdAnchor(state, nowMs)
+      pauseAnchor(state, nowMs)
       state.isScrubbing = true
     }),
     finishScrub (state, { payload: positionMs }) {
@@ -131,10 +131,10 @@ export const playerSlice = createSlice({
     /** Payload: `{ startMs, endMs, isFull? }` for the current take, or null. */
     setLoop: createTimedReducer((state, loop, nowMs) => {
       const wasAdvancing = state.anchor.timestampMs !== null
-      holdAnchor(state, nowMs)
+      pauseAnchor(state, nowMs)
       state.loopsByTakeId[state.takeId] = loop
       state.isLoopBypassed = false
-      if (wasAdvancing) releaseAnchor(state, nowMs)
+      if (wasAdvancing) resumeAnchor(state, nowMs)
     }),
     setStoredLoops (state, { payload: loopsByTakeId }) {
       state.loopsByTakeId = loopsByTakeId
@@ -149,18 +149,18 @@ export const playerSlice = createSlice({
     },
     setEngine: createTimedReducer((state, engine, nowMs) => {
       if (engine === state.engine) return
-      holdAnchor(state, nowMs)
+      pauseAnchor(state, nowMs)
       Object.assign(state, { engine, isStalled: false })
       state.seekCount++
     }),
     reportStall: createTimedReducer((state, isStalled, nowMs) => {
-      holdAnchor(state, nowMs)
+      pauseAnchor(state, nowMs)
       state.isStalled = isStalled
-      releaseAnchor(state, nowMs)
+      resumeAnchor(state, nowMs)
     }),
     reportPosition: createTimedReducer((state, positionMs, nowMs) => {
       state.anchor = { positionMs, timestampMs: null }
-      releaseAnchor(state, nowMs)
+      resumeAnchor(state, nowMs)
     }),
     reportDuration (state, { payload: durationMs }) {
       state.loadedDurationMs = durationMs
@@ -175,7 +175,7 @@ export const playerSlice = createSlice({
     selectIsAlbumPlayback: state => state.isAlbumPlayback,
     selectIsPlaying: state => state.isPlaying,
     /** True while an engine should be sounding. */
-    selectIsRunning: isRunning,
+    selectIsEngineRunning: isRunning,
     /** True while the engine waits for data. */
     selectIsStalled: state => state.isStalled,
     /** True while sound is expected and not heard yet, for whatever reason. */
@@ -203,6 +203,6 @@ export const {
 export const {
   selectAnchor, selectAudibleLoop, selectBeatErrorCode, selectCanPlayAiff, selectCurrentTakeId,
   selectDraftId, selectEngine, selectIsAlbumPlayback, selectIsBuffering, selectIsClickOn,
-  selectIsPlaying, selectIsRunning, selectIsScrubbing, selectIsStalled, selectLoadedDurationMs,
-  selectLoop, selectLoopMode, selectLoopsByTakeId, selectSeekCount
+  selectIsEngineRunning, selectIsPlaying, selectIsScrubbing, selectIsStalled,
+  selectLoadedDurationMs, selectLoop, selectLoopMode, selectLoopsByTakeId, selectSeekCount
 } = playerSlice.selectors

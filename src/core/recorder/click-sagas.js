@@ -2,7 +2,7 @@
 import { all, call, put, select } from 'redux-saga/effects'
 
 import { createMetronome, createTrimEstimator, getBeatIntervalMs } from '#audio/index.js'
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { getService, watchEvents, watchState } from '#core/utils/saga-effects.js'
 
 import { attemptTask } from './device-sagas.js'
@@ -17,7 +17,7 @@ const MAX_BEAT_CLOCK_DRIFT_MS = 25
 
 export function selectIsPreviewAudible (state) {
   const isReady = selectIsRecorderOpen(state) && selectRecorderPhase(state) === 'ready'
-  return isReady && selectClickMode(state) !== 'off' && selectIsActive(state) &&
+  return isReady && selectClickMode(state) !== 'off' && selectIsAppActive(state) &&
     !selectIsPreviewPaused(state) && !selectIsMicrophoneDenied(state)
 }
 

@@ -1,16 +1,18 @@
 // What the open Recorder needs from the phone: the permission, the output route and the screen.
 import { all, call, put } from 'redux-saga/effects'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { getService, watchEvents, watchState } from '#core/utils/saga-effects.js'
 
-import { setHeadphones, setMicrophoneDenied, setPreviewPaused, stopRecording } from './slice.js'
+import {
+  setHeadphonesConnected, setMicrophoneDenied, setPreviewPaused, stopRecording
+} from './slice.js'
 
 const ACTIONS_BY_EVENT_TYPE = {
   interruptionBegan: [stopRecording('interrupted'), setPreviewPaused(true)],
   interruptionEnded: [setPreviewPaused(false)],
-  headphonesConnected: [setHeadphones(true), setPreviewPaused(false)],
-  headphonesDisconnected: [setHeadphones(false), setPreviewPaused(true)],
+  headphonesConnected: [setHeadphonesConnected(true), setPreviewPaused(false)],
+  headphonesDisconnected: [setHeadphonesConnected(false), setPreviewPaused(true)],
   remoteStopRecording: [stopRecording()]
 }
 
@@ -43,7 +45,7 @@ function * checkMicrophone () {
 
 export function * checkHeadphones () {
   const audioSession = yield call(getService, 'audioSession')
-  yield put(setHeadphones(yield call(audioSession.hasHeadphones)))
+  yield put(setHeadphonesConnected(yield call(audioSession.hasHeadphones)))
 }
 
 function * checkDevice (isActive) {
@@ -62,7 +64,7 @@ export function * watchRecorderDevice () {
     yield all([
       call(attemptTask, setKeepAwake, true),
       call(watchEvents, audioSession.subscribeToEvents, handleSessionEvent),
-      call(watchState, selectIsActive, checkDevice)
+      call(watchState, selectIsAppActive, checkDevice)
     ])
   } finally {
     yield call(attemptTask, setKeepAwake, false)

@@ -3,7 +3,7 @@
 import { SECOND_MS } from '@takesheet/common/time.js'
 import { all, call, delay, put, select } from 'redux-saga/effects'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { selectUploadRecord, updateUploadRecord } from '#core/uploads/index.js'
 import { getService, watchEvents, watchLatestState } from '#core/utils/saga-effects.js'
 
@@ -69,7 +69,7 @@ function * detectStall (meter, isActive) {
 
 /** On Android, the audio session's headphone events come from a timer. */
 function * checkHeadphonesInBackground () {
-  if (!(yield select(selectIsActive))) yield call(checkHeadphones)
+  if (!(yield select(selectIsAppActive))) yield call(checkHeadphones)
 }
 
 /** Without a working audio output, the recording continues with no count-in or click. */
@@ -88,6 +88,6 @@ export function * monitorCapture (capture) {
     call(repeatTask, STORE_INTERVAL_MS, storeMeasurements, capture),
     call(repeatTask, DISK_CHECK_INTERVAL_MS, checkFreeSpace),
     call(repeatTask, HEADPHONE_CHECK_INTERVAL_MS, checkHeadphonesInBackground),
-    call(watchLatestState, selectIsActive, isActive => detectStall(capture.meter, isActive))
+    call(watchLatestState, selectIsAppActive, isActive => detectStall(capture.meter, isActive))
   ])
 }

@@ -1,7 +1,7 @@
 // See docs/audio.md.
 import { all, call, put, select, takeEvery, takeLatest, takeLeading } from 'redux-saga/effects'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { RECORDER_PATH, pushPage } from '#core/navigation/index.js'
 import { pausePlayback } from '#core/player/index.js'
 import { selectUser } from '#core/profile/index.js'
@@ -30,7 +30,7 @@ function * activateRecorder () {
 
 function * handleOpen ({ payload: { albumId, trackId, shouldStart } = {} }) {
   // A widget's link can arrive first, and neither system opens the microphone in the background.
-  if (shouldStart) yield call(waitForState, selectIsActive)
+  if (shouldStart) yield call(waitForState, selectIsAppActive)
   if (!(yield select(selectIsRecorderOpen))) {
     yield put(setRecorderDestination({ albumId, trackId }))
     yield call(activateRecorder)

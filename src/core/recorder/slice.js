@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit'
 
-import { setActive } from '#core/device/index.js'
+import { setAppActive } from '#core/device/index.js'
 import { setPreferences } from '#core/preferences/index.js'
 
 const CAPTURE_PHASES = ['starting', 'countIn', 'recording']
@@ -79,7 +79,7 @@ export const recorderSlice = createSlice({
     setMicrophoneDenied (state, { payload: isMicrophoneDenied }) {
       state.isMicrophoneDenied = isMicrophoneDenied
     },
-    setHeadphones (state, { payload: hasHeadphones }) {
+    setHeadphonesConnected (state, { payload: hasHeadphones }) {
       state.hasHeadphones = hasHeadphones
       // Otherwise, disconnecting them would play the click into the microphone.
       if (hasHeadphones) state.isClickAloud = false
@@ -92,7 +92,7 @@ export const recorderSlice = createSlice({
     }
   },
   extraReducers: builder => builder
-    .addMatcher(isAnyOf(setActive, setPreferences), state => {
+    .addMatcher(isAnyOf(setAppActive, setPreferences), state => {
       state.isPreviewPaused = false
     }),
   selectors: {
@@ -117,7 +117,7 @@ export const recorderSlice = createSlice({
 
 export const {
   closeRecorder, enterCapturePhase, enterReadyPhase, enterReviewPhase, enterStartingPhase,
-  postponeDraft, setBeatClock, setClickAloud, setDraftDiscarded, setHeadphones,
+  postponeDraft, setBeatClock, setClickAloud, setDraftDiscarded, setHeadphonesConnected,
   setMicrophoneDenied, setPreviewPaused, setRecorderDestination, showRecorder, stopRecording
 } = recorderSlice.actions
 export const {

@@ -10,8 +10,8 @@ import { getService, superviseSaga, waitForState, watchState } from '#core/utils
 import { revokeToken } from './revocation-sagas.js'
 import { SESSION_SECRET_NAME, loadSecret, saveSecret } from './secrets.js'
 import {
-  activateSession, clearSession, expireSession, removeLocalAccount, selectConfirmedUser,
-  selectToken, signOut, startSession
+  activateSession, clearSession, expireSession, isSessionEndAction, removeLocalAccount,
+  selectConfirmedUser, selectToken, signOut, startSession
 } from './slice.js'
 
 function * restoreSession () {
@@ -31,7 +31,7 @@ function * watchSessionUser () {
 }
 
 function * waitForSessionEnd () {
-  const action = yield takeAction([signOut.match, expireSession.match, removeLocalAccount.match])
+  const action = yield takeAction(isSessionEndAction)
   yield call(waitForState, state => !selectIsRecorderBusy(state))
   return action
 }

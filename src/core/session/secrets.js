@@ -1,7 +1,7 @@
 // The keychain holds the session, and the tokens that the server has yet to revoke.
 import { call, select } from 'redux-saga/effects'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { decodeStoredValue, encodeStoredValue } from '#core/storage/index.js'
 import { getService, waitForState } from '#core/utils/saga-effects.js'
 
@@ -16,10 +16,10 @@ export function * loadSecret (name) {
   } catch (error) {
     console.warn(`reading the secret ${name} failed: ${error.message}`)
   }
-  if (yield select(selectIsActive)) return undefined
+  if (yield select(selectIsAppActive)) return undefined
 
   // iOS can launch the app in the background before the first unlock, with the keychain locked.
-  yield call(waitForState, selectIsActive)
+  yield call(waitForState, selectIsAppActive)
   return yield call(loadSecret, name)
 }
 

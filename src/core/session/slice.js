@@ -1,4 +1,4 @@
-import { createAction, createSlice, original } from '@reduxjs/toolkit'
+import { createAction, createSlice, isAnyOf, original } from '@reduxjs/toolkit'
 
 import { confirmMutation, getDefinition } from '#core/queue/index.js'
 import { reuseIfEqual } from '#core/utils/entities.js'
@@ -43,6 +43,8 @@ export const signOut = createAction('session/signOut')
 export const expireSession = createAction('session/expireSession')
 /** Like `signOut`, after the account was deleted. Also removes the unsent takes and edits. */
 export const removeLocalAccount = createAction('session/removeLocalAccount')
+
+export const isSessionEndAction = isAnyOf(signOut, expireSession, removeLocalAccount)
 
 export const { activateSession, clearSession, receiveUser, startSession } = sessionSlice.actions
 export const {

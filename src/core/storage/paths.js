@@ -14,6 +14,7 @@ export function getAccountPaths (userId) {
     pickedFileDirectory: `${CACHE_DIRECTORY}/${userId}/picked-files`,
     albumDownloadsPath: `${CACHE_DIRECTORY}/${userId}/album-downloads.json`,
     loopsPath: `${CACHE_DIRECTORY}/${userId}/loops.json`,
+    recentListeningPath: `${CACHE_DIRECTORY}/${userId}/recent-listening.json`,
     exportPath: `${CACHE_DIRECTORY}/${userId}/export`
   }
 }

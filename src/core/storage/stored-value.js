@@ -1,5 +1,7 @@
 const FORMAT_VERSION = 1
 
+export const TEMPORARY_FILE_EXTENSION = '.partial'
+
 export function encodeStoredValue (value) {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, value })
 }
@@ -28,7 +30,7 @@ export async function readStoredFile (fileSystem, path) {
 let temporaryFileCount = 0
 
 export async function writeStoredFile (fileSystem, path, value) {
-  const temporaryPath = `${path}.${temporaryFileCount++}.partial`
+  const temporaryPath = `${path}.${temporaryFileCount++}${TEMPORARY_FILE_EXTENSION}`
   await fileSystem.writeText(temporaryPath, encodeStoredValue(value))
   await fileSystem.moveFile(temporaryPath, path)
 }

@@ -1,5 +1,5 @@
 // The cached files of takes: TAKE_ID.m4a for audio and TAKE_ID.KIND.json for each kind of data.
-import { readStoredFile, writeStoredFile } from './stored-value.js'
+import { readStoredFile, TEMPORARY_FILE_EXTENSION, writeStoredFile } from './stored-value.js'
 
 const AUDIO_EXTENSION = '.m4a'
 
@@ -28,7 +28,7 @@ export function createTakeStorage (fileSystem, directory) {
 
   /** Removes interrupted writes, and returns the size of each audio file by take id. */
   async function scanAudioFiles () {
-    await removeFiles(file => file.name.endsWith('.partial'))
+    await removeFiles(file => file.name.endsWith(TEMPORARY_FILE_EXTENSION))
     const files = await fileSystem.listFiles(directory)
     files.forEach(file => storedTakeIds.add(getTakeId(file)))
     const audioFiles = files.filter(file => file.name.endsWith(AUDIO_EXTENSION))

@@ -2,7 +2,7 @@
 import { MINUTE_MS } from '@takesheet/common/time.js'
 import { call, delay, getContext, race, select, take as takeAction } from 'redux-saga/effects'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { selectKeptRecords, selectUploadFailure, setUploadProgress } from '#core/uploads/index.js'
 import { getService, waitForState, watchState } from '#core/utils/saga-effects.js'
 
@@ -32,11 +32,11 @@ function * renewBackgroundTime (isActive) {
 
 function * waitForBackgroundStall () {
   while (true) {
-    yield call(waitForState, state => !selectIsActive(state))
+    yield call(waitForState, state => !selectIsAppActive(state))
     const { isStalled } = yield race({
       isStalled: delay(STALL_TIMEOUT_MS),
       chunkStart: takeAction(isChunkStart),
-      isActive: call(waitForState, selectIsActive)
+      isActive: call(waitForState, selectIsAppActive)
     })
     if (isStalled) return
   }
@@ -46,7 +46,7 @@ function * holdBackgroundTime () {
   const systemIntegration = yield call(getService, 'systemIntegration')
   try {
     yield race([
-      call(watchState, selectIsActive, renewBackgroundTime),
+      call(watchState, selectIsAppActive, renewBackgroundTime),
       call(waitForState, state => !selectHasTakesToSend(state)),
       call(waitForBackgroundStall)
     ])
@@ -59,7 +59,7 @@ function * holdBackgroundTime () {
 /** Android starts a foreground service only for an app in the foreground. */
 export function * watchBackgroundUpload () {
   while (true) {
-    yield call(waitForState, state => selectIsActive(state) && selectHasTakesToSend(state))
+    yield call(waitForState, state => selectIsAppActive(state) && selectHasTakesToSend(state))
     yield call(holdBackgroundTime)
   }
 }

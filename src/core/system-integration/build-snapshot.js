@@ -5,7 +5,7 @@ import { getCoverArt } from '@takesheet/common/cover-art.js'
 import { buildAppLink } from '@takesheet/common/links.js'
 import { compareStrings } from '@takesheet/common/text.js'
 
-import { isTakeNew } from '#core/library/index.js'
+import { isTakeNew, listReadyTakes } from '#core/library/index.js'
 
 import { buildListeningDetails } from './listening-details.js'
 
@@ -35,7 +35,7 @@ function buildCover (album, photoUrisByAlbumId) {
 
 /** Returns undefined without a `ready` take. Memoized, so that an edit rereads only its album. */
 const findNewestReadyTake = weakMapMemoize(takesById =>
-  Object.values(takesById).filter(take => take.status === 'ready').sort(compareNewestFirst)[0]
+  listReadyTakes(takesById).sort(compareNewestFirst)[0]
 )
 
 /** Returns the albums that have a `ready` take, the one with the newest take first. */

@@ -4,29 +4,26 @@ import { call, put, race, select, take as takeAction, takeLatest } from 'redux-s
 import { ApiError } from '#core/api/index.js'
 import { sendRequest } from '#core/api/sagas.js'
 import { receiveAlbumList } from '#core/library/index.js'
-import { expireSession, removeLocalAccount, selectUserId, signOut } from '#core/session/index.js'
-import { CACHE_DIRECTORY } from '#core/storage/paths.js'
+import { isSessionEndAction, selectUserId } from '#core/session/index.js'
+import { getAccountPaths } from '#core/storage/index.js'
 import { readStoredFile, writeStoredFile } from '#core/storage/stored-value.js'
 import { getService } from '#core/utils/saga-effects.js'
 
 import { requestSystemSnapshot } from './actions.js'
 
-function getListeningPath (userId) {
-  return `${CACHE_DIRECTORY}/${userId}/recent-listening.json`
-}
-
 export function * readRecentListening (userId) {
   const fileSystem = yield call(getService, 'fileSystem')
-  return (yield call(readStoredFile, fileSystem, getListeningPath(userId))) ?? []
+  const { recentListeningPath } = getAccountPaths(userId)
+  return (yield call(readStoredFile, fileSystem, recentListeningPath)) ?? []
 }
 
 /** After a failed request the widget keeps its entries, and the next sync tries again. */
 function * fetchRecentListening () {
   const fileSystem = yield call(getService, 'fileSystem')
-  const path = getListeningPath(yield select(selectUserId))
+  const { recentListeningPath } = getAccountPaths(yield select(selectUserId))
   try {
     const { entries } = yield call(sendRequest, { path: '/me/recent-listening' })
-    yield call(writeStoredFile, fileSystem, path, entries)
+    yield call(writeStoredFile, fileSystem, recentListeningPath, entries)
     yield put(requestSystemSnapshot())
   } catch (error) {
     if (!(error instanceof ApiError)) throw error
@@ -37,7 +34,7 @@ function * fetchRecentListening () {
 function * fetchWithinSession () {
   yield race([
     call(fetchRecentListening),
-    takeAction([signOut.match, expireSession.match, removeLocalAccount.match])
+    takeAction(isSessionEndAction)
   ])
 }
 

@@ -5,7 +5,7 @@ import {
   actionChannel, all, call, delay, getContext, put, race, select, take as takeAction
 } from 'redux-saga/effects'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { imagesSlice, selectImageUri } from '#core/images/index.js'
 import { selectAlbums, selectAlbumsById } from '#core/library/index.js'
 import { selectLanguage } from '#core/profile/index.js'
@@ -30,7 +30,7 @@ function selectPhotoUrisByAlbumId (state) {
 
 /** Timers stop in the background, and a signed-out phone must not go on showing the library. */
 function selectIsPublishUrgent (state) {
-  return !selectIsActive(state) || selectSessionStatus(state) === 'signedOut'
+  return !selectIsAppActive(state) || selectSessionStatus(state) === 'signedOut'
 }
 
 function * buildCurrentSnapshot () {

@@ -60,7 +60,7 @@ export function * deleteUploadRecord (id) {
   yield put(removeUploadRecord(id))
 }
 
-/** The server may hold the old id as a deleted take, so the audio goes up under a new one. */
+/** The server may hold the old id as a deleted take, so the audio is uploaded under a new one. */
 function * replaceUploadRecord (record, destination) {
   const id = createId()
   const changes = { ...destination, id, stage: 'kept', isCreateSent: false, isCreated: false }

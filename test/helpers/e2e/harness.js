@@ -85,7 +85,7 @@ export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
 
     async stopHarness () {
       await closeBrowser()
-      await preview.close()
+      await preview.stopServer()
       await server.stopServer()
     }
   }

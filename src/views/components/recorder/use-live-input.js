@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { clampNumber } from '@takesheet/common/numbers.js'
 
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 import { EMPTY_BARS, addBarLevel, isClippingLevel } from './live-levels.js'
@@ -21,7 +21,7 @@ const MAX_EXTRAPOLATION_MS = 250
  */
 export function useLiveInput (nowMs) {
   const { recorder } = useServices()
-  const isActive = useSelector(selectIsActive)
+  const isActive = useSelector(selectIsAppActive)
   const [isClipping, setIsClipping] = useState(false)
   const bars = useSharedValue(EMPTY_BARS)
   const progress = useSharedValue({ reportedMs: 0, startTimeMs: Infinity })

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { closeComposer, selectIsComposerOpen } from '#core/composer/index.js'
-import { selectIsActive } from '#core/device/index.js'
+import { selectIsAppActive } from '#core/device/index.js'
 import { isTakeNew } from '#core/library/index.js'
 import { seekToComment, selectCurrentTake } from '#core/player/index.js'
 import { selectUserId } from '#core/session/index.js'
@@ -24,7 +24,7 @@ import { usePanelCollapse } from './use-panel-collapse.js'
 
 function selectIsTakeOnScreen (state, takeId) {
   const isLoaded = Boolean(selectTakeDetails(state, takeId)) && !selectTakeLoadErrorCode(state)
-  return isLoaded && selectIsActive(state)
+  return isLoaded && selectIsAppActive(state)
 }
 
 /** Clears the take's "new" mark once the user can see its comments. */
