@@ -15,19 +15,12 @@ import {
 } from '#test/helpers/server/index.js'
 
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+import { captureAboveKeyboard, captureSheet } from '../scene-steps.js'
 
 const UNKNOWN_TOKEN = 'x'.repeat(LINK_TOKEN_LENGTH)
-const KEYBOARD_HEIGHT = 260
 
 function isAacPath (path) {
   return path.endsWith('.m4a')
-}
-
-async function captureWithKeyboard ({ captureScreen }, phone, name) {
-  const viewport = phone.page.viewportSize()
-  await phone.page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT })
-  await captureScreen(phone, name)
-  await phone.page.setViewportSize(viewport)
 }
 
 export async function captureSignIn (scene) {
@@ -38,12 +31,14 @@ export async function captureSignIn (scene) {
   const email = `ines.${randomUUID().slice(0, 4)}@example.com`
   await getField('signIn.email').waitFor()
   await captureScreen(phone, 'sign-in')
+  await getButton('library.pasteLink').tap()
+  await captureSheet(scene, phone, 'sign-in-paste')
 
   await phone.openLink(buildAppLink('invite', UNKNOWN_TOKEN))
   await getField('signIn.email').fill('ines@example')
   await getButton('signIn.sendEmail').tap()
   await captureScreen(phone, 'sign-in-invalid-email')
-  await captureWithKeyboard(scene, phone, 'sign-in-keyboard')
+  await captureAboveKeyboard(scene, phone, 'sign-in-keyboard')
 
   await requestSignInEmail(harness.server, locators, email)
   await captureScreen(phone, 'sign-in-check-email')
@@ -51,7 +46,7 @@ export async function captureSignIn (scene) {
   await getField('invite.paste.label').fill(UNKNOWN_TOKEN)
   await getField('invite.paste.label').press('Enter')
   await getText('errors.sign_in_code_invalid').waitFor()
-  await captureWithKeyboard(scene, phone, 'sign-in-invalid-link')
+  await captureAboveKeyboard(scene, phone, 'sign-in-invalid-link')
 
   await getField('invite.paste.label').fill(harness.server.inbox.getSignInCode(email))
   await getButton('common.signIn').tap()
@@ -103,6 +98,12 @@ export async function captureInvite ({ harness, t, openPhone, captureScreen }) {
   await getButton('invite.join').waitFor()
   await captureScreen(phone, 'invite')
 
+  await phone.goOffline()
+  await getButton('invite.join').tap()
+  await phone.page.getByRole('alert').waitFor()
+  await captureScreen(phone, 'invite-join-failed')
+  await phone.goOnline()
+
   await phone.openLink((await createFullAlbumInvite(server)).url)
   await phone.page.getByText(LONG_TITLE).waitFor()
   await getText('errors.too_many_members').waitFor()
@@ -125,15 +126,10 @@ export async function captureInvite ({ harness, t, openPhone, captureScreen }) {
   await captureScreen(phone, 'invite-invalid')
 }
 
-export async function captureSettings ({ t, openPhone, captureScreen }) {
+export async function captureSettings (scene) {
+  const { t, openPhone, captureScreen } = scene
   const phone = await openPhone(MARA)
   const { getButton, getRow } = createLocators(phone, t)
-
-  async function captureSheet (name) {
-    await captureScreen(phone, name)
-    await phone.page.keyboard.press('Escape')
-    await phone.page.getByRole('dialog').waitFor({ state: 'hidden' })
-  }
 
   await getButton('settings.title').tap()
   await getRow('settings.storage').waitFor()
@@ -143,13 +139,13 @@ export async function captureSettings ({ t, openPhone, captureScreen }) {
   await captureScreen(phone, 'settings-profile')
   await getButton('settings.changeName').tap()
   await getButton('common.save').waitFor()
-  await captureSheet('settings-name')
+  await captureSheet(scene, phone, 'settings-name')
 
   await getRow('settings.language').tap()
-  await captureSheet('settings-language')
+  await captureSheet(scene, phone, 'settings-language')
 
   await getRow('settings.deleteAccount').tap()
-  await captureSheet('settings-delete-account')
+  await captureSheet(scene, phone, 'settings-delete-account')
   await captureScreen(phone, 'settings-end')
 }
 
@@ -181,4 +177,10 @@ export async function captureSettingsNotices ({ harness, t, openPhone, captureSc
 
   await getRow('settings.signOut').tap()
   await captureScreen(phone, 'settings-sign-out')
+  await getSheetButton('common.cancel').tap()
+
+  await getRow('settings.deleteAccount').tap()
+  await getSheetButton('settings.confirmDeletion').tap()
+  await phone.page.getByRole('alert').waitFor()
+  await captureScreen(phone, 'settings-delete-account-offline')
 }

@@ -1,3 +1,4 @@
+// Storage & plan, purchases, a teacher's seats and a student's seat code.
 import { buildAppLink } from '@takesheet/common/links.js'
 import { HOUR_MS, MINUTE_MS } from '@takesheet/common/time.js'
 
@@ -9,6 +10,9 @@ import { addPlanSteps } from '#test/helpers/e2e/plans.js'
 import { createAlbum, createTestUser, createTrack } from '#test/helpers/server/index.js'
 
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+import {
+  buildErrorResponse, captureAboveKeyboard, captureSheet, holdRequests
+} from '../scene-steps.js'
 
 const DURATION_MS_BY_TAKE_NAME = {
   'Full run-through': 552_000,
@@ -52,6 +56,8 @@ export async function captureUpgrade (context) {
   const phone = await openPhone(context, await createMusician(context.harness))
   await phone.openFromSettings('settings.storage')
   await context.captureScreen(phone, 'storage-free')
+  await phone.getPageButton('common.moreActions').tap()
+  await captureSheet(context, phone, 'storage-menu')
 
   for (const purchaseOutcome of ['cancelled', 'failed', 'pending']) {
     await phone.updateSettings({ purchaseOutcome })
@@ -65,6 +71,10 @@ export async function captureUpgrade (context) {
 
   await phone.focusedPage.getByText('Full run-through').tap()
   await context.captureScreen(phone, 'take-menu')
+
+  await phone.getText('track.deleteTake').tap()
+  await phone.getButton('common.undo').waitFor()
+  await context.captureScreen(phone, 'take-deleted')
 }
 
 export async function captureUnavailableStore (context) {
@@ -73,6 +83,10 @@ export async function captureUnavailableStore (context) {
   await phone.openFromSettings('settings.storage')
   await phone.goOffline()
   await context.captureScreen(phone, 'store-unavailable')
+
+  await phone.getButton('plan.restore').tap()
+  await phone.getText('plan.noTakesMessage').scrollIntoViewIfNeeded()
+  await context.captureScreen(phone, 'storage-empty-offline')
 }
 
 export async function captureOverLimit (context) {
@@ -124,6 +138,25 @@ export async function captureSeatOffer (context) {
   await context.captureScreen(phone, 'seats-offer')
 }
 
+export async function captureSeatLoading (context) {
+  const { harness, t, captureScreen } = context
+  const phone = await openPhone(context, await createTeacher(harness.server))
+  const heldRoutes = await holdRequests(phone, '**/seats')
+  await phone.restartApp()
+  await phone.openFromSettings('settings.seats')
+  await phone.focusedPage.getByRole('progressbar', { name: t('common.loading') }).waitFor()
+  await captureScreen(phone, 'seats-loading')
+
+  await Promise.all(heldRoutes.map(route => route.fulfill(buildErrorResponse('internal_error'))))
+  await phone.getPageButton('common.retry').waitFor()
+  await captureScreen(phone, 'seats-error')
+
+  await phone.page.unroute('**/seats')
+  await phone.getPageButton('common.retry').tap()
+  await phone.getButton('seats.copy').waitFor()
+  await captureScreen(phone, 'seats-empty')
+}
+
 export async function captureSeats (context) {
   const { harness, captureScreen } = context
   const teacher = await createTeacher(harness.server, { seatCount: 10, displayName: 'Mara' })
@@ -135,6 +168,12 @@ export async function captureSeats (context) {
   await phone.getButton('seats.copy').waitFor()
   await captureScreen(phone, 'seats')
 
+  await phone.getPageButton('common.moreActions').tap()
+  await captureScreen(phone, 'seats-menu')
+  await phone.getSheetButton('seats.replaceCode').tap()
+  await phone.getText('seats.replaceCodeMessage').waitFor()
+  await captureSheet(context, phone, 'replace-code')
+
   await addStudent(harness, teacher, LONG_NAME, 3 * HOUR_MS)
   const purchase = await buySeats(teacher, 3)
   await endSubscription(harness.server, teacher)
@@ -142,17 +181,21 @@ export async function captureSeats (context) {
   await captureScreen(phone, 'seats-suspended')
 
   await phone.getButton('seats.moreSeats').tap()
-  await captureScreen(phone, 'more-seats')
+  await captureSheet(context, phone, 'more-seats')
 
-  await phone.tapAt(phone.getButton('common.dismiss'), { y: 0.02 })
   await endSubscription(harness.server, { ...teacher, purchase })
   await phone.getText('seats.endedTitle').waitFor()
   await captureScreen(phone, 'seats-ended')
 
   await phone.getButton('track.takeActions', { name: 'Tõnu Saar' }).tap()
+  await captureScreen(phone, 'student-menu')
   await phone.getSheetButton('seats.free').tap()
   await phone.getText('seats.freeTitle').waitFor()
-  await captureScreen(phone, 'free-seat')
+  await captureSheet(context, phone, 'free-seat')
+
+  await phone.goOffline()
+  await phone.focusedPage.getByText(LONG_NAME).scrollIntoViewIfNeeded()
+  await captureScreen(phone, 'students-offline')
 }
 
 export async function captureSeatCode (context) {
@@ -174,4 +217,6 @@ export async function captureSeatCode (context) {
   await phone.getField('seats.code').fill('K7QM 4X')
   await phone.getPageButton('seats.redeem').tap()
   await captureScreen(phone, 'seat-code')
+  await phone.getField('seats.code').focus()
+  await captureAboveKeyboard(context, phone, 'seat-code-keyboard')
 }

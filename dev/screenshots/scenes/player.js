@@ -1,4 +1,5 @@
 // The Player, the mini player and comments.
+import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
 import { MARA } from '#dev/seed/test-logins.js'
@@ -9,9 +10,9 @@ import {
 } from '#test/helpers/server/index.js'
 
 import { LONG_NAME, LONG_TITLE, buildSongWav } from '../sample-data.js'
-
-// The share of the window that a keyboard with suggestions covers on the smallest phone.
-const KEYBOARD_HEIGHT_RATIO = 0.45
+import {
+  buildErrorResponse, captureAboveKeyboard, failRequests, holdRequests
+} from '../scene-steps.js'
 
 async function openSeededTake ({ harness, t, openPhone }) {
   const comment = await harness.server.database('comments')
@@ -35,6 +36,11 @@ export async function capturePlayer (scene) {
   const { captureScreen } = scene
   const { phone, player } = await openSeededTake(scene)
   await captureScreen(phone, 'paused')
+
+  await phone.pinchElement(player.waveform, { scale: 4 })
+  await phone.holdAndDrag(player.getSwitch('player.full'), {
+    beforeRelease: () => captureScreen(phone, 'zoomed-and-pressed')
+  })
 
   await scrollComments(phone, player)
   await player.getButton('player.showControls').waitFor()
@@ -61,16 +67,17 @@ export async function capturePractice (scene) {
 }
 
 export async function captureComposer (scene) {
-  const { captureScreen, contextOptions: { viewport } } = scene
+  const { captureScreen } = scene
   const { phone, player } = await openSeededTake(scene)
   await player.getButton('comments.reply').first().dispatchEvent('click')
   await captureScreen(phone, 'reply')
 
   await phone.doubleTapAt(player.waveform, { x: 0.4 })
   await player.commentField.fill(`${LONG_TITLE} ${LONG_TITLE}`)
-  const height = Math.round(viewport.height * (1 - KEYBOARD_HEIGHT_RATIO))
-  await phone.page.setViewportSize({ ...viewport, height })
-  await captureScreen(phone, 'composer-above-keyboard')
+  await captureAboveKeyboard(scene, phone, 'composer-above-keyboard')
+
+  await player.commentField.fill('late snare '.repeat(MAX_COMMENT_LENGTH))
+  await captureAboveKeyboard(scene, phone, 'composer-too-long')
 }
 
 export async function captureCommentStates ({ harness, t, openPhone, captureScreen }) {
@@ -142,4 +149,37 @@ export async function captureNotices ({ harness, t, openPhone, captureScreen }) 
   await phone.goOnline()
   await player.page.getByText(t('player.blockers.notReady')).waitFor({ state: 'hidden' })
   await captureScreen(phone, 'over-limit')
+}
+
+export async function captureCommentLoading ({ harness, t, openPhone, captureScreen }) {
+  const owner = await createReadyTake(harness.server, { name: LONG_TITLE, bytes: buildSongWav() })
+  await owner.client.patch(`/tracks/${owner.track.id}`, { title: LONG_TITLE })
+  await createComment(owner.client, { takeId: owner.take.id })
+  const urlPattern = new RegExp(`/takes/${owner.take.id}`)
+  const phone = await openPhone(owner.user)
+  const heldRoutes = await holdRequests(phone, urlPattern)
+  const player = await openPlayer(phone, t, { takeId: owner.take.id })
+  await player.page.getByRole('progressbar', { name: t('common.loading') }).waitFor()
+  await captureScreen(phone, 'loading')
+
+  await failRequests(phone, urlPattern, 'internal_error')
+  await Promise.all(heldRoutes.map(route => route.fulfill(buildErrorResponse('internal_error'))))
+  await player.page.getByText(t('comments.loadFailedTitle')).waitFor()
+  await captureScreen(phone, 'load-error')
+
+  await phone.page.unroute(urlPattern)
+  await phone.goOffline()
+  await player.page.getByText(t('player.blockers.offline')).waitFor()
+  await captureScreen(phone, 'not-downloaded')
+
+  await phone.goOnline()
+  await player.page.getByRole('checkbox', { name: t('comments.done') }).dispatchEvent('click')
+  await player.page.getByRole('button', { name: t('comments.doneCount', { count: 1 }) }).tap()
+  await captureScreen(phone, 'filter')
+  await phone.page.getByRole('radio', { name: t('comments.hideDone') }).tap()
+  await player.page.getByText(t('comments.allDoneTitle')).waitFor()
+  await captureScreen(phone, 'all-done')
+
+  await player.getButton('common.close').tap()
+  await captureScreen(phone, 'mini-long-title')
 }

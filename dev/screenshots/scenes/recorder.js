@@ -1,12 +1,14 @@
-// The Recorder and the floating record button. No scene keeps a take.
+// The Recorder and the floating record button.
 import { getLimitMs } from '@takesheet/common/plans.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
 import { MARA } from '#dev/seed/test-logins.js'
+import { createLocators } from '#test/helpers/e2e/onboarding.js'
 import { createRecorderPage } from '#test/helpers/e2e/recorder.js'
 import { createAlbum, createTake, createTestUser, createTrack } from '#test/helpers/server/index.js'
 
 import { LONG_TITLE } from '../sample-data.js'
+import { captureAboveKeyboard, captureSheet } from '../scene-steps.js'
 
 async function openTrackRecorder ({ t, openPhone }, user, track) {
   const phone = await openPhone(user)
@@ -51,6 +53,8 @@ export async function captureNotices (scene) {
   await phone.updateSettings({ isInCall: true })
   await recorder.getButton('recorder.keep').waitFor()
   await captureScreen(phone, 'interrupted')
+  await recorder.getButton('recorder.keep').tap()
+  await captureSheet(scene, phone, 'choose-track-long-title')
 
   await phone.restartApp()
   await recorder.getButton('recorder.later').waitFor()
@@ -78,4 +82,31 @@ export async function capturePermission ({ t, openPhone, captureScreen }) {
   await recordButton.tap()
   await phone.page.getByText(t('recorder.deniedTitle')).waitFor()
   await captureScreen(phone, 'microphone-denied')
+}
+
+export async function captureFirstTake (scene) {
+  const { harness, t, openPhone, captureScreen } = scene
+  const phone = await openPhone((await createTestUser(harness.server)).user)
+  const { getButton, getField, getText } = createLocators(phone, t)
+  const recorder = createRecorderPage(phone, t)
+  await getText('library.emptyTitle').waitFor()
+  await phone.goOffline()
+  await recorder.openRecorder()
+  await captureScreen(phone, 'first-ready')
+
+  await recorder.recordFor(2)
+  await recorder.stopRecording()
+  await recorder.getButton('common.close').tap()
+  await getText('recorder.leftUnkept').waitFor()
+  await captureScreen(phone, 'first-unkept')
+
+  await getButton('recorder.review').tap()
+  await getButton('recorder.keep').tap()
+  await captureScreen(phone, 'first-destination')
+  await getField('chooseTrack.trackTitle').fill('Night Bus')
+  await captureAboveKeyboard(scene, phone, 'first-destination-keyboard')
+
+  await getButton('chooseTrack.saveAndRecord').tap()
+  await recorder.getButton('recorder.record').waitFor()
+  await captureScreen(phone, 'first-saved')
 }
