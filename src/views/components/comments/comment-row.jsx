@@ -154,7 +154,8 @@ const createStyles = ({ colours }) => StyleSheet.create({
   reply: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingLeft: THREAD_INDENT },
   dimmed: { opacity: OPACITY.pending },
   content: { flex: 1, gap: 2 },
-  header: { flexDirection: 'row' },
+  // The touch targets of its buttons extend over the body.
+  header: { flexDirection: 'row', zIndex: 1 },
   authorLine: {
     flex: 1,
     flexDirection: 'row',

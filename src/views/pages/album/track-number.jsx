@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { playAlbum, selectIsPlaying, togglePlayback } from '#core/player/index.js'
-import { PAGE_MARGIN, SPACING } from '#styles/index.js'
+import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { Icon, Text, Touchable } from '#views/components/index.js'
 import { joinSpokenParts } from '#views/components/text/text-parts.js'
 
-const COLUMN_WIDTH = 50
+// On iOS, touches in the page margin belong to the back swipe.
+const COLUMN_WIDTH = PAGE_MARGIN + SIZES.touchTarget
 
 /** Plays the album from this track. On the current track it shows and toggles the play state. */
 export function TrackNumber ({ summary: { track, takeCount }, number, isCurrent }) {

@@ -15,6 +15,9 @@ import { TakeActivity } from './take-activity.jsx'
 import { TakeSummary } from './take-summary.jsx'
 import { useTakeStatus } from './use-take-status.js'
 
+// On iOS, touches in the page margin belong to the back swipe.
+const PLAY_HIT_SLOP = { top: SPACING.xs, right: SPACING.sm, bottom: SPACING.xs }
+
 /** `sheetsRef` refers to the page's TakeActionSheets. */
 export const TakeRow = memo(function TakeRow ({ take, isMain, sheetsRef }) {
   const { id: takeId, albumId, name } = take
@@ -58,6 +61,7 @@ export const TakeRow = memo(function TakeRow ({ take, isMain, sheetsRef }) {
             label={isPlaying ? t('track.pauseTake', { name }) : t('track.playTake', { name })}
             isPlaying={isPlaying}
             isBusy={isBuffering}
+            hitSlop={PLAY_HIT_SLOP}
             onPress={() => dispatch(playTake({ takeId }))}
             style={[styles.playButton, Boolean(status.blocker) && styles.blocked]}
           />
