@@ -124,6 +124,14 @@ describe('sign-in limits', () => {
     assert.equal((await postMagicLink({ email })).status, 204)
   })
 
+  test('a class of 30 signs in from one IP address', async () => {
+    const signInCodes = await Promise.all(Array.from({ length: 30 }, () => requestSignInCode()))
+
+    const responses = await Promise.all(signInCodes.map(signInCode => postSession({ signInCode })))
+
+    assert.deepEqual(responses.map(response => response.status), Array(30).fill(200))
+  })
+
   test('the IP address limit ignores X-Forwarded-For from an untrusted peer', async t => {
     t.after(() => database('rateLimits').delete())
     await postSession({ signInCode: 'wrong' })

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict'
 import { after, describe, test } from 'node:test'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
-  assertApiError, assertFields, buildComment, connectSocket, createComment, createMember,
-  createTake, createUploadingTake, getSnapshot, putSource, startTestServer, waitForConversion
+  assertApiError, assertFields, assertInvalidField, buildComment, connectSocket, createComment,
+  createMember, createTake, createUploadingTake, getSnapshot, putSource, startTestServer,
+  waitForConversion
 } from '#test/helpers/server/index.js'
 
 const testServer = await startTestServer()
@@ -48,6 +49,13 @@ describe('comments', () => {
       assert.equal(comment.atMs, expectedAtMs)
     })
   }
+
+  test('a body has at most 2,000 characters', async () => {
+    const { client, take } = await createUploadingTake(testServer)
+    const body = buildComment({ takeId: take.id, body: 'a'.repeat(2001) })
+
+    assertInvalidField(await client.post('/comments', body), 'body')
+  })
 
   test('atMs is clamped again once the take is measured', async () => {
     const { client, take } = await createUploadingTake(testServer)

@@ -130,6 +130,24 @@ describe('takes', () => {
     })
   })
 
+  test('a recording does not notify while it uploads', async () => {
+    const { author, pushToken } = await createSharedTake()
+
+    await createTake(author.client, { trackId: author.track.id })
+    await waitForDueJobs(testServer)
+
+    assert.deepEqual(listMessages(pushToken), [])
+  })
+
+  test('a recording does not notify its uploader', async () => {
+    const { author } = await createSharedTake()
+    const authorToken = await registerDevice(author)
+
+    await addTake(author)
+
+    assert.deepEqual(listMessages(authorToken), [])
+  })
+
   test('a single import notifies after the debounce interval', async () => {
     const { author, pushToken } = await createSharedTake()
     const take = await importTake(author)

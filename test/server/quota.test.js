@@ -3,8 +3,9 @@ import { after, describe, test } from 'node:test'
 import { getLimitMs } from '@takesheet/common/plans.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
-  assertApiError, assertFields, buildComment, buildTake, createMember, createReadyTake, createTake,
-  createUploadingTake, insertTakes, putSource, startTestServer, uploadTake, waitForConversion
+  assertApiError, assertFields, buildComment, buildTake, createAlbum, createMember, createReadyTake,
+  createTake, createTrack, createUploadingTake, getResponseData, insertTakes, putSource,
+  startTestServer, uploadTake, waitForConversion
 } from '#test/helpers/server/index.js'
 
 const LIMIT_MS = getLimitMs('free')
@@ -42,6 +43,18 @@ describe('usage', () => {
     await createTake(member.client, { trackId: owner.track.id, durationMs: 7000 })
 
     assert.deepEqual([await getUsedMs(owner), await getUsedMs(member)], [5000, 7000])
+  })
+
+  test('adds up across albums, including one that the user has left', async () => {
+    const owner = await createUploadingTake(testServer, { durationMs: 5000 })
+    const { client, user, album } = owner
+    const otherTrack = await createTrack(client, { albumId: (await createAlbum(client)).id })
+    await createTake(client, { trackId: otherTrack.id, durationMs: 7000 })
+    await createMember(testServer, owner)
+
+    await getResponseData(client.delete(`/albums/${album.id}/members/${user.id}`))
+
+    assert.equal((await client.get('/me')).data.usedSeconds, 12)
   })
 
   test('leaves out a failed take', async () => {

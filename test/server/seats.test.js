@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, describe, test } from 'node:test'
-import { isSeatCode } from '@takesheet/common/seat-codes.js'
+import { getLimitMs } from '@takesheet/common/plans.js'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import {
   buySeats, createStudent, createStudents, createTeacher, endSubscription, getPlan, getPool,
@@ -8,7 +8,7 @@ import {
 } from '#test/helpers/billing/fixtures.js'
 import {
   assertApiError, assertFields, connectSocket, createAlbum, createTake, createTrack,
-  getResponseData, startTestServer
+  getResponseData, getSnapshot, startTestServer
 } from '#test/helpers/server/index.js'
 
 const receiptVerifier = createFakeReceiptVerifier()
@@ -28,8 +28,16 @@ describe('buying seats', () => {
   test('creates a pool with a code and its link', async () => {
     const pool = await getPool(await createTeacher(testServer))
 
-    assert.ok(isSeatCode(pool.code))
+    assert.match(pool.code, /^[A-Z\d]{8}$/)
     assertFields(pool, { seats: 3, url: `https://takesheet.example/seat/${pool.code}` })
+  })
+
+  test('leaves the seat plan to a teacher who is also a student', async () => {
+    const student = await createStudent(testServer, await createTeacher(testServer))
+
+    await buySeats(student, 3)
+
+    assert.equal(await getPlan(student), 'seat')
   })
 
   test('gives the teacher the paid tier', async () => {
@@ -71,6 +79,17 @@ describe('freeing a seat', () => {
     await releaseSeat(teacher, student)
 
     assert.equal(await getPlan(student), 'free')
+  })
+
+  test("keeps the student's takes, even over the free limit", async () => {
+    const teacher = await createTeacher(testServer)
+    const student = await createStudent(testServer, teacher)
+    const take = await addTake(student, student.albumId, 2 * getLimitMs('free'))
+
+    await releaseSeat(teacher, student)
+
+    const { takes } = await getSnapshot(student.client, student.albumId)
+    assert.deepEqual(takes.map(({ id }) => id), [take.id])
   })
 
   test('lets another student take it', async () => {

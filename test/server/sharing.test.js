@@ -251,6 +251,15 @@ describe('recent listening', () => {
     assert.deepEqual(await listPlayedTakeIds(member), [])
   })
 
+  test('shows nothing to someone who has left the album', async () => {
+    const { creator, member, album, take } = await createSharedAlbum()
+    await creator.client.put(`/takes/${take.id}/listening`, {})
+
+    await removeMember(member, album, member)
+
+    assert.deepEqual(await listPlayedTakeIds(member), [])
+  })
+
   test('shows nothing of a member who has switched it off', async () => {
     const { creator, member, take } = await createSharedAlbum()
     await member.client.put(`/takes/${take.id}/listening`, {})

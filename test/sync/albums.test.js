@@ -7,6 +7,7 @@ import {
 import { downloadAlbum } from '#core/downloads/index.js'
 import { selectAlbum } from '#core/library/index.js'
 import { LIBRARY_PATH, selectNavigationRequest } from '#core/navigation/index.js'
+import { exportTake } from '#core/takes/index.js'
 import { runOperation, startAppSuite } from '#test/helpers/app/index.js'
 import {
   createInvite, createMember, createReadyTake, createTestUser, createUserWithTrack
@@ -87,4 +88,14 @@ test('a download requested offline completes after the reconnect', async () => {
   await app.waitForState(state => !selectDownload(state, owner.album.id).isDownloading)
 
   assert.equal(app.selectState(selectDownload, owner.album.id).isDownloaded, true)
+})
+
+test("a member exports the AAC copy of another member's take", async () => {
+  const { take, ...owner } = await createReadyTake(testServer)
+  const app = await startApp(await createMember(testServer, owner))
+
+  await runOperation(app, exportTake({ take, format: 'aac' }))
+
+  const [{ fileName, bytes }] = app.services.device.sharedFiles
+  assert.deepEqual([fileName, bytes.length], ['Intro - Take 1.m4a', take.aacByteCount])
 })

@@ -9,7 +9,7 @@ import {
 import { selectIsPlaying, showTake } from '#core/player/index.js'
 import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import { startTake } from '#test/helpers/app/player.js'
-import { createReadyTake } from '#test/helpers/server/index.js'
+import { createComment, createReadyTake } from '#test/helpers/server/index.js'
 
 const { testServer, startApp } = await startAppSuite()
 const owner = await createReadyTake(testServer)
@@ -103,4 +103,17 @@ test('submitting twice posts one comment', async () => {
 
   const threads = app.selectState(selectCommentThreads, takeId)
   assert.equal(threads.filter(({ comment }) => comment.body === 'only once').length, 1)
+})
+
+test('submitting an edit changes the comment on the server', async () => {
+  const { id: commentId, body } = await createComment(owner.client, { takeId })
+  const app = await startApp(owner)
+  app.dispatch(openComposer({ takeId, commentId, atMs: 0, body }))
+  app.dispatch(changeCommentDraft({ body: 'early snare' }))
+
+  app.dispatch(submitComposer())
+  await app.waitForSync()
+
+  const comment = await testServer.database('comments').where({ id: commentId }).first()
+  assert.equal(comment.body, 'early snare')
 })

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { buildAppLink } from '@takesheet/common/links.js'
 import {
   pausePlayback, playAlbum, playNextTrack, playPreviousTrack, seekTo, selectAnchor,
   selectCurrentTake, selectCurrentTakeId, selectIsPlaying, selectLoop, setLoop, showTake,
@@ -43,6 +44,14 @@ test("an album plays each track's main take in order, and then stops", async () 
   }
 
   assert.deepEqual(playedTitles, ['Intro · Take 2', 'Outro · Take 1'])
+})
+
+test("the widget's link plays its album", async () => {
+  const app = await startApp(owner)
+
+  app.services.controls.emitLink(buildAppLink('albums', album.id, { action: 'play' }))
+
+  assert.equal((await waitForStream(app)).source.metadata.title, 'Intro · Take 2')
 })
 
 test('an album starts at the chosen track', async () => {

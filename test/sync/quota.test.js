@@ -10,8 +10,9 @@ import {
 } from '#core/quota/index.js'
 import { deleteTakeWithUndo } from '#core/takes/index.js'
 import { selectToast } from '#core/toasts/index.js'
+import { keepUpload } from '#core/uploads/index.js'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
-import { startTake } from '#test/helpers/app/app-recorder.js'
+import { recordDraft, startTake } from '#test/helpers/app/app-recorder.js'
 import {
   keepTake, runOperation, startAppSuite, waitForTakeStatus
 } from '#test/helpers/app/index.js'
@@ -58,6 +59,18 @@ test('a refused take opens the prompt', async () => {
   await waitForRefusals(app, 1)
 
   assert.equal(app.selectState(selectIsQuotaPromptVisible), true)
+})
+
+test('a user over the limit still records and keeps a take on the phone', async () => {
+  const owner = await createUserWithTrack(testServer)
+  await insertUsage(testServer, owner, 2 * getLimitMs('free'))
+  const app = await startApp(owner)
+
+  const { id, filePath } = await recordDraft(app)
+  app.dispatch(keepUpload({ id, albumId: owner.album.id, trackId: owner.track.id, name: 'Jam' }))
+
+  await waitForRefusals(app, 1)
+  assert.ok(app.services.controls.listPaths().includes(filePath))
 })
 
 test('a take kept after a dismissal opens the prompt again', async () => {

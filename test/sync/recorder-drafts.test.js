@@ -6,8 +6,8 @@ import { getLimitMs } from '@takesheet/common/plans.js'
 import { getTrackStack } from '#core/navigation/index.js'
 import {
   closeRecorder, discardDraft, finishReview, openRecorder, postponeDraft, selectAvailableQuotaMs,
-  selectIsRecorderBusy, selectRecorderDestination, selectRecorderPhase, selectRecorderRecord,
-  selectRecorderRecordId
+  selectIsRecorderBusy, selectIsRecorderOpen, selectRecorderDestination, selectRecorderPhase,
+  selectRecorderRecord, selectRecorderRecordId
 } from '#core/recorder/index.js'
 import { expireSession, selectSessionStatus } from '#core/session/index.js'
 import { dismissToast, selectToast, showErrorToast } from '#core/toasts/index.js'
@@ -140,6 +140,15 @@ test('the widget starts recording at once while another draft is on offer', asyn
 
   await waitForPhase(app, 'recording')
   assert.equal(app.selectState(selectDraftRecords).length, 2)
+})
+
+test('a record link without the launch token only opens the Recorder', async () => {
+  const app = await startApp(owner)
+
+  app.services.controls.emitLink('takesheet://record')
+
+  await app.waitForState(selectIsRecorderOpen)
+  assert.equal(app.selectState(selectRecorderPhase), 'ready')
 })
 
 test('an expired session ends only once the Recorder has closed, and keeps the draft', async () => {
