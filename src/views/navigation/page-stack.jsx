@@ -1,4 +1,4 @@
-import { useMemo, useReducer } from 'react'
+import { useMemo, useReducer, useRef } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { matchRoutes } from 'react-router-native'
 import { NavigationContext, ParentPathContext } from './navigation-context.js'
@@ -39,16 +39,18 @@ function createNavigation (dispatch) {
 export function StackNavigator ({ routes, initialPaths = ['/'], renderOverlay }) {
   const [stack, dispatch] = useReducer(reduceStack, initialPaths, createStack)
   const navigation = useMemo(() => createNavigation(dispatch), [])
+  const topPageRef = useRef(null)
   const activeEntries = getActiveEntries(stack)
   const topEntry = activeEntries.at(-1)
   const firstVisibleIndex = stack.entries.findLastIndex(entry => entry.status === 'open')
 
   return (
     <NavigationContext value={navigation}>
-      <View style={styles.stack}>
+      <View onAccessibilityEscape={() => topPageRef.current.requestBack()} style={styles.stack}>
         {stack.entries.map((entry, index) => (
           <ParentPathContext key={entry.key} value={getParentPath(activeEntries, entry)}>
             <StackPage
+              ref={entry === topEntry ? topPageRef : null}
               entry={entry}
               routes={routes}
               isModal={matchRoute(routes, entry.path).route.presentation === 'modal'}

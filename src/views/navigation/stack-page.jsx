@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react'
+import { memo, useImperativeHandle, useMemo } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { createPath, Router, useRoutes } from 'react-router-native'
@@ -35,7 +35,8 @@ const PageRouter = memo(function PageRouter ({ routes, path }) {
   )
 })
 
-export function StackPage ({ entry, routes, isModal, isRoot, isFocused, isHidden, dispatch }) {
+/** `ref` receives `requestBack()`, for VoiceOver's escape gesture. */
+export function StackPage ({ ref, entry, routes, isModal, isRoot, isFocused, isHidden, dispatch }) {
   const styles = useStyles(createStyles)
   const { goBack } = useNavigation()
   const { offset, pageStyle, scrimStyle } = usePageTransition({ entry, isModal, dispatch })
@@ -44,6 +45,8 @@ export function StackPage ({ entry, routes, isModal, isRoot, isFocused, isHidden
   // Ignoring touches during a transition keeps a double press from reaching the next page.
   const isInteractive = isFocused && status !== 'opening'
   const canSwipe = isInteractive && !isRoot && !isIntercepted
+
+  useImperativeHandle(ref, () => ({ requestBack }), [requestBack])
 
   const pageSwipe = useMemo(() => ({
     offset,
@@ -55,10 +58,9 @@ export function StackPage ({ entry, routes, isModal, isRoot, isFocused, isHidden
   return (
     <View
       testID={isHidden ? 'hidden-page' : 'page'}
-      // A flattened view gets no escape gesture, and `aria-hidden` would reattach its children.
+      // In a flattened view, a change of `aria-hidden` would reattach the children.
       collapsable={false}
       aria-hidden={!isFocused}
-      onAccessibilityEscape={requestBack}
       style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />

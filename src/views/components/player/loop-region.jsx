@@ -20,6 +20,8 @@ import { convertTimeToX, isInViewport } from './viewport.js'
 
 const GRIP_WIDTH = 14
 const LINE_WIDTH = 2
+// Leaves a full touch target where the bar numbers cover its lower end, as on a small phone.
+const TARGET_HEIGHT = 56
 // Most of a handle's target lies outside the loop, so both stay reachable on a short loop.
 const LINE_OFFSET_BY_EDGE = { start: 30, end: SIZES.touchTarget - 30 }
 const LABEL_KEY_BY_EDGE = { start: 'player.loopStart', end: 'player.loopEnd' }
@@ -135,7 +137,7 @@ const createStyles = ({ colours }) => StyleSheet.create({
   line: {
     ...FULL_HEIGHT, width: LINE_WIDTH, backgroundColor: colours.textPrimary, pointerEvents: 'none'
   },
-  target: { justifyContent: 'center', height: SIZES.control },
+  target: { justifyContent: 'center', height: TARGET_HEIGHT },
   grip: {
     alignItems: 'center',
     justifyContent: 'center',
