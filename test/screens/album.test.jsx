@@ -4,6 +4,7 @@ import { setOnline } from '#core/device/index.js'
 import { finishDownload, requestDownloads } from '#core/downloads/index.js'
 import { finishSync, loadAlbums, removeAlbum, selectAlbumSummary } from '#core/library/index.js'
 import { getAlbumPath, getPersonPath, LIBRARY_PATH } from '#core/navigation/index.js'
+import { playAlbum } from '#core/player/index.js'
 import { updateTrack } from '#core/tracks/index.js'
 import { indexById } from '#core/utils/entities.js'
 import { dispatchActions, pressControl } from '#test/helpers/jest/interactions.js'
@@ -33,6 +34,17 @@ describe('AlbumPage', () => {
 
     expect(ids).toEqual(['ep', 'ep-1'])
     expect(screen.getByText('Fast Orbit')).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['the Play button', 'Play album', { albumId: 'ep' }],
+    ["a track's number", /Play from Night Bus/, { albumId: 'ep', trackId: 'ep-0' }]
+  ])('%s plays the album', async (description, name, expectedPayload) => {
+    const store = await renderAlbumPage()
+
+    await pressControl(name)
+
+    expect(store.dispatch).toHaveBeenCalledWith(playAlbum(expectedPayload))
   })
 
   test('a double press of Create adds one track', async () => {

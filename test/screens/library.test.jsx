@@ -13,6 +13,7 @@ import {
 } from '#test/helpers/jest/library-pages.jsx'
 import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
 import { requestSystemBack } from '#test/helpers/jest/system-back.js'
+import { Cover } from '#views/components/index.js'
 
 jest.useFakeTimers()
 // The spy for `listRenderedIds`.
@@ -70,6 +71,15 @@ describe('LibraryPage', () => {
 
     expect(ids).toEqual(['demos'])
     expect(screen.getByText('Sketches')).toBeOnTheScreen()
+  })
+
+  test.each(['grid', 'list'])('the %s shows covers, totals and members', async viewMode => {
+    await renderPages([...LOAD_ACTIONS, setPreferences({ viewMode })])
+
+    expect(screen.UNSAFE_getAllByType(Cover)).toHaveLength(2)
+    for (const text of [/3 tracks/, /2 takes/, /2:00/, 'J']) {
+      expect(screen.getByText(text, { includeHiddenElements: true })).toBeOnTheScreen()
+    }
   })
 
   test("speaks an album's totals, new takes and members", async () => {

@@ -5,9 +5,12 @@ import { MAX_MEMBERS_PER_ALBUM } from '@takesheet/common/limits.js'
 
 import { sendHttpRequest } from '#core/api/client.js'
 import { ApiError } from '#core/api/index.js'
+import { encodeStoredValue, getAccountPaths } from '#core/storage/index.js'
+import { buildUploadRecord } from '#core/uploads/upload-record.js'
 import { pressControl } from '#test/helpers/jest/interactions.js'
 import { launchApp } from '#test/helpers/jest/launch-app.jsx'
 import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
+import { buildStoredTake } from '#test/helpers/library-entities.js'
 
 jest.useFakeTimers()
 jest.mock('#core/api/client.js')
@@ -158,6 +161,19 @@ test('links to the system settings while notifications are denied', async () => 
   expect(device.openedSystemScreens).toEqual(['settings'])
 })
 
+test.each([
+  ['New takes', { notifiesOnTake: false }],
+  ['New comments', { notifiesOnComment: true }],
+  ['Show the band what I play', { sharesListening: true }]
+])('the switch "%s" queues %j', async (name, expectedChanges) => {
+  const { device } = await launchApp({ user: USER })
+  await pressControl('Settings')
+
+  await pressControl(name, 'switch')
+
+  expect([...device.storedValues.values()].join()).toContain(JSON.stringify(expectedChanges))
+})
+
 test('warns about unsent edits before signing out', async () => {
   await launchApp({ user: USER })
   await pressControl('Settings')
@@ -166,6 +182,20 @@ test('warns about unsent edits before signing out', async () => {
   await pressControl('Sign out')
 
   expect(screen.getByText('Not sent yet: 1 change')).toBeOnTheScreen()
+})
+
+test('warns about an unsent take before signing out', async () => {
+  const { keyPrefix, recordingDirectory } = getAccountPaths(USER.id)
+  const filePath = `${recordingDirectory}/take.aac`
+  const record = buildUploadRecord({ ...buildStoredTake(), stage: 'kept', filePath })
+  const files = new Map([[filePath, { bytes: Buffer.from('audio') }]])
+  const storedValues = new Map([[`${keyPrefix}uploads/${record.id}`, encodeStoredValue(record)]])
+  await launchApp({ user: USER, deviceState: { files, storedValues } })
+  await pressControl('Settings')
+
+  await pressControl('Sign out')
+
+  expect(screen.getByText('Not sent yet: 1 take')).toBeOnTheScreen()
 })
 
 test('shows the profile of an account without an email address', async () => {

@@ -6,6 +6,7 @@ import { Provider } from 'react-redux'
 import { loadProducts, purchaseProduct, setPurchaseStatus } from '#core/billing/index.js'
 import { finishSync, loadAlbums } from '#core/library/index.js'
 import { recordMutationFailure } from '#core/queue/index.js'
+import { receiveExternalTakes } from '#core/quota/index.js'
 import { receiveSeatPool, redeemSeatCode } from '#core/seats/index.js'
 import { startSession } from '#core/session/index.js'
 import { createAppStore } from '#core/store.js'
@@ -15,7 +16,7 @@ import { addUploadRecord, setUploadFailure, setUploadProgress } from '#core/uplo
 import { buildUploadRecord } from '#core/uploads/upload-record.js'
 import { indexById } from '#core/utils/entities.js'
 import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
-import { MARA, buildStoredAlbum, buildStoredTake } from '#test/helpers/library-entities.js'
+import { JAVI, MARA, buildStoredAlbum, buildStoredTake } from '#test/helpers/library-entities.js'
 import { QuotaPrompt } from '#views/components/plan/quota-prompt.jsx'
 import { StackNavigator } from '#views/navigation/index.js'
 import { PendingPage } from '#views/pages/pending/pending-page.jsx'
@@ -96,6 +97,7 @@ describe('QuotaPrompt', () => {
     const actions = [addKeptTake('Gig', 31 * MINUTE_MS), refuseTake('Gig')]
     const { listPayloads } = await renderPage(QuotaPrompt, { actions })
     expect(screen.getByText('This take is longer than your whole plan')).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: /^Upgrade/ })).toBeOnTheScreen()
 
     await pressButton('Export audio')
 
@@ -108,6 +110,14 @@ describe('Storage & plan', () => {
     await renderPage(StoragePage, { user: { usedMs: 45 * MINUTE_MS } })
 
     expect(screen.getByText(/paused until you free 15:00/)).toBeOnTheScreen()
+  })
+
+  test('identifies a take in a former album by its date', async () => {
+    const take = buildStoredTake({ id: 'left-behind', albumId: 'former-album' })
+
+    await renderPage(StoragePage, { actions: [receiveExternalTakes([take])] })
+
+    expect(screen.getByText(/^Former album · .*Jan/)).toBeOnTheScreen()
   })
 
   test('offers Retry in place of Upgrade while the store is unavailable', async () => {
@@ -147,6 +157,15 @@ describe('Storage & plan', () => {
 })
 
 describe('Seats', () => {
+  test("shows a student's takes and minutes", async () => {
+    const student = { ...JAVI, albumId: 'ep', takeCount: 17, durationMs: 38 * MINUTE_MS }
+    const pool = { seats: 3, code: 'K7QM4XPD', isActive: true, students: [student] }
+
+    await renderPage(SeatsPage, { actions: [receiveSeatPool(pool)] })
+
+    expect(screen.getByText(/17\stakes · 38\smin/)).toBeOnTheScreen()
+  })
+
   test('suggests renewing with enough seats for every student', async () => {
     const students = ['a', 'b', 'c', 'd'].map(id => ({ id, displayName: id, takeCount: 0 }))
     const pool = { seats: 0, code: 'K7QM4XPD', isActive: false, students }

@@ -54,6 +54,21 @@ test('without microphone access, explains why and opens Settings', async () => {
   expect(device.openedSystemScreens).toHaveLength(1)
 })
 
+test('the click and the count-in are off on first use', async () => {
+  await renderRecorder()
+
+  expect(screen.getByRole('switch', { name: 'Click' })).not.toBeChecked()
+  expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked()
+})
+
+test('offers a count-in of one, two or three bars', async () => {
+  await renderRecorder()
+
+  const labels = screen.getAllByText(/^\d bars?$/).map(label => label.props.children)
+
+  expect(labels).toEqual(['1 bar', '2 bars', '3 bars'])
+})
+
 test('the faster arrow is disabled at 300 BPM', async () => {
   await renderRecorder(setPreferences({ lastTempo: 299 }))
 
@@ -94,6 +109,19 @@ test('the beat bar follows the beat clock', async () => {
 
   const highlights = screen.getAllByTestId('beat-highlight', { hidden: true })
   expect(highlights.map(highlight => getAnimatedStyle(highlight).opacity)).toEqual([0, 0, 1, 0])
+})
+
+test('the waveform flashes on a click', async () => {
+  const { store } = await renderRecorder(CLICK_ON_ACTION, RECORDING_ACTION)
+  const flash = screen.getByTestId('click-flash', { hidden: true })
+  const beatClock = { beatPosition: 0, tempoBpm: 60, countInBars: 0, timestampMs: Date.now() }
+  act(() => store.dispatch(setBeatClock(beatClock)))
+  await advanceTime(950)
+  const opacityBeforeClick = getAnimatedStyle(flash).opacity
+
+  await advanceTime(100)
+
+  expect(getAnimatedStyle(flash).opacity).toBeGreaterThan(opacityBeforeClick)
 })
 
 test('shows clipping for two seconds', async () => {

@@ -2,18 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { setOnline } from '#core/device/index.js'
 import { rejectImportFile } from '#core/imports/index.js'
-import { finishSync, loadAlbums, removeAlbum, selectAlbumSummary } from '#core/library/index.js'
-import { getTrackPath } from '#core/navigation/index.js'
+import { removeAlbum, selectAlbumSummary } from '#core/library/index.js'
 import { selectPreference } from '#core/preferences/index.js'
-import { addUploadRecord, buildLocalTake, setUploadProgress } from '#core/uploads/index.js'
-import { buildUploadRecord } from '#core/uploads/upload-record.js'
-import { indexById } from '#core/utils/entities.js'
+import { openRecorder } from '#core/recorder/index.js'
+import { moveTakeToTrack } from '#core/takes/index.js'
+import { createTrack } from '#core/tracks/index.js'
+import { addUploadRecord, setUploadProgress } from '#core/uploads/index.js'
 import { dispatchActions, pressControl } from '#test/helpers/jest/interactions.js'
-import { renderWithStore } from '#test/helpers/jest/render-with-store.jsx'
+import {
+  JAVI, KIM, MARA, TRACK, buildAlbum, buildRecord, buildTake, renderTrackPage, renderWithLibrary
+} from '#test/helpers/jest/track-page.jsx'
 import { ChooseTrackSheet } from '#views/components/destination/choose-track-sheet.jsx'
 import { ImportSheets } from '#views/components/imports/import-sheets.jsx'
-import { StackNavigator } from '#views/navigation/index.js'
-import { TrackPage } from '#views/pages/track/track-page.jsx'
 import { useTakeStatus } from '#views/pages/track/use-take-status.js'
 
 jest.useFakeTimers()
@@ -23,45 +23,24 @@ jest.mock('#views/pages/track/use-take-status.js', () => {
   return { useTakeStatus: jest.fn(actualModule.useTakeStatus) }
 })
 
-const TIMESTAMP = '2026-01-05T20:14:00.000Z'
-const MARA = { id: 'mara', displayName: 'Mara', plan: 'free', usedMs: 0 }
-const JAVI = { id: 'javi', displayName: 'Javi' }
-const KIM = { id: 'kim', displayName: 'Kim' }
-const TRACK = { id: 'bus', albumId: 'ep', title: 'Night Bus', colour: 'none', sortIndex: 0 }
-const ROUTES = [{ path: getTrackPath(':trackId'), Component: TrackPage }]
-
-function buildRecord (fields) {
-  return buildUploadRecord({
-    id: fields.name,
-    albumId: TRACK.albumId,
-    trackId: TRACK.id,
-    uploaderId: MARA.id,
-    uploaderName: MARA.displayName,
-    recordedAt: TIMESTAMP,
-    ...fields
-  })
-}
-
-function buildTake ({ name = 'Take 1', ...fields } = {}) {
-  return { ...buildLocalTake(buildRecord({ name })), status: 'ready', ...fields }
-}
-
-function buildAlbum ({ id = 'ep', title = 'Spring EP', members = [MARA, JAVI], ...content } = {}) {
-  const { tracks = [TRACK], takes = [] } = content
-  return { id, title, members, tracksById: indexById(tracks), takesById: indexById(takes) }
-}
-
-function renderWithLibrary (element, albums) {
-  const actions = [loadAlbums(indexById(albums)), finishSync()]
-  return renderWithStore(element, { user: MARA, actions })
-}
-
-function renderTrackPage (takes, otherAlbums = []) {
-  const page = <StackNavigator routes={ROUTES} initialPaths={[getTrackPath(TRACK.id)]} />
-  return renderWithLibrary(page, [buildAlbum({ takes }), ...otherAlbums])
-}
-
 describe('TrackPage', () => {
+  test('lists the newest recording first', async () => {
+    const olderTake = buildTake({ name: 'Demo', recordedAt: '2019-05-01T10:00:00.000Z' })
+
+    await renderTrackPage([olderTake, buildTake()])
+
+    expect(screen.getAllByRole('button', { name: /^Actions for/ })[0])
+      .toHaveAccessibleName('Actions for Take 1')
+  })
+
+  test('opens the Recorder for its track', async () => {
+    const store = await renderTrackPage([buildTake()])
+
+    await pressControl('Record take')
+
+    expect(store.dispatch).toHaveBeenCalledWith(openRecorder({ albumId: 'ep', trackId: 'bus' }))
+  })
+
   test('remembers the sort order', async () => {
     const store = await renderTrackPage([buildTake(), buildTake({ name: 'Take 2' })])
 
@@ -118,6 +97,40 @@ describe('TrackPage', () => {
     await pressControl('Set as main take')
 
     expect(screen.getByRole('button', { name: /Main take/ })).toHaveAccessibleName(/^Take 2/)
+  })
+
+  test('renames a take', async () => {
+    await renderTrackPage([buildTake()])
+    await pressControl('Actions for Take 1')
+    await pressControl('Rename')
+
+    fireEvent.changeText(screen.getByLabelText('Take name'), 'Keeper')
+    await pressControl('Save')
+
+    expect(screen.getByRole('button', { name: /^Keeper/ })).toBeOnTheScreen()
+  })
+
+  test('marks a take with a colour', async () => {
+    await renderTrackPage([buildTake()])
+    await pressControl('Actions for Take 1')
+
+    await pressControl('Green', 'radio')
+    await pressControl('Dismiss')
+
+    expect(screen.getByRole('button', { name: /^Take 1.*Green/ })).toBeOnTheScreen()
+  })
+
+  test('moves a take to another track', async () => {
+    const store = await renderTrackPage([buildTake()])
+    await dispatchActions(store, createTrack({ albumId: 'ep', trackId: 'outro', title: 'Outro' }))
+    await pressControl('Actions for Take 1')
+    await pressControl('Move to another track')
+
+    await pressControl(/^Outro/, 'radio')
+    await pressControl('Move to Outro')
+
+    const expectedAction = moveTakeToTrack({ takeId: 'Take 1', trackId: 'outro' })
+    expect(store.dispatch).toHaveBeenCalledWith(expectedAction)
   })
 
   test('leads to the library when the album is lost', async () => {

@@ -120,6 +120,18 @@ describe('audio session', () => {
     expect(events).toEqual([{ type: 'headphonesConnected' }, { type: 'headphonesDisconnected' }])
   })
 
+  test('reports the lock-screen buttons', async () => {
+    const events = collectEvents(audioSession.subscribeToEvents)
+    await audioSession.showLockScreenControls(nowPlaying)
+
+    for (const buttonName of ['Play', 'Pause', 'NextTrack', 'PreviousTrack']) {
+      await emitLockScreenEvent(`playbackNotification${buttonName}`, {})
+    }
+
+    expect(events.map(event => event.type))
+      .toEqual(['remotePlay', 'remotePause', 'remoteNext', 'remotePrevious'])
+  })
+
   test('reports a lock-screen seek in milliseconds', async () => {
     const events = collectEvents(audioSession.subscribeToEvents)
     await audioSession.showLockScreenControls(nowPlaying)

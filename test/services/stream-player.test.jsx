@@ -137,6 +137,12 @@ test('passes unplugged headphones on to the audio session', () => {
   expect(events).toEqual([{ type: 'headphonesDisconnected' }])
 })
 
+test('plays in the background, with lock-screen controls', () => {
+  const { video } = createPlayingPlayer()
+
+  expect(video).toMatchObject({ playInBackground: true, showNotificationControls: true })
+})
+
 test('gives up the lock screen when it is disabled', () => {
   const { streamPlayer } = createPlayingPlayer()
 

@@ -46,7 +46,7 @@ function ClickFlash ({ beatState, tempoBpm }) {
     const beat = beatState.get()
     return { opacity: beat ? getFlashOpacity(beat.phase, tempoBpm) : 0 }
   })
-  return <Animated.View style={[styles.flash, flashStyle]} />
+  return <Animated.View testID='click-flash' style={[styles.flash, flashStyle]} />
 }
 
 /** Scrolls the shared `bars` past a playhead. With a shared `beatState`, it flashes on the beat. */
