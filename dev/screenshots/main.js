@@ -3,9 +3,9 @@
 //   npm run screenshots -- [FILE[:SCENE]…] [--variant NAME]… [--audit]
 //
 // Each file in scenes/ exports its scenes as async functions. A scene receives
-// `{ harness, contextOptions, t, openPhone(user), captureScreen(phone, name) }`, where `t`
-// translates into the variant's language. All runs share one seeded database, so a scene that
-// changes data creates its own user. `--audit` also checks each screen with audit.js.
+// `{ harness, contextOptions, hasLargeText, t, openPhone(user), captureScreen(phone, name) }`,
+// where `t` translates into the variant's language. All runs share one seeded database, so a scene
+// that changes data creates its own user. `--audit` also checks each screen with audit.js.
 import { readdir } from 'node:fs/promises'
 import path from 'node:path'
 import { parseArgs } from 'node:util'

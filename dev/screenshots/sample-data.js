@@ -1,13 +1,9 @@
-import { MAX_ALBUM_TITLE_LENGTH } from '@takesheet/common/limits.js'
-import { truncateText } from '@takesheet/common/text.js'
-
 import { SONGS_BY_TITLE } from '#dev/seed/music/songs.js'
 import { synthesizeTake } from '#dev/seed/music/synthesize-take.js'
 
-export const LONG_TITLE = truncateText(
-  'Öine vahetus 🎸 canción del año, ensayo número veintidós ja jäääärne lõpuõhtu 🥁 encore',
-  MAX_ALBUM_TITLE_LENGTH
-).trim()
+// 80 code points, the limit of a title.
+export const LONG_TITLE =
+  'Öine vahetus 🎸 canción del año, ensayo número veintidós ja jäääärne lõpuõhtu 2 🥁'
 
 export const LONG_NAME = 'María de los Ángeles Õunapuu-Kõrgesaar'
 

@@ -28,5 +28,5 @@ export function createSceneContext ({ harness, variant, pathPrefix, shouldAudit,
   }
 
   const t = getTranslator(resolveLanguage([variant.locale]))
-  return { harness, contextOptions, t, openPhone, captureScreen }
+  return { harness, contextOptions, hasLargeText, t, openPhone, captureScreen }
 }

@@ -27,6 +27,7 @@ export async function captureAlbum (scene) {
   const phone = await openPhone(MARA)
   await openAlbum(phone, 'Spring EP')
   await getPageButton(phone, `02, ${t('album.playTrack', { title: 'Night Bus' })}`).tap()
+  await phone.page.locator('[aria-busy="true"]').waitFor({ state: 'detached' })
   await captureScreen(phone, 'playing')
 
   await getPageButton(phone, t('album.actions')).tap()
@@ -46,6 +47,7 @@ export async function captureAlbum (scene) {
   await captureSheet(scene, phone, { messageKey: 'album.colourDetail', name: 'track-colour' })
 
   await phone.page.keyboard.press('Escape')
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' })
   await scrollToEnd(getFocusedPage(phone).getByTestId('track-list'))
   await captureScreen(phone, 'end')
   // A drag this short drops the row where it was.

@@ -10,7 +10,6 @@ import {
 } from '#test/helpers/server/index.js'
 
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
-import { capturePressed } from '../scene-steps.js'
 import { createOwner, openTrack, tapButton } from '../track-steps.js'
 
 async function openSeededTrack ({ openPhone }) {
@@ -38,15 +37,17 @@ export async function captureTakes (scene) {
 export async function captureTrackMenu (scene) {
   const { t, captureScreen } = scene
   const phone = await openSeededTrack(scene)
-  const takeRow = phone.page.getByRole('button', { name: /^Take 4,/ })
-  await capturePressed(scene, phone, { locator: takeRow, name: 'pressed' })
-
   await tapButton(phone, t('track.trackActions'))
   await captureScreen(phone, 'menu')
 
   await tapButton(phone, t('common.rename'))
   await phone.page.getByRole('textbox').waitFor()
   await captureScreen(phone, 'rename')
+
+  await tapButton(phone, t('common.cancel'))
+  await phone.page.getByRole('button', { name: /^Take 4,/ }).hover()
+  await phone.page.mouse.down()
+  await captureScreen(phone, 'pressed')
 }
 
 export async function captureTakeActions (scene) {

@@ -9,12 +9,13 @@ import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
 const UNKNOWN_TOKEN = 'A'.repeat(22)
 const IN_APP_USER_AGENT = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Instagram 350.0'
 
-async function openBrowser ({ harness, contextOptions, captureScreen }, overrides) {
+async function openBrowser ({ harness, contextOptions, hasLargeText, captureScreen }, overrides) {
   const context = await harness.openContext({ ...contextOptions, ...overrides })
   const page = await context.newPage()
 
   async function capturePage (path, name) {
     await page.goto(harness.server.baseUrl + path)
+    if (hasLargeText) await page.locator('html').evaluate(root => { root.style.fontSize = '130%' })
     await captureScreen({ page }, name)
   }
 
