@@ -32,7 +32,7 @@ function * openAlbumLink ({ id, parameters }) {
   if (album && parameters.action === 'play') yield put(playAlbum({ albumId: id }))
 }
 
-/** The album of a track that is not stored is unknown, so Back leads to the library. */
+/** The album of a track that is not stored is unknown, so TrackPage adds that page later. */
 function * openTrackLink ({ id }) {
   const track = yield select(selectTrack, id)
   if (!track) yield put(retryRequests())
