@@ -46,7 +46,7 @@ export default {
   too_many_seat_attempts: 'That’s 10 wrong codes in an hour. Try again later.',
   source_storage_full:
     'Your deleted and unfinished takes have reached 20 GiB. Erase some in Recently deleted.',
-  internal_error: 'Something went wrong on our side. Try again.',
+  internal_error: 'Our server had a problem. Try again.',
   service_unavailable: 'This isn’t available right now. Try again later.',
   mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
   store_unavailable: 'The store isn’t available right now. Try again later.',

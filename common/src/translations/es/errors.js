@@ -47,7 +47,7 @@ export default {
   too_many_seat_attempts: 'Van 10 códigos incorrectos en una hora. Inténtalo más tarde.',
   source_storage_full: 'Tus tomas eliminadas y sin terminar ocupan 20 GiB. Borra alguna en ' +
     '«Eliminado recientemente».',
-  internal_error: 'Algo ha fallado por nuestra parte. Vuelve a intentarlo.',
+  internal_error: 'Hay un problema en nuestro servidor. Vuelve a intentarlo.',
   service_unavailable: 'No está disponible ahora mismo. Inténtalo más tarde.',
   mail_unavailable: 'No hemos podido enviar el correo. Inténtalo en un momento.',
   store_unavailable: 'La tienda no está disponible ahora mismo. Inténtalo más tarde.',

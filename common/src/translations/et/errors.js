@@ -46,7 +46,7 @@ export default {
   too_many_seat_attempts: 'Tunni jooksul sisestati 10 valet koodi. Proovi hiljem uuesti.',
   source_storage_full: 'Sul on 20 GiB kustutatud ja pooleli võtteid. Kustuta mõni jaotises ' +
     '„Hiljuti kustutatud“ jäädavalt.',
-  internal_error: 'Meie poolel läks midagi valesti. Proovi uuesti.',
+  internal_error: 'Meie serveris tekkis tõrge. Proovi uuesti.',
   service_unavailable: 'See pole praegu saadaval. Proovi hiljem uuesti.',
   mail_unavailable: 'Kirja ei õnnestunud saata. Proovi hetke pärast uuesti.',
   store_unavailable: 'Pood pole praegu saadaval. Proovi hiljem uuesti.',

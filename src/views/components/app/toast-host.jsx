@@ -3,6 +3,11 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissToast, selectToast } from '#core/toasts/index.js'
 import { Toast } from '#views/components/index.js'
+import { shortenTitle } from '#views/components/text/text-parts.js'
+
+function shortenTitles ({ title, name, ...otherValues } = {}) {
+  return { ...otherValues, title: shortenTitle(title), name: shortenTitle(name) }
+}
 
 export function ToastHost ({ hasRecordButton, isAtTop }) {
   const { t } = useTranslation()
@@ -14,7 +19,7 @@ export function ToastHost ({ hasRecordButton, isAtTop }) {
   return (
     <Toast
       key={id}
-      message={t(messageKey, values)}
+      message={t(messageKey, shortenTitles(values))}
       actionLabel={button && t(button.labelKey)}
       hasRecordButton={hasRecordButton}
       isAtTop={isAtTop}

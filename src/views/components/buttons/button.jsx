@@ -24,6 +24,13 @@ const TOKENS_BY_VARIANT = {
   ghost: { text: 'textMuted' }
 }
 const SELECTED_TOKENS = { text: 'accentText', fill: 'accentBackground', border: 'accent' }
+// The label of a faded filled button would be unreadable.
+const DISABLED_FILL_TOKENS = { text: 'textMuted', fill: 'divider', border: 'divider' }
+
+function getTokens ({ variant, isSelected, isDisabled }) {
+  const tokens = isSelected ? SELECTED_TOKENS : TOKENS_BY_VARIANT[variant]
+  return isDisabled && tokens.fill ? DISABLED_FILL_TOKENS : tokens
+}
 
 /** Returns the width that a Button with these props needs to show its label on one line. */
 export function getButtonWidth ({ label = '', icon, isSmall }, fontScale) {
@@ -43,6 +50,7 @@ export function Button ({
   variant = 'outline',
   isSmall = false,
   isSelected,
+  isDisabled,
   isBusy = false,
   onPress,
   style,
@@ -50,7 +58,7 @@ export function Button ({
 }) {
   const { colours } = useTheme()
   const hasSpinner = useDelayedFlag(isBusy)
-  const tokens = isSelected ? SELECTED_TOKENS : TOKENS_BY_VARIANT[variant]
+  const tokens = getTokens({ variant, isSelected, isDisabled })
   const colourStyle = {
     backgroundColor: colours[tokens.fill],
     borderColor: colours[tokens.border] ?? 'transparent'
@@ -62,6 +70,8 @@ export function Button ({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
+      isDisabled={isDisabled}
+      disabledStyle={tokens.fill && styles.opaque}
       feedback={tokens.fill ? 'fade' : 'highlight'}
       hitSlop={isSmall ? getHitSlop(SIZES.smallControl) : 0}
       onPress={isBusy ? undefined : onPress}
@@ -108,6 +118,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm
   },
+  opaque: { opacity: 1 },
   invisible: { opacity: 0 },
   label: { flexShrink: 1 }
 })

@@ -4,6 +4,8 @@ import { OPACITY, useStyles } from '#styles/index.js'
 import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { useAutoFocus, useFocusScope } from '#views/navigation/focus-scope.jsx'
 
+const DISABLED_STYLE = { opacity: OPACITY.disabled }
+
 const PressLockContext = createContext(false)
 
 /** While `isLocked`, Touchables inside ignore presses, so that ending a drag activates nothing. */
@@ -36,6 +38,7 @@ export function Touchable ({
   feedback = 'fade',
   screenReaderActions,
   style,
+  disabledStyle = DISABLED_STYLE,
   ...pressableProps
 }) {
   const styles = useStyles(createStyles)
@@ -59,7 +62,7 @@ export function Touchable ({
       onPress={handlePress}
       // VoiceOver would otherwise tap the centre, which a floating element may cover.
       onAccessibilityTap={handlePress}
-      style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && disabledStyle]}
       {...getActionProps(screenReaderActions)}
       {...pressableProps}
     />
@@ -68,6 +71,5 @@ export function Touchable ({
 
 const createStyles = ({ colours }) => StyleSheet.create({
   fade: { opacity: OPACITY.pressed },
-  highlight: { backgroundColor: colours.pressed },
-  disabled: { opacity: OPACITY.disabled }
+  highlight: { backgroundColor: colours.pressed }
 })

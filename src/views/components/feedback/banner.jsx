@@ -29,7 +29,7 @@ export function Banner ({ message, icon, tone = 'warning', actionLabel, onAction
       {Boolean(actionLabel) && (
         <TextLink label={actionLabel} variant='detailBold' colour={text} onPress={onAction} />
       )}
-      {isPressable && <Icon name='chevron-right' size={18} colour={text} />}
+      {isPressable && <Icon name='chevron-right' size={18} colour={text} style={styles.chevron} />}
     </View>
   )
   if (!isPressable) return banner
@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
-    paddingLeft: PAGE_MARGIN,
-    paddingRight: SPACING.md
+    paddingHorizontal: PAGE_MARGIN
   },
-  message: { flex: 1, paddingVertical: SPACING.sm }
+  message: { flex: 1, paddingVertical: SPACING.sm },
+  chevron: { marginHorizontal: -SPACING.xs }
 })

@@ -1,9 +1,13 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { useIsCompact } from '#views/hooks/use-is-compact.js'
 import { IconTile } from '../artwork/icon-tile.jsx'
 import { RecordSleeve } from '../artwork/record-sleeve.jsx'
 import { BalancedText } from '../text/balanced-text.jsx'
+
+const DRAWING_HEIGHT = 128
+const SMALL_DRAWING_HEIGHT = 72
+const ACTIONS_WIDTH = 264
 
 /**
  * Centres a drawing, `title`, `message` and buttons (`children`) in the free space of a scrolling
@@ -11,14 +15,19 @@ import { BalancedText } from '../text/balanced-text.jsx'
  * `isCompact` and on a short screen.
  */
 export function EmptyState ({ icon, title, message, isCompact = false, style, children }) {
-  const isSmall = useIsCompact() || isCompact
-  const drawingHeight = isSmall ? 72 : 128
+  const { width, fontScale } = useWindowDimensions()
+  const isShortScreen = useIsCompact()
+  const isSmall = isShortScreen || isCompact
+  const drawingHeight = isSmall ? SMALL_DRAWING_HEIGHT : DRAWING_HEIGHT
+  // The sleeve is only decorative, and must not push the buttons off a short screen.
+  const hasSleeve = !icon && !(isShortScreen && (isCompact || fontScale > 1))
+  // The same width in a parent with page margins and in one without.
+  const widthStyle = { width: width - 2 * PAGE_MARGIN }
 
   return (
-    <View style={[styles.container, style]}>
-      {icon
-        ? <IconTile icon={icon} size={drawingHeight} />
-        : <RecordSleeve height={drawingHeight} />}
+    <View style={[styles.container, isShortScreen && styles.short, widthStyle, style]}>
+      {icon && <IconTile icon={icon} size={drawingHeight} />}
+      {hasSleeve && <RecordSleeve height={drawingHeight} />}
       <View style={styles.text}>
         <BalancedText role='heading' variant={isSmall ? 'bodyBold' : 'title'}>
           {title}
@@ -27,7 +36,9 @@ export function EmptyState ({ icon, title, message, isCompact = false, style, ch
           <BalancedText variant='paragraph' colour='textMuted'>{message}</BalancedText>
         )}
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <View style={[styles.actions, { width: ACTIONS_WIDTH * fontScale }]}>{children}</View>
+      )}
     </View>
   )
 }
@@ -36,11 +47,12 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
+    alignSelf: 'center',
     justifyContent: 'center',
     gap: SPACING.xl,
-    paddingVertical: SPACING.xl,
-    paddingHorizontal: PAGE_MARGIN
+    paddingVertical: SPACING.xxl
   },
+  short: { gap: SPACING.lg, paddingVertical: SPACING.lg },
   text: { gap: SPACING.md, width: '100%' },
-  actions: { gap: SPACING.sm, width: '100%', maxWidth: 264 }
+  actions: { gap: SPACING.sm, maxWidth: '100%' }
 })

@@ -7,6 +7,8 @@ import { Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
 
 const SWATCH_MARGIN = 6
+// Seven full touch targets fit a 320 pt screen only if they overlap.
+const TARGET_OVERLAP = 1
 // A light check mark has too little contrast on these.
 const LIGHT_MARK_COLOURS = ['orange', 'yellow']
 
@@ -54,7 +56,6 @@ export function ColourPicker ({ value, onChange, style }) {
 }
 
 const createStyles = ({ colours }) => StyleSheet.create({
-  // On a 320 pt screen, seven touch targets extend a little further into the page margins.
   row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -SWATCH_MARGIN },
   option: {
     flex: 1,
@@ -62,7 +63,8 @@ const createStyles = ({ colours }) => StyleSheet.create({
     minWidth: SIZES.touchTarget,
     maxWidth: 64,
     minHeight: SIZES.touchTarget,
-    padding: SWATCH_MARGIN
+    margin: -TARGET_OVERLAP,
+    padding: SWATCH_MARGIN + TARGET_OVERLAP
   },
   swatch: { alignItems: 'center', justifyContent: 'center', aspectRatio: 1 },
   empty: { borderWidth: BORDER_WIDTH, borderColor: colours.border },

@@ -25,6 +25,7 @@ function RejectedFile ({ fileName, reason }) {
 export function RejectedFilesSheet ({ isVisible, files, acceptedCount, onClose }) {
   const { t } = useTranslation()
   const areAllUnsupported = files.every(file => file.reason === 'unsupported')
+  const areAllUnreadable = files.every(file => file.reason === 'unreadable')
   const titleKey = areAllUnsupported ? 'imports.unsupportedTitle' : 'imports.rejectedTitle'
   const button = acceptedCount > 0
     ? { variant: 'accent', label: t('imports.continue', { count: acceptedCount }) }
@@ -38,7 +39,7 @@ export function RejectedFilesSheet ({ isVisible, files, acceptedCount, onClose }
       footer={<Button {...button} onPress={onClose} />}
       onClose={onClose}
     >
-      <Text variant='paragraph'>{t('imports.acceptedFormats')}</Text>
+      {!areAllUnreadable && <Text variant='paragraph'>{t('imports.acceptedFormats')}</Text>}
       {files.map((file, index) => <RejectedFile key={index} {...file} />)}
     </Sheet>
   )

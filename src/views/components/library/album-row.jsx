@@ -1,8 +1,8 @@
 import { memo } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { SIZES, SPACING } from '#styles/index.js'
-import { Badge, Decoration, ListRow, getAvatarRowWidth } from '#views/components/index.js'
+import { BORDER_WIDTH, SIZES, SPACING } from '#styles/index.js'
+import { Decoration, ListRow, Text } from '#views/components/index.js'
 
 import { AlbumCover } from './album-cover.jsx'
 import { DetailLine } from './detail-line.jsx'
@@ -12,28 +12,19 @@ import { useAlbumItem } from './use-album-item.js'
 
 export const ALBUM_ROW_COVER_SIZE = 60
 
-const NARROW_WINDOW_WIDTH = 360
-const MAX_TILE_COUNT = 4
-const NARROW_MAX_TILE_COUNT = 2
-
 export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
   const item = useAlbumItem(albumId)
-  const { width } = useWindowDimensions()
   if (!item) return null
 
   const { album, trackText, takeText, durationText, newText, pendingText } = item
-  const maxTileCount = width < NARROW_WINDOW_WIDTH ? NARROW_MAX_TILE_COUNT : MAX_TILE_COUNT
-  const membersWidth = item.isShared ? getAvatarRowWidth(album.members.length, maxTileCount) : 0
   return (
     <View>
       <ListRow
         testID='album-item'
-        canWrapAccessory
         aria-label={item.spokenLabel}
         title={album.title}
         titleLineCount={2}
-        titleLineStyle={[styles.titleLine, { marginRight: membersWidth }]}
-        titleAccessory={newText && <Badge label={newText} />}
+        badgeLabel={newText}
         leading={<AlbumCover album={album} size={ALBUM_ROW_COVER_SIZE} />}
         // The key keeps a recycled row from showing another album's spinner.
         trailingAction={<ShareAlbumButton key={albumId} album={album} />}
@@ -41,14 +32,12 @@ export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
         screenReaderActions={moveActions}
         onPress={item.handlePress}
       >
-        <DetailLine
-          parts={[trackText, takeText, pendingText, durationText]}
-          style={styles.detail}
-        />
+        <DetailLine parts={[trackText, takeText, pendingText]} />
+        <Text variant='detail' colour='textMuted' style={styles.duration}>{durationText}</Text>
       </ListRow>
       {item.isShared && (
         <Decoration style={styles.members}>
-          <MemberAvatarRow members={album.members} maxTileCount={maxTileCount} />
+          <MemberAvatarRow members={album.members} />
         </Decoration>
       )}
     </View>
@@ -56,7 +45,6 @@ export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
 })
 
 const styles = StyleSheet.create({
-  titleLine: { marginTop: SPACING.sm },
-  detail: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
-  members: { top: SPACING.md + SPACING.sm + 2, right: SIZES.touchTarget + SPACING.sm }
+  duration: { marginTop: SPACING.xs },
+  members: { right: SIZES.touchTarget + SPACING.md, bottom: SPACING.md + BORDER_WIDTH }
 })

@@ -4,6 +4,7 @@ import { Decoration } from '../artwork/decoration.jsx'
 import { Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
 import { Text } from '../text/text.jsx'
+import { RowTitle } from './row-title.jsx'
 
 export const ROW_AVATAR_SIZE = 44
 
@@ -16,15 +17,14 @@ export const ROW_AVATAR_SIZE = 44
 export function ListRow ({
   title,
   titleLineCount = 1,
-  titleLineStyle,
   detail,
   avatar,
   leading,
   titleAccessory,
+  badgeLabel,
   trailing,
   leadingAction,
   trailingAction,
-  canWrapAccessory = false,
   hasChevron = false,
   isActive = false,
   isPending = false,
@@ -44,17 +44,14 @@ export function ListRow ({
       {avatar && <View style={styles.avatarSpacer} />}
       {leading && <View style={isPending && styles.pending}>{leading}</View>}
       <View style={styles.text}>
-        <View style={[styles.titleLine, canWrapAccessory && styles.wrapping, titleLineStyle]}>
-          <Text
-            variant='bodyBold'
-            colour={isActive ? 'accentText' : inactiveColour}
-            numberOfLines={titleLineCount}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {titleAccessory}
-        </View>
+        <RowTitle
+          colour={isActive ? 'accentText' : inactiveColour}
+          numberOfLines={titleLineCount}
+          marks={titleAccessory}
+          badgeLabel={badgeLabel}
+        >
+          {title}
+        </RowTitle>
         {Boolean(detail) && (
           <Text variant='detail' colour='textMuted' numberOfLines={2}>{detail}</Text>
         )}
@@ -104,8 +101,5 @@ const createStyles = ({ colours }) => StyleSheet.create({
   beforeAction: { paddingRight: SPACING.xs },
   pending: { opacity: OPACITY.pending },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
-  wrapping: { flexWrap: 'wrap' },
-  title: { flexShrink: 1 },
   trailingAction: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 }
 })

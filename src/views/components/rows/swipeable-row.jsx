@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
-import { SPACING, useStyles } from '#styles/index.js'
+import { BORDER_WIDTH, SPACING, useStyles } from '#styles/index.js'
 import { PressLock, Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
 import { Text } from '../text/text.jsx'
@@ -85,7 +85,7 @@ export function SwipeableRow ({ itemId, actions, children }) {
 
 const createStyles = ({ colours }) => StyleSheet.create({
   content: { backgroundColor: colours.background },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', gap: BORDER_WIDTH },
   invisible: { opacity: 0 },
   action: {
     alignItems: 'center',

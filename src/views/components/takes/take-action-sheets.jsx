@@ -7,6 +7,7 @@ import { selectTake } from '#core/library/index.js'
 import { moveTakeToTrack, updateTake } from '#core/takes/index.js'
 import { ChooseTrackSheet } from '#views/components/destination/choose-track-sheet.jsx'
 import { PromptSheet } from '#views/components/index.js'
+import { shortenTitle } from '#views/components/text/text-parts.js'
 
 import { ExportSheet } from './export-sheet.jsx'
 import { showTrackToast } from './show-track-toast.js'
@@ -67,7 +68,7 @@ export function TakeActionSheets ({ ref, extraActions = [] }) {
       <ChooseTrackSheet
         isVisible={sheetName === 'move'}
         formKey={takeId}
-        title={t('track.moveTitle', { name: take.name })}
+        title={t('track.moveTitle', { name: shortenTitle(take.name) })}
         movedTake={take}
         onSubmit={handleMove}
         onClose={closeSheet}

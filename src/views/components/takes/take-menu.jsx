@@ -11,7 +11,7 @@ import { setMainTake } from '#core/tracks/index.js'
 import { retryUpload } from '#core/uploads/index.js'
 import { createId } from '#core/utils/create-id.js'
 import { ActionSheet, ColourPicker } from '#views/components/index.js'
-import { joinDetails } from '#views/components/text/text-parts.js'
+import { joinDetails, preventLineBreaks } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
 import { showTrackToast } from './show-track-toast.js'
@@ -63,7 +63,7 @@ export function TakeMenu ({ take, extraActions, onOpenSheet, ...sheetProps }) {
   ]
   const detail = joinDetails([
     take.uploaderName,
-    formatDate(take.recordedAt),
+    preventLineBreaks(formatDate(take.recordedAt)),
     take.durationMs > 0 && formatDuration(take.durationMs)
   ])
 

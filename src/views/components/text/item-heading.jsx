@@ -42,7 +42,7 @@ export function ItemHeading ({ markColour = 'none', align, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'baseline', alignSelf: 'stretch', gap: SPACING.md },
   centred: { justifyContent: 'center' },
   text: { flexShrink: 1 }
 })

@@ -1,3 +1,7 @@
+import { buildExcerpt } from '@takesheet/common/text.js'
+
+const MAX_QUOTED_TITLE_LENGTH = 30
+
 /** Joins the truthy strings of `parts` for display: "5 takes · 3:42". */
 export function joinDetails (parts) {
   return parts.filter(Boolean).join(' · ')
@@ -11,6 +15,11 @@ export function joinSpokenParts (parts) {
 /** Joins the titles that are known: "Spring EP / Night Bus". */
 export function formatLocation (albumTitle, trackTitle) {
   return [albumTitle, trackTitle].filter(Boolean).join(' / ')
+}
+
+/** Shortens a title inside a sentence, so that the end of the sentence stays in view. */
+export function shortenTitle (title) {
+  return title && buildExcerpt(title, MAX_QUOTED_TITLE_LENGTH)
 }
 
 export function preventLineBreaks (text) {

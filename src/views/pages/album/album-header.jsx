@@ -35,16 +35,13 @@ function AlbumTotals ({ album, summary }) {
 
   return (
     <View accessible style={styles.totals}>
-      <DetailLine parts={[trackText, takeText]} />
-      <View style={styles.durationLine}>
-        <Text variant='detail' colour='textMuted'>{durationText}</Text>
-        {isDownloaded && (
-          <View style={styles.downloaded}>
-            <Icon name='arrow-down-circle' size={14} colour='success' />
-            <Text variant='detail' colour='success'>{t('album.downloaded')}</Text>
-          </View>
-        )}
-      </View>
+      <DetailLine parts={[trackText, takeText, durationText]} />
+      {isDownloaded && (
+        <View style={styles.downloaded}>
+          <Icon name='arrow-down-circle' size={14} colour='success' />
+          <Text variant='detail' colour='success'>{t('album.downloaded')}</Text>
+        </View>
+      )}
     </View>
   )
 }
@@ -93,6 +90,5 @@ const createStyles = ({ colours }) => StyleSheet.create({
   pending: { opacity: OPACITY.pending },
   text: { flex: 1, justifyContent: 'flex-end' },
   totals: { marginTop: SPACING.xs },
-  durationLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   downloaded: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs }
 })

@@ -46,6 +46,7 @@ function MemberRow ({ album, member, onLeave, onRemove }) {
   return (
     <ListRow
       title={name}
+      titleLineCount={2}
       detail={joinDetails(details)}
       leading={<MemberAvatar member={member} size={AVATAR_SIZE} />}
       trailingAction={isUser ? leaveAction : removeAction}

@@ -18,7 +18,7 @@ import { useCoverSize } from './use-cover-size.js'
 function AlbumSkeleton () {
   const coverSize = useCoverSize()
   return (
-    <Skeleton>
+    <Skeleton style={styles.skeleton}>
       <View style={styles.overview}>
         <SkeletonBlock width={coverSize} height={coverSize} />
         <View style={styles.text}>
@@ -68,6 +68,7 @@ export function MissingAlbum ({ wasLoaded }) {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { paddingTop: SPACING.sm },
   overview: { flexDirection: 'row', gap: SPACING.lg, paddingHorizontal: PAGE_MARGIN },
   text: { flex: 1, justifyContent: 'flex-end', gap: SPACING.md },
   buttons: { margin: PAGE_MARGIN }

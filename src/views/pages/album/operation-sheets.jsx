@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { leaveAlbum, removeMember, reportAlbum, revokeInvites } from '#core/albums/index.js'
 import { PromptSheet } from '#views/components/index.js'
 import { OfflineNotice, OperationSheet } from '#views/components/sync/operation-sheet.jsx'
+import { shortenTitle } from '#views/components/text/text-parts.js'
 import { useOperation } from '#views/hooks/use-operation.js'
 
 const REASON_INPUT_PROPS = {
@@ -33,7 +34,7 @@ export function LeaveSheet ({ album, isVisible, onClose }) {
       isVisible={isVisible}
       operation={leaveAlbum}
       payload={album.id}
-      title={t('album.leaveTitle', { title: album.title })}
+      title={t('album.leaveTitle', { title: shortenTitle(album.title) })}
       message={t('album.leaveMessage')}
       confirmLabel={t('album.leaveAlbum')}
       onClose={onClose}

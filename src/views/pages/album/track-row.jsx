@@ -7,7 +7,7 @@ import { selectAlbumSummary } from '#core/library/index.js'
 import { getTrackPath } from '#core/navigation/index.js'
 import { selectCurrentTake } from '#core/player/index.js'
 import { deleteTrackWithUndo } from '#core/tracks/index.js'
-import { Badge, ColourMark, getColourName, ListRow, SwipeableRow } from '#views/components/index.js'
+import { ColourMark, getColourName, ListRow, SwipeableRow } from '#views/components/index.js'
 import { CommentCount } from '#views/components/library/comment-count.jsx'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { usePendingText } from '#views/components/library/use-pending-text.js'
@@ -36,6 +36,7 @@ export const TrackRow = memo(function TrackRow ({
   if (!summary) return null
 
   const { track, takeCount, durationMs, openCommentCount, newCount } = summary
+  const newText = newCount > 0 && t('track.new')
   const details = [
     t('common.takeCount', { count: takeCount }),
     durationMs > 0 && formatDuration(durationMs),
@@ -43,7 +44,7 @@ export const TrackRow = memo(function TrackRow ({
   ]
   const spokenParts = [
     track.title,
-    newCount > 0 && t('track.new'),
+    newText,
     ...details,
     openCommentCount > 0 && t('common.openCommentCount', { count: openCommentCount }),
     getColourName(t, track.colour)
@@ -58,12 +59,6 @@ export const TrackRow = memo(function TrackRow ({
       onPress: () => dispatch(deleteTrackWithUndo(trackId))
     }
   ]
-  const marks = (
-    <>
-      <ColourMark colour={track.colour} />
-      {newCount > 0 && <Badge label={t('track.new')} />}
-    </>
-  )
 
   return (
     <SwipeableRow itemId={trackId} actions={swipeActions}>
@@ -72,7 +67,9 @@ export const TrackRow = memo(function TrackRow ({
         hasChevron
         aria-label={joinSpokenParts(spokenParts)}
         title={track.title}
-        titleAccessory={marks}
+        titleLineCount={2}
+        titleAccessory={<ColourMark colour={track.colour} />}
+        badgeLabel={newText}
         leadingAction={<TrackNumber summary={summary} number={trackNumber} isCurrent={isCurrent} />}
         trailing={<CommentCount count={openCommentCount} />}
         isActive={isCurrent}

@@ -10,6 +10,7 @@ import { discardMutation, getDefinition } from '#core/queue/index.js'
 import { getErrorMessageKeys } from '#core/toasts/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Button, ButtonRow, ConfirmSheet, Text } from '#views/components/index.js'
+import { joinDetails, shortenTitle } from '#views/components/text/text-parts.js'
 
 import { WaitingRow } from './waiting-row.jsx'
 
@@ -24,13 +25,15 @@ function describeEdit (t, mutation) {
   return t(`offline.edits.${getEditKind(mutation)}`)
 }
 
+function selectEditSubject (state, mutation) {
+  return getEditSubject(mutation, selectAlbum(state, mutation.payload.albumId))
+}
+
 export const WaitingEditRow = memo(function WaitingEditRow ({ mutation, onDiscard }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const progress = useSelector(state => selectEditProgress(state, mutation), shallowEqual)
-  const subject = useSelector(
-    state => getEditSubject(mutation, selectAlbum(state, mutation.payload.albumId))
-  )
+  const subject = useSelector(state => selectEditSubject(state, mutation))
 
   return (
     <WaitingRow
@@ -60,6 +63,7 @@ export const WaitingEditRow = memo(function WaitingEditRow ({ mutation, onDiscar
 export function DiscardEditSheet ({ mutation, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const subject = useSelector(state => mutation && selectEditSubject(state, mutation))
   const hasDependents = mutation && getDefinition(mutation).createsDestination
 
   return (
@@ -67,7 +71,7 @@ export function DiscardEditSheet ({ mutation, onClose }) {
       isDanger
       isVisible={Boolean(mutation)}
       title={t('offline.discardTitle')}
-      detail={mutation && describeEdit(t, mutation)}
+      detail={mutation && joinDetails([describeEdit(t, mutation), shortenTitle(subject)])}
       message={t(hasDependents ? 'offline.discardDestinationMessage' : 'offline.discardMessage')}
       confirmLabel={t('common.discard')}
       onConfirm={() => dispatch(discardMutation({ mutation }))}

@@ -8,6 +8,7 @@ import {
 import { retryUpload, setUploadPromptDismissed } from '#core/uploads/index.js'
 import { ChooseTrackSheet } from '#views/components/destination/choose-track-sheet.jsx'
 import { ActionSheet } from '#views/components/index.js'
+import { shortenTitle } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
 const RETRYABLE_STATES = ['waiting', 'waitingForSpace', 'failed']
@@ -66,7 +67,7 @@ export function WaitingTakeSheets ({ take, sheetName, onChangeSheet }) {
         <ChooseTrackSheet
           isVisible={sheetName === 'move'}
           formKey={takeId}
-          title={t('track.moveTitle', { name })}
+          title={t('track.moveTitle', { name: shortenTitle(name) })}
           movedTake={take}
           onSubmit={handleMove}
           onClose={closeSheet}

@@ -6,6 +6,7 @@ import { countDaysLeft } from '#core/trash/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { IconTile } from '#views/components/artwork/icon-tile.jsx'
 import { Cover, Divider, IconButton, Text, Touchable } from '#views/components/index.js'
+import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { joinSpokenParts } from '#views/components/text/text-parts.js'
 
 import { describeItem } from './describe-item.js'
@@ -18,13 +19,13 @@ export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu, 
   const dayCount = countDaysLeft(item.deletedAt, Date.now())
   const daysLeft = t('trash.daysLeft', { count: dayCount })
   const daysLeftColour = dayCount <= MAX_URGENT_DAY_COUNT ? 'danger' : 'textMuted'
-  const description = describeItem(t, item)
+  const details = describeItem(t, item)
 
   return (
     <>
       <View style={styles.row}>
         <Touchable
-          aria-label={joinSpokenParts([item.title, description, daysLeft])}
+          aria-label={joinSpokenParts([item.title, ...details, daysLeft])}
           feedback='highlight'
           onPress={() => onOpenMenu(item)}
           style={styles.body}
@@ -33,8 +34,8 @@ export const DeletedItemRow = memo(function DeletedItemRow ({ item, onOpenMenu, 
             ? <Cover albumId={item.id} size={SIZES.control} />
             : <IconTile icon={ICON_BY_TYPE[item.type]} size={SIZES.control} />}
           <View style={styles.text}>
-            <Text variant='bodyBold' numberOfLines={1}>{item.title}</Text>
-            <Text variant='detail' colour='textMuted' numberOfLines={2}>{description}</Text>
+            <Text variant='bodyBold' numberOfLines={2}>{item.title}</Text>
+            <DetailLine parts={details} />
             <Text variant='detail' colour={daysLeftColour}>{daysLeft}</Text>
           </View>
         </Touchable>

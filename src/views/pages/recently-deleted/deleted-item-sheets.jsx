@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux'
 import { eraseDeletedTake, exportTake } from '#core/takes/index.js'
 import { restoreDeletedItem } from '#core/trash/index.js'
 import { ActionSheet, ConfirmSheet, Text } from '#views/components/index.js'
+import { joinDetails, shortenTitle } from '#views/components/text/text-parts.js'
 
 import { describeItem } from './describe-item.js'
 
@@ -42,7 +43,7 @@ export function DeletedItemSheets ({ item, sheetName, onChangeSheet }) {
       <ActionSheet
         isVisible={sheetName === 'menu'}
         title={title}
-        detail={describeItem(t, item)}
+        detail={joinDetails(describeItem(t, item))}
         actions={actions}
         onClose={closeSheet}
       >
@@ -51,7 +52,7 @@ export function DeletedItemSheets ({ item, sheetName, onChangeSheet }) {
       <ConfirmSheet
         isDanger
         isVisible={sheetName === 'erase'}
-        title={t('trash.eraseTitle', { title })}
+        title={t('trash.eraseTitle', { title: shortenTitle(title) })}
         message={t('trash.eraseMessage')}
         confirmLabel={t('trash.confirmErase')}
         onConfirm={handleErase}

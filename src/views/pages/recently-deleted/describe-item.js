@@ -1,8 +1,6 @@
 import { formatDuration } from '@takesheet/common/time.js'
 
-import {
-  formatLocation, joinDetails, preventLineBreaks
-} from '#views/components/text/text-parts.js'
+import { formatLocation } from '#views/components/text/text-parts.js'
 
 function describeLocation (t, { type, albumTitle, trackTitle }) {
   if (type === 'album' || !albumTitle) return t(`chooseTrack.${type}`)
@@ -12,10 +10,10 @@ function describeLocation (t, { type, albumTitle, trackTitle }) {
 
 function describeSize (t, { type, takeCount, durationMs }) {
   if (type === 'take') return durationMs > 0 ? formatDuration(durationMs) : null
-  return preventLineBreaks(t('common.takeCount', { count: takeCount }))
+  return t('common.takeCount', { count: takeCount })
 }
 
-/** Returns "Spring EP / Night Bus · 3:42", "Track in Spring EP · 5 takes" or "Album · 23 takes". */
+/** Returns the location and the size, such as `['Track in Spring EP', '5 takes']`. */
 export function describeItem (t, item) {
-  return joinDetails([describeLocation(t, item), describeSize(t, item)])
+  return [describeLocation(t, item), describeSize(t, item)]
 }

@@ -50,6 +50,6 @@ export function MissingTrack ({ wasLoaded, albumId }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { marginHorizontal: -PAGE_MARGIN },
+  skeleton: { marginHorizontal: -PAGE_MARGIN, paddingTop: SPACING.sm },
   block: { marginHorizontal: PAGE_MARGIN, marginBottom: SPACING.xl }
 })

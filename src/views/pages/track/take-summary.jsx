@@ -7,8 +7,10 @@ import { selectHasLocalAudio } from '#core/downloads/index.js'
 import { isTakeNew } from '#core/library/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
-import { Badge, ColourMark, getColourName, Icon, Text, Touchable } from '#views/components/index.js'
-import { joinDetails, joinSpokenParts } from '#views/components/text/text-parts.js'
+import { ColourMark, getColourName, Icon, Touchable } from '#views/components/index.js'
+import { DetailLine } from '#views/components/library/detail-line.jsx'
+import { RowTitle } from '#views/components/rows/row-title.jsx'
+import { joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
 import { getActivityInset } from './take-activity.jsx'
@@ -27,11 +29,11 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
   const { formatDateTime } = useFormatters()
   const { isNew, isDownloaded } = useSelector(state => selectTakeMarks(state, take), shallowEqual)
   const date = formatDateTime(take.recordedAt)
-  const detail = joinDetails([date, !status.isLabelInTimeline && status.label])
+  const newText = isNew && t('track.new')
   const inactiveColour = status.blocker || status.state === 'waiting' ? 'textMuted' : 'textPrimary'
   const spokenParts = [
     take.name,
-    isNew && t('track.new'),
+    newText,
     date,
     status.label,
     take.durationMs > 0 && formatDuration(take.durationMs),
@@ -41,6 +43,13 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
     t('track.addedBy', { name: take.uploaderName }),
     isDownloaded && t('track.downloaded')
   ]
+  const marks = (
+    <>
+      {isMain && <Icon name='star' size={16} />}
+      <ColourMark colour={take.colour} />
+      {isDownloaded && <Icon name='arrow-down-circle' size={14} colour='textMuted' />}
+    </>
+  )
 
   return (
     <Touchable
@@ -50,23 +59,15 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
       {...touchableProps}
     >
       <View style={{ marginRight: getActivityInset(take) }}>
-        <View style={styles.line}>
-          <Text
-            variant='bodyBold'
-            colour={isCurrent ? 'accentText' : inactiveColour}
-            numberOfLines={1}
-            style={styles.shrinking}
-          >
-            {take.name}
-          </Text>
-          {isMain && <Icon name='star' size={16} />}
-          <ColourMark colour={take.colour} />
-          {isNew && <Badge label={t('track.new')} />}
-        </View>
-        <Text variant='detail' colour='textMuted'>
-          {detail}&nbsp;
-          {isDownloaded && <Icon name='arrow-down-circle' size={13} colour='textMuted' />}
-        </Text>
+        <RowTitle
+          colour={isCurrent ? 'accentText' : inactiveColour}
+          numberOfLines={2}
+          marks={marks}
+          badgeLabel={newText}
+        >
+          {take.name}
+        </RowTitle>
+        <DetailLine parts={[date, !status.isLabelInTimeline && status.label]} />
       </View>
       <TakeTimeline take={take} status={status} isCurrent={isCurrent} />
     </Touchable>
@@ -74,7 +75,5 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 6, paddingVertical: SPACING.md, paddingHorizontal: PAGE_MARGIN },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrinking: { flexShrink: 1 }
+  summary: { gap: 6, paddingVertical: SPACING.md, paddingHorizontal: PAGE_MARGIN }
 })
