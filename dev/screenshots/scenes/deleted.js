@@ -58,3 +58,15 @@ export async function captureFormerAlbum (scene) {
   await phone.page.getByText(t('trash.eraseMessage')).waitFor()
   await captureScreen(phone, 'long-erase')
 }
+
+export async function captureFormerAlbumStorage ({ harness, t, openPhone, captureScreen }) {
+  const owner = await createOwner(harness)
+  const { user, client } = await createMember(harness.server, owner)
+  const take = await createTake(client, { trackId: owner.track.id, durationMs: 222_000 })
+  await client.delete(`/albums/${owner.album.id}/members/${user.id}`)
+  const phone = await openPhone(user)
+  await tapButton(phone, t('settings.title'))
+  await tapButton(phone, t('settings.storage'))
+  await phone.page.getByText(take.name).tap({ trial: true })
+  await captureScreen(phone, 'former-album-storage')
+}
