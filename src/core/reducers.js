@@ -30,7 +30,7 @@ const reduceSlices = combineSlices(
   toastsSlice, trashSlice, uploadsSlice
 )
 
-/** Only the device's own state outlasts a session, so the next account sees nothing of it. */
+/** Resets all but the device's own state after a session, so the next account sees none of it. */
 export function reduceRootState (state, action) {
   if (!clearSession.match(action)) return reduceSlices(state, action)
   return reduceSlices({ device: state.device, preferences: state.preferences }, action)

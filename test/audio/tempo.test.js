@@ -21,7 +21,7 @@ describe('tap tempo', () => {
     assert.equal(getTempoAfterTaps([0, 1500, 2300, 2700, 3100, 3500]), 120)
   })
 
-  test('starts over after more than two seconds without a tap', () => {
+  test('resets after more than two seconds without a tap', () => {
     assert.equal(getTempoAfterTaps([0, 500, 2501, 3501]), 60)
   })
 

@@ -36,7 +36,7 @@ async function commentOnTake (phone, takeName, body) {
   await phone.focusedPage.getByTestId('comment-list').getByText(body).waitFor()
 }
 
-test('work done offline outlasts restarts, and reaches the server once', async () => {
+test('work done offline persists across restarts, and reaches the server once', async () => {
   const { user, client } = await createTestUser(harness.server)
   const phone = addPlanSteps(await harness.openDevice({ user }), t)
   await phone.focusedPage.getByText('Create an album or record a take').waitFor()

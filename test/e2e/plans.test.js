@@ -93,7 +93,7 @@ test('the over-limit banner leads to an upgrade, which removes it', async () => 
   assert.equal(await phone.page.getByText('Storage is full').count(), 0)
 })
 
-test('a seat link outlasts sign-in, and is redeemed only once the student agrees', async () => {
+test('a seat link persists across sign-in, and is redeemed only on confirmation', async () => {
   const teacher = await createTeacher(server, { displayName: 'Mara' })
   const student = await createTestUser(server, { displayName: 'Kim' })
   const phone = await openPhone()

@@ -126,7 +126,7 @@ test('4. Tap tempo', async () => {
   await recorder.tempoSlider.getByText('120').waitFor()
 })
 
-test('dragging the number sets a tempo that outlasts a restart', async () => {
+test('dragging the number sets a tempo that persists across a restart', async () => {
   const { phone, recorder } = await openNewRecorder()
   await recorder.tempoSlider.tap({ trial: true })
 

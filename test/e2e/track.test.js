@@ -76,7 +76,7 @@ test('Undo restores a take that was deleted with a swipe', async () => {
   assert.equal(takes[0].id, owner.take.id)
 })
 
-test('a take whose track was deleted while it waited goes to another track', async () => {
+test('a take whose track was deleted while it waited is saved to another track', async () => {
   const owner = await createUserWithTrack(harness.server)
   const phone = await openTrack(owner)
   await phone.goOffline()

@@ -176,7 +176,7 @@ describe('comments', () => {
     expect(getElement('button', 'Comment at 0:05 by Mara: Flat')).toBeOnTheScreen()
   })
 
-  test('announces the time after a nudge', async () => {
+  test('announces the time after an adjustment', async () => {
     const { device } = await openPlayer()
     await activateElement('button', 'Comment')
 

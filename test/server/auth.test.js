@@ -6,8 +6,7 @@ import { renderSignInEmail } from '#server/emails/sign-in-email.js'
 import { IP_RATE_LIMIT } from '#server/rate-limits/ip-rate-limit.js'
 import {
   assertApiError, assertFields, assertInvalidField, backdateRows, connectSocket, createApiClient,
-  createMember, createTestUser, createUserWithTrack, getBytes, getSnapshot, putPicture,
-  startTestServer
+  createTestUser, startTestServer
 } from '#test/helpers/server/index.js'
 
 const testServer = await startTestServer()
@@ -87,7 +86,7 @@ describe('magic links', () => {
     assertApiError(await postSession({ signInCode }), 401, 'sign_in_code_invalid')
   })
 
-  test('a pending invite travels with the code, unchecked', async () => {
+  test('a pending invite token is returned with the session, unvalidated', async () => {
     const signInCode = await requestSignInCode(buildEmail(), { inviteToken: 'expired' })
 
     const { data } = await postSession({ signInCode })
@@ -132,8 +131,8 @@ describe('sign-in limits', () => {
     assert.deepEqual(responses.map(response => response.status), Array(30).fill(200))
   })
 
-  test('the IP address limit ignores X-Forwarded-For from an untrusted peer', async t => {
-    t.after(() => database('rateLimits').delete())
+  test('the IP address limit ignores X-Forwarded-For from an untrusted peer', async context => {
+    context.after(() => database('rateLimits').delete())
     await postSession({ signInCode: 'wrong' })
     await database('rateLimits').update({ attemptCount: IP_RATE_LIMIT.max })
 
@@ -146,8 +145,8 @@ describe('sign-in limits', () => {
 })
 
 describe('an SMTP outage', () => {
-  test('is reported to the caller', async t => {
-    t.after(() => { inbox.isRefusing = false })
+  test('is reported to the caller', async context => {
+    context.after(() => { inbox.isRefusing = false })
     inbox.isRefusing = true
 
     assertApiError(await postMagicLink({ email: buildEmail() }), 503, 'mail_unavailable')
@@ -180,43 +179,5 @@ describe('signing out', () => {
     await client.delete('/auth/sessions/current')
 
     assert.equal((await createApiClient(baseUrl, data.token).get('/me')).status, 200)
-  })
-})
-
-describe('the profile', () => {
-  test('an edit trims text and ignores fields that are not editable', async () => {
-    const { client, user } = await createTestUser(testServer)
-
-    const { data } = await client.patch('/me', { displayName: ' Mara ', email: 'x@example.com' })
-
-    assertFields(data, { displayName: 'Mara', email: user.email })
-  })
-
-  test("a new name increments the revision of the user's albums", async () => {
-    const { client, album } = await createUserWithTrack(testServer)
-    const { revision, updatedAt } = (await getSnapshot(client, album.id)).album
-
-    await client.patch('/me', { displayName: 'Mara' })
-
-    assertFields((await getSnapshot(client, album.id)).album, { revision: revision + 1, updatedAt })
-  })
-
-  test('an avatar is served to a fellow member', async () => {
-    const owner = await createUserWithTrack(testServer)
-    const member = await createMember(testServer, owner)
-
-    const { avatarUrl } = await putPicture(owner.client, '/me/avatar')
-
-    assert.equal((await getBytes(member.client, avatarUrl)).headers['content-type'], 'image/jpeg')
-  })
-
-  test('a removed avatar is no longer served', async () => {
-    const { client } = await createTestUser(testServer)
-    const { avatarUrl } = await putPicture(client, '/me/avatar')
-
-    const { data } = await client.delete('/me/avatar')
-
-    assert.equal(data.avatarUrl, null)
-    assertApiError(await client.get(avatarUrl), 404, 'not_found')
   })
 })

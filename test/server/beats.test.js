@@ -96,11 +96,11 @@ describe('POST /takes/:id/beats', () => {
 })
 
 describe('a completed detection', () => {
-  test('tells other members, who then get the beats with the take', async t => {
+  test('notifies other members, who then get the beats with the take', async context => {
     const owner = await createReadyTake(testServer, { bytes })
     const member = await createMember(testServer, owner)
     const { socket, waitForEvent } = await connectSocket(testServer.baseUrl, member.token)
-    t.after(() => socket.close())
+    context.after(() => socket.close())
 
     await postBeats(owner)
     await waitForEvent('album:changed', ({ takeId }) => takeId === owner.take.id)
@@ -141,7 +141,7 @@ describe('a failed detection', () => {
     assertApiError(await waitForDetection(owner), 422, 'beat_detection_failed')
   })
 
-  test('starts over on the request after the 422', async () => {
+  test('restarts on the request after the 422', async () => {
     const owner = await createReadyTake(testServer, { bytes })
     await testServer.database('takes').where('id', owner.take.id).update({ beatsStatus: 'failed' })
     await postBeats(owner)
@@ -151,11 +151,11 @@ describe('a failed detection', () => {
     assertBeatsMatch(response.data.beats, expectedBeats)
   })
 
-  test('is restarted by another worker after its worker is killed', async t => {
+  test('is restarted by another worker after its worker is killed', async context => {
     const cluster = await createTestCluster()
     const api = await startInProcessServer({ ...cluster.variables, SERVER_ROLE: 'api' })
-    t.after(api.stopServer)
-    t.after(cluster.removeCluster)
+    context.after(api.stopServer)
+    context.after(cluster.removeCluster)
     const owner = await createReadyTakeWithoutWorker(api)
     const killedWorker = await cluster.startWorkerWithHangingFfmpeg()
     await postBeats(owner)

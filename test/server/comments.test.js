@@ -76,13 +76,20 @@ describe('comments', () => {
     assertFields((await waitForEvent('comment:done')).comment, { id: comment.id, done: true })
   })
 
-  test('an edit sets editedAt and tells members which take changed', async () => {
-    const { author, member, takeId, url } = await createThread()
-    const { waitForEvent } = await connectSocket(testServer.baseUrl, member.token)
+  test('an edit sets editedAt', async () => {
+    const { author, url } = await createThread()
 
     const { data } = await author.client.patch(url, { body: 'early snare' })
 
     assert.ok(data.editedAt >= data.createdAt)
+  })
+
+  test('an edit notifies members with the id of its take', async () => {
+    const { author, member, takeId, url } = await createThread()
+    const { waitForEvent } = await connectSocket(testServer.baseUrl, member.token)
+
+    await author.client.patch(url, { body: 'early snare' })
+
     assert.equal((await waitForEvent('album:changed', event => event.takeId)).takeId, takeId)
   })
 
@@ -101,7 +108,7 @@ describe('comments', () => {
     assert.deepEqual(await listComments(author, takeId), [])
   })
 
-  test('openCommentCount leaves out replies, and done and deleted comments', async () => {
+  test('openCommentCount excludes replies, and done and deleted comments', async () => {
     const { author: { client }, comment, takeId } = await createThread()
     await createComment(client, { takeId, parentId: comment.id })
     await client.patch(`/comments/${(await createComment(client, { takeId })).id}`, { done: true })

@@ -59,7 +59,7 @@ describe('deleting', () => {
     assertApiError(await member.client.get(`/takes/${memberTake.id}`), 404, 'not_found')
   })
 
-  test('a take whose track is already deleted outlasts a restore of the track', async () => {
+  test('a take deleted after its track stays deleted when the track is restored', async () => {
     const { creator, member, track, memberTake } = await createSharedTrack()
     await creator.client.delete(`/tracks/${track.id}`)
 
@@ -111,7 +111,7 @@ describe('Recently deleted', () => {
     assert.deepEqual(otherItems, [])
   })
 
-  test('leaves out an unfinished upload', async () => {
+  test('excludes an unfinished upload', async () => {
     const owner = await createUploadingTake(testServer)
 
     await owner.client.delete(`/takes/${owner.take.id}`)
@@ -164,7 +164,7 @@ describe('Recently deleted', () => {
 })
 
 describe('restoring', () => {
-  test('an album brings back only what was deleted with it', async () => {
+  test('an album restores only what was deleted with it', async () => {
     const { creator, album, take } = await createSharedTrack()
     await creator.client.delete(`/takes/${take.id}`)
     await creator.client.delete(`/albums/${album.id}`)
@@ -174,7 +174,7 @@ describe('restoring', () => {
     assert.deepEqual(await listTakeNames(creator), ['Member take'])
   })
 
-  test("one's own take brings back its track, but not the track's other takes", async () => {
+  test("one's own take restores its track, but not the track's other takes", async () => {
     const { creator, member, album, track, memberTake } = await createSharedTrack()
     await creator.client.delete(`/tracks/${track.id}`)
 

@@ -27,9 +27,9 @@ after(async () => {
   await cluster.removeCluster()
 })
 
-async function startHealthyWorker (t) {
+async function startHealthyWorker (context) {
   const worker = await startInProcessServer({ ...variables, SERVER_ROLE: 'worker' })
-  t.after(worker.stopServer)
+  context.after(worker.stopServer)
 }
 
 async function createProcessingTake () {
@@ -50,7 +50,7 @@ async function startHangingConversion (takeId) {
 }
 
 describe('a killed API process', () => {
-  test('leaves an acknowledged chunk on disk', async t => {
+  test('leaves an acknowledged chunk on disk', async () => {
     const killedApi = await cluster.startProcess({ SERVER_ROLE: 'api' })
     const { client, take } = await createUploadingTake(killedApi)
     await putChunk(client, take.id, { bytes, end: CHUNK_BYTE_COUNT })
@@ -65,7 +65,7 @@ describe('a killed API process', () => {
     assert.ok(storedBytes.equals(bytes.subarray(0, row.receivedBytes)))
   })
 
-  test('loses only the request that it was receiving', async t => {
+  test('loses only the request that it was receiving', async context => {
     const killedApi = await cluster.startProcess({ SERVER_ROLE: 'api' })
     const { client, token, take } = await createUploadingTake(killedApi)
     const unfinishedBody = new PassThrough()
@@ -77,7 +77,7 @@ describe('a killed API process', () => {
 
     await killedApi.stopProcess('SIGKILL')
     await rejection
-    await startHealthyWorker(t)
+    await startHealthyWorker(context)
     const otherApiClient = createApiClient(api.baseUrl, token)
     await putSource(otherApiClient, take.id, bytes)
 
@@ -87,36 +87,36 @@ describe('a killed API process', () => {
 })
 
 describe('an interrupted conversion', () => {
-  test('is restarted by another worker after its worker is killed', async t => {
+  test('is restarted by another worker after its worker is killed', async context => {
     const { client, take } = await createProcessingTake()
     const killedWorker = await startHangingConversion(take.id)
 
     await killedWorker.stopProcess('SIGKILL')
     await backdateRows(database('jobHeartbeats'), 'updatedAt', MINUTE_MS)
-    await startHealthyWorker(t)
+    await startHealthyWorker(context)
 
     assert.equal((await waitForConversion(client, take.id)).status, 'ready')
   })
 
-  test('is returned to the queue by a worker that shuts down', async t => {
+  test('is returned to the queue by a worker that shuts down', async context => {
     const { client, take } = await createProcessingTake()
     const stoppedWorker = await startHangingConversion(take.id)
 
     const exitCode = await stoppedWorker.stopProcess('SIGTERM')
-    await startHealthyWorker(t)
+    await startHealthyWorker(context)
 
     assert.equal(exitCode, 0)
     assert.equal((await waitForConversion(client, take.id)).status, 'ready')
   })
 
-  test('fails the take when ffmpeg hangs in every attempt', async t => {
+  test('fails the take when ffmpeg hangs in every attempt', async context => {
     const { client, take } = await createProcessingTake()
     await database('pgboss.job')
       .where({ data: JSON.stringify({ takeId: take.id }) })
       .update({ expireIn: '1 second', retryLimit: 1, retryDelay: 0 })
 
     const worker = await cluster.startWorkerWithHangingFfmpeg()
-    t.after(() => worker.stopProcess('SIGTERM'))
+    context.after(() => worker.stopProcess('SIGTERM'))
 
     const failedTake = await waitForConversion(client, take.id)
     assertFields(failedTake, { status: 'failed', failureCode: 'conversion_failed' })
@@ -155,9 +155,9 @@ describe('a PostgreSQL outage', () => {
     assert.equal((await waitForEvent('album:changed')).albumId, album.id)
   })
 
-  test('fails readiness and not liveness', async t => {
+  test('fails readiness and not liveness', async context => {
     const client = createApiClient(server.baseUrl)
-    t.after(endOutage)
+    context.after(endOutage)
 
     proxy.startOutage()
 

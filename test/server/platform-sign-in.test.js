@@ -41,7 +41,7 @@ test('finds the account by its subject after the email has changed', async () =>
   assert.equal(second.user.id, first.user.id)
 })
 
-test('keeps equal subjects of two providers apart', async () => {
+test('creates separate accounts for equal subjects of two providers', async () => {
   const apple = await createSession({ subject: '1001', provider: 'apple' })
 
   const google = await createSession({ subject: '1001', provider: 'google' })

@@ -79,10 +79,10 @@ describe('APNs', () => {
     })
   }
 
-  test('returns retry when the TLS connection fails', async t => {
+  test('returns retry when the TLS connection fails', async context => {
     const untrustedEndpoint = { ...endpoints.apns, ca: null }
     const failingSender = createPushSender(apns.config, { ...endpoints, apns: untrustedEndpoint })
-    t.after(() => failingSender.closeConnections())
+    context.after(() => failingSender.closeConnections())
 
     assert.equal((await failingSender.sendMessage(device, MESSAGE)).status, 'retry')
   })

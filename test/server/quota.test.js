@@ -15,7 +15,7 @@ const testServer = await startTestServer()
 const { database } = testServer
 after(testServer.stopServer)
 
-function createUserWithRoom (remainingMs) {
+function createUserWithFreeQuota (remainingMs) {
   return createUploadingTake(testServer, { durationMs: LIMIT_MS - remainingMs })
 }
 
@@ -57,7 +57,7 @@ describe('usage', () => {
     assert.equal((await client.get('/me')).data.usedSeconds, 12)
   })
 
-  test('leaves out a failed take', async () => {
+  test('excludes a failed take', async () => {
     const owner = await createReadyTake(testServer, { bytes: Buffer.from('text'), durationMs: 50 })
 
     assert.equal(await getUsedMs(owner), 0)
@@ -76,7 +76,7 @@ describe('usage', () => {
 
 describe('a new take', () => {
   test('can fill the limit exactly', async () => {
-    const { client, track } = await createUserWithRoom(1000)
+    const { client, track } = await createUserWithFreeQuota(1000)
 
     const take = await uploadTake(client, { trackId: track.id, durationMs: 1000 })
 
@@ -84,14 +84,14 @@ describe('a new take', () => {
   })
 
   test('is refused 1 ms past the limit, with the usage', async () => {
-    const response = await postTake(await createUserWithRoom(1000), 1001)
+    const response = await postTake(await createUserWithFreeQuota(1000), 1001)
 
     assertApiError(response, 402, 'quota_exceeded')
     assertFields(response.data, { usedMs: LIMIT_MS - 1000, limitSeconds: 1800 })
   })
 
   test('fits once another take is deleted', async () => {
-    const owner = await createUserWithRoom(10_000)
+    const owner = await createUserWithFreeQuota(10_000)
 
     await owner.client.delete(`/takes/${owner.take.id}`)
 
@@ -99,7 +99,7 @@ describe('a new take', () => {
   })
 
   test('cannot pass the limit together with concurrent ones', async () => {
-    const owner = await createUserWithRoom(2000)
+    const owner = await createUserWithFreeQuota(2000)
 
     await Promise.all(Array.from({ length: 8 }, () => postTake(owner, 1000)))
 
@@ -109,7 +109,7 @@ describe('a new take', () => {
 
 describe('a take that is longer than it declared', () => {
   test('fails with its measured duration when it does not fit', async () => {
-    const { client, track } = await createUserWithRoom(999)
+    const { client, track } = await createUserWithFreeQuota(999)
 
     const take = await uploadTake(client, { trackId: track.id, bytes, durationMs: 1 })
 
@@ -117,7 +117,7 @@ describe('a take that is longer than it declared', () => {
   })
 
   test('cannot pass the limit together with concurrent ones', async () => {
-    const { client, track } = await createUserWithRoom(1500)
+    const { client, track } = await createUserWithFreeQuota(1500)
 
     const takes = await Promise.all(
       Array.from({ length: 3 }, () => uploadTake(client, { trackId: track.id, bytes }))
@@ -126,15 +126,15 @@ describe('a take that is longer than it declared', () => {
     assert.deepEqual(takes.map(take => take.status).sort(), ['failed', 'failed', 'ready'])
   })
 
-  test('cannot be retried without room', async () => {
-    const { client, track } = await createUserWithRoom(999)
+  test('cannot be retried without free quota', async () => {
+    const { client, track } = await createUserWithFreeQuota(999)
     const take = await uploadTake(client, { trackId: track.id, bytes })
 
     assertApiError(await client.post(`/takes/${take.id}/retry`), 402, 'quota_exceeded')
   })
 
-  test('is converted by a retry once there is room, without a second upload', async () => {
-    const { client, track, take: longTake } = await createUserWithRoom(999)
+  test('is converted by a retry once quota is freed, without a second upload', async () => {
+    const { client, track, take: longTake } = await createUserWithFreeQuota(999)
     const take = await uploadTake(client, { trackId: track.id, bytes })
     await client.delete(`/takes/${longTake.id}`)
 
@@ -144,8 +144,8 @@ describe('a take that is longer than it declared', () => {
   })
 })
 
-test('a restore needs room in the quota of each uploader', async () => {
-  const uploader = await createUserWithRoom(0)
+test('a restore must fit the quota of each uploader', async () => {
+  const uploader = await createUserWithFreeQuota(0)
   const deleter = await createMember(testServer, uploader)
   await deleter.client.delete(`/takes/${uploader.take.id}`)
   await postTake(uploader, 1)

@@ -145,7 +145,7 @@ describe("a create that reuses someone else's id gets 409 and reveals nothing", 
   }
 })
 
-describe('bad input', () => {
+describe('invalid input', () => {
   for (const route of apiRoutes.filter(route => route.schema.body)) {
     const { required, properties } = route.schema.body
 

@@ -66,7 +66,7 @@ describe('an invite', () => {
     assert.equal((await getSnapshot(creator.client, album.id)).members.length, 4)
   })
 
-  test('adds nobody after 24 hours', async () => {
+  test('adds no member after 24 hours', async () => {
     const { url } = await createSharedAlbum()
     const { client } = await createTestUser(testServer)
     await expireInvites()
@@ -161,7 +161,7 @@ describe('members', () => {
   })
 })
 
-describe('a former member learns no titles and nothing about comments', () => {
+describe('a former member receives no titles and no comment details', () => {
   const NO_TITLES = { albumTitle: null, trackTitle: null }
   const NO_COMMENTS = { openCommentCount: 0, lastCommentAt: null, lastCommentAuthorId: null }
 
@@ -210,7 +210,7 @@ describe('events', () => {
     assert.deepEqual(await waitForEvent('take:new'), expectedEvent)
   })
 
-  test('user:changed tells an uploader that another member freed their minutes', async () => {
+  test('user:changed notifies an uploader that another member freed their minutes', async () => {
     const { creator, member, take } = await createSharedAlbum()
     const { waitForEvent } = await connectSocket(baseUrl, creator.token)
 
@@ -219,7 +219,7 @@ describe('events', () => {
     assert.deepEqual(await waitForEvent('user:changed'), {})
   })
 
-  test('a removed member hears of the removal and of nothing after it', async () => {
+  test('a removed member receives the removal event and no later event', async () => {
     const { creator, member, album, take } = await createSharedAlbum()
     const { events, waitForEvent } = await connectSocket(baseUrl, member.token)
 

@@ -90,7 +90,7 @@ describe('a chunk', () => {
     assertFields(data, { code: 'offset_mismatch', receivedBytes: 1000 })
   })
 
-  test('repeated after the last response was lost learns that the source is whole', async () => {
+  test('repeated after the last response was lost gets the full byte count', async () => {
     const { client, take } = await startUpload()
     await putChunk(client, take.id, { bytes, start: 1000 })
 
@@ -175,9 +175,9 @@ describe('a chunk', () => {
 })
 
 describe('a full disk', () => {
-  test('answers with 507 while the body is still arriving', async t => {
+  test('answers with 507 while the body is still arriving', async context => {
     const { client, take } = await createUploadingTake(testServer)
-    t.mock.method(storage, 'writeTemporaryFile', async (temporaryPath, body) => {
+    context.mock.method(storage, 'writeTemporaryFile', async (temporaryPath, body) => {
       await body.next()
       await body.return()
       throw createFullDiskError()
@@ -188,9 +188,9 @@ describe('a full disk', () => {
     assertApiError(response, 507, 'server_storage_full')
   })
 
-  test('does not corrupt a source when it interrupts a chunk', async t => {
+  test('does not corrupt a source when it interrupts a chunk', async context => {
     const { client, take } = await startUpload()
-    t.mock.method(storage, 'commitChunk', async (temporaryPath, file) => {
+    context.mock.method(storage, 'commitChunk', async (temporaryPath, file) => {
       await appendFile(storage.getPath(file), 'partial write')
       throw createFullDiskError()
     }, { times: 1 })
@@ -201,9 +201,9 @@ describe('a full disk', () => {
     await assertSourceIsIntact(client, take)
   })
 
-  test('delays a conversion until the next attempt', async t => {
+  test('delays a conversion until the next attempt', async context => {
     await waitForDueJobs(testServer)
-    const commitFile = t.mock.method(storage, 'commitFile')
+    const commitFile = context.mock.method(storage, 'commitFile')
     commitFile.mock.mockImplementationOnce(() => Promise.reject(createFullDiskError()))
 
     const { client, take } = await createUploadingTake(testServer)

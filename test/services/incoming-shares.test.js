@@ -54,7 +54,7 @@ if (Platform.OS === 'ios') {
     expect(await readContents(files)).toEqual(['audio'])
   })
 
-  test('hands each file over once', async () => {
+  test('returns each file once', async () => {
     await shareThroughExtension('idea.wav')
     await collectFiles('imports')
 

@@ -71,7 +71,7 @@ test('a dismissed draft keeps its text and time', async () => {
   assert.deepEqual(app.selectState(selectOpenCommentDraft), { takeId, atMs: 300, body: 'late sn' })
 })
 
-test('a draft outlasts a restart', async () => {
+test('a draft persists across a restart', async () => {
   const app = await startApp(owner)
   writeComment(app, 'late sn')
   await waitForStorage()

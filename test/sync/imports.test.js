@@ -43,7 +43,7 @@ async function waitForDraftNames (app) {
   return app.selectState(selectImportDrafts).map(draft => draft.name)
 }
 
-test('a bad file does not stop the rest of its batch', async () => {
+test('an unsupported file does not stop the rest of its batch', async () => {
   const app = await startSignedInApp()
 
   const drafts = await pickFiles(app, [TEXT_FILE, { fileName: 'Cloud.wav', bytes: null }, WAV_FILE])
@@ -112,7 +112,7 @@ test('offers a shared file again, once, after the app is killed', async () => {
   assert.deepEqual(await waitForDraftNames(app), ['Riff'])
 })
 
-test('a file shared before sign-in outlasts a restart', async () => {
+test('a file shared before sign-in persists across a restart', async () => {
   const app = await startApp()
   app.services.controls.shareFilesIntoApp([WAV_FILE])
   await app.waitForState(selectStagedFileCount)

@@ -79,7 +79,7 @@ test('a connection that is up but passes nothing behaves as offline', async () =
   assert.equal(app.selectState(selectBannerStatus), null)
 })
 
-test('a take whose album is gone stays in the list, and raises the banner', async () => {
+test('a take whose album was deleted stays in the list, and shows the banner', async () => {
   const { app, client, album, track } = await startOwner()
   app.setConnected(false)
   const { id } = keepTake(app, track)

@@ -136,8 +136,8 @@ test('in the background, the buffer engine plays the next track too', async () =
   assert.ok(await isAudible(phone))
 })
 
-test('a decoding failure is reported, and plain playback continues', async t => {
-  t.mock.method(console, 'warn', () => {})
+test('a decoding failure is reported, and plain playback continues', async context => {
+  context.mock.method(console, 'warn', () => {})
   const beforeDecode = () => Promise.reject(new Error('unsupported format'))
   const { app } = await playOnPhone(owner, { beforeDecode })
 

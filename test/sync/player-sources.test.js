@@ -94,8 +94,8 @@ test('renews a refused URL at the same position', async () => {
   assert.equal(source.positionMs, 2000)
 })
 
-test('pauses with a message when the renewed URL fails too', async t => {
-  t.mock.method(console, 'warn', () => {})
+test('pauses with a message when the renewed URL fails too', async context => {
+  context.mock.method(console, 'warn', () => {})
   const app = await playUncachedTake()
   stallStream(app, 2000)
   failStream(app)

@@ -71,7 +71,7 @@ test('a take played by itself stops at its end', async () => {
   assert.equal(getAnchoredPositionMs(app), mainTake.durationMs)
 })
 
-test('Play starts over at the end of a take', async () => {
+test('Play at the end of a take restarts it', async () => {
   const { app, emitPlayerEvent } = await playMainTake()
   emitPlayerEvent({ type: 'progress', positionMs: mainTake.durationMs })
   emitPlayerEvent({ type: 'ended' })
@@ -98,7 +98,7 @@ test("Previous moves to the previous track's main take", async () => {
   assert.equal(app.selectState(selectCurrentTakeId), mainTake.id)
 })
 
-test('switching takes keeps the position and goes on playing', async () => {
+test('switching takes keeps the position and continues playback', async () => {
   const { app } = await playMainTake()
   stallStream(app, 2000)
 
@@ -135,7 +135,7 @@ test('each take remembers its loop', async () => {
   assert.deepEqual(loops, [null, LOOP])
 })
 
-test('a loop outlasts a restart', async () => {
+test('a loop persists across a restart', async () => {
   const app = await startWithLoop()
   await waitForStorage()
 
@@ -173,10 +173,10 @@ test('a progress event from before a seek does not move the playhead back', asyn
   assert.equal(getAnchoredPositionMs(app), 4000)
 })
 
-test('steady progress leaves the store unchanged', async t => {
+test('steady progress leaves the store unchanged', async context => {
   const { app, emitPlayerEvent } = await playMainTake()
   const anchor = app.selectState(selectAnchor)
-  t.mock.method(Date, 'now', () => anchor.timestampMs + 250)
+  context.mock.method(Date, 'now', () => anchor.timestampMs + 250)
 
   emitPlayerEvent({ type: 'progress', positionMs: anchor.positionMs + 260 })
 
@@ -228,8 +228,8 @@ test('a skip from the lock screen stops at the start of the take', async () => {
   assert.equal(getAnchoredPositionMs(app), 0)
 })
 
-test('says so when a call holds the audio session', async t => {
-  t.mock.method(console, 'warn', () => {})
+test('shows a toast when a call holds the audio session', async context => {
+  context.mock.method(console, 'warn', () => {})
   const app = await startApp(owner)
   app.services.audioSession.activatePlayback = () => Promise.reject(new Error('in a call'))
 
@@ -239,7 +239,7 @@ test('says so when a call holds the audio session', async t => {
   assert.equal(getToastKey(app), 'player.audioUnavailable')
 })
 
-test('says so when another device moves the take', async () => {
+test('shows a toast when another device moves the take', async () => {
   const account = await createReadyTake(testServer)
   const otherTrack = await createTrack(account.client, { albumId: account.album.id })
   const app = await startApp(account)

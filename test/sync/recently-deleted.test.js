@@ -113,7 +113,7 @@ test('a restored album leaves the list without another fetch', async () => {
   assert.deepEqual(listTitles(app), [])
 })
 
-test('a take stays listed when there is no room to restore it', async () => {
+test('a take stays listed when its restore exceeds the quota', async () => {
   const { app, client, track, take } = await startOwnerApp(createReadyTake)
   await client.delete(`/takes/${take.id}`)
   await createTake(client, { trackId: track.id, durationMs: getLimitMs('free') })

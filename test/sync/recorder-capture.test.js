@@ -28,10 +28,10 @@ async function assertTakeIsOffered (app, { notice, durationMs }) {
   assert.equal(app.services.controls.audioState.recordingPath, null)
 }
 
-test('stores the draft record before the microphone opens', async t => {
+test('stores the draft record before the microphone opens', async context => {
   const app = await startApp(account)
   let storedKeys
-  t.mock.method(app.services.recorder, 'startRecording', async () => {
+  context.mock.method(app.services.recorder, 'startRecording', async () => {
     storedKeys = [...app.services.device.storedValues.keys()]
   })
 
@@ -124,10 +124,12 @@ test('refuses to start on a phone that is almost full', async () => {
   assert.deepEqual(app.selectState(selectDraftRecords), [])
 })
 
-test('leaves no draft when the microphone cannot open', async t => {
+test('leaves no draft when the microphone cannot open', async context => {
   const app = await startApp(account)
-  t.mock.method(console, 'warn', () => {})
-  t.mock.method(app.services.recorder, 'startRecording', () => Promise.reject(new Error('busy')))
+  context.mock.method(console, 'warn', () => {})
+  context.mock.method(app.services.recorder, 'startRecording', async () => {
+    throw new Error('busy')
+  })
 
   app.dispatch(openRecorder({ shouldStart: true }))
 
@@ -188,10 +190,12 @@ test('the Stop button of the notification leads to keep or discard', async () =>
   await assertTakeIsOffered(app, { notice: null, durationMs: 3000 })
 })
 
-test('offers the take when the recorder fails to stop', async t => {
+test('offers the take when the recorder fails to stop', async context => {
   const app = await startApp(account)
-  t.mock.method(console, 'warn', () => {})
-  t.mock.method(app.services.recorder, 'stopRecording', () => Promise.reject(new Error('failed')))
+  context.mock.method(console, 'warn', () => {})
+  context.mock.method(app.services.recorder, 'stopRecording', async () => {
+    throw new Error('failed')
+  })
 
   const record = await recordDraft(app)
 

@@ -180,10 +180,12 @@ test('the take starts even if the audio clock stalls during the count-in', async
   assert.equal(app.selectState(selectRecorderRecord).durationMs, 55_000)
 })
 
-test('records without a count-in when the audio output fails', async t => {
+test('records without a count-in when the audio output fails', async context => {
   const { app } = await startMetronomeApp({ countInBars: 1 })
-  t.mock.method(console, 'warn', () => {})
-  t.mock.method(app.services.audioOutput, 'getContext', () => { throw new Error('no output') })
+  context.mock.method(console, 'warn', () => {})
+  context.mock.method(app.services.audioOutput, 'getContext', () => {
+    throw new Error('no output')
+  })
   await startTake(app)
 
   await reportProgress(app, REPORT_INTERVAL_MS)

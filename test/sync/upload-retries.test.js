@@ -63,7 +63,7 @@ test('uploads a take from a time zone that the server does not know', async () =
   assert.ok(await waitForTakeStatus(app, id, 'ready'))
 })
 
-test('retries a take that did not fit when room was made while the app was closed', async () => {
+test('retries a take over the quota when quota was freed while the app was closed', async () => {
   const owner = await startOwnerApp()
   const { app, client, track } = owner
   const longTakeId = await insertUsage(testServer, owner, LIMIT_MS - 500)

@@ -112,7 +112,7 @@ test('resumes an upload when its deleted track is restored', async () => {
   assert.ok(await waitForTakeStatus(app, id, 'ready'))
 })
 
-test('uploads a refused take by itself once there is room', async () => {
+test('uploads a refused take automatically once quota is freed', async () => {
   const owner = await createUploadingTake(testServer, { durationMs: getLimitMs('free') })
   const app = await startApp(owner)
   const { id } = keepTake(app, owner.track)

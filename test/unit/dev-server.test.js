@@ -30,14 +30,14 @@ test('the other API routes serve another machine', async () => {
   await assert.doesNotReject(refuseRemoteVerification(buildRequest('/albums', REMOTE_SOCKET)))
 })
 
-test('the inbox refuses a request for another host name', async t => {
+test('the inbox refuses a request for another host name', async context => {
   const preview = await startPreviewServer({
     port: 0,
     apiUrl: 'http://127.0.0.1:0',
     registerFiles: async () => {},
     listEmails: () => []
   })
-  t.after(preview.stopServer)
+  context.after(preview.stopServer)
 
   const response = await axios.get(`${preview.url}/dev/emails`, {
     headers: { host: 'other.example' },

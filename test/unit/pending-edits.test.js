@@ -15,7 +15,7 @@ test('every type of mutation has a description', () => {
   assert.deepEqual(MUTATION_TYPES.filter(type => !descriptions[type]), [])
 })
 
-test('the changed field tells a rename from a beat correction', () => {
+test('the changed field distinguishes a rename from a beat correction', () => {
   const kinds = [{ name: 'Slower' }, { beatOffsetFix: 2 }]
     .map(changes => getEditKind({ type: 'updateTake', payload: { changes } }))
 

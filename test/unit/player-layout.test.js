@@ -88,7 +88,7 @@ test('a comment is active for four seconds after the playhead passes it', () => 
   assert.deepEqual(activeComments, [undefined, comments[0], undefined])
 })
 
-test('taps on a merged pin step through its comments and start over', () => {
+test('taps on a merged pin cycle through its comments', () => {
   const comments = buildComments(20_000, 21_000)
 
   const tapped = [undefined, ...comments].map(active => findTappedComment({ comments }, active))

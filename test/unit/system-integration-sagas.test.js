@@ -177,7 +177,7 @@ describe('the background upload', () => {
     assert.deepEqual(listArguments('endBackgroundUpload'), [{ hasWaitingTakes: true }])
   })
 
-  test('outlasts the stall timeout while chunks are sent', async () => {
+  test('continues past the stall timeout while chunks are sent', async () => {
     await dispatchActions(keepAction, setAppActive(false))
 
     await advanceTime(STALL_TIMEOUT_MS - 1)

@@ -37,7 +37,7 @@ describe('the icon menu and system search', () => {
     }])
   })
 
-  test('past its limit, search leaves out the oldest track', () => {
+  test('past its limit, search omits the oldest track', () => {
     const dayNumbers = Array.from({ length: MAX_SEARCH_ITEM_COUNT + 1 }, (_, index) => index + 1)
 
     const { searchItems } = buildSnapshot({ albums: [buildAlbum('demos', { dayNumbers })] })

@@ -172,7 +172,7 @@ button:disabled { opacity: 0.4; }
 
 .panel-toggle { display: none; }
 
-/* A narrow window has room for either the phone or the panel. */
+/* A narrow window fits either the phone or the panel. */
 @media (max-width: 820px) {
   button.panel-toggle:enabled {
     display: block;

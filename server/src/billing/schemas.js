@@ -1,7 +1,7 @@
 import { buildObjectSchema, buildTextSchema } from '../http/schemas.js'
 import { userSchema } from '../users/schemas.js'
 
-// Leaves room for the three certificates in an App Store receipt.
+// Large enough for the three certificates in an App Store receipt.
 const MAX_RECEIPT_LENGTH = 16_384
 
 export const verifyPurchaseSchema = {

@@ -7,7 +7,7 @@ import { readPacketLayout } from './packet-index.js'
 import { findMaxPeak } from './peaks.js'
 import { streamFfmpegOutput } from './run-ffmpeg.js'
 
-/** -1 dBFS, which leaves room for the encoder's overshoot. */
+/** -1 dBFS, which leaves headroom for the encoder's overshoot. */
 const ATTENUATED_PEAK = 10 ** (-1 / 20)
 
 /** Silences NaN and infinite samples, which the encoder refuses. Too slow for every file. */

@@ -41,7 +41,7 @@ function * pauseWhileComposing () {
     const wasPlaying = yield select(selectIsPlaying)
     yield put(pausePlayback())
     const closeEffect = call(waitForChange, selectIsComposerOpen, true)
-    // A second pause, such as one for unplugged headphones, outlasts the composer.
+    // After a second pause, such as one for unplugged headphones, playback does not resume.
     const [secondPause] = yield race([takeAction(pausePlayback.match), closeEffect])
     yield closeEffect
     if (wasPlaying && !secondPause) yield put(resumePlayback())

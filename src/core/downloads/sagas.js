@@ -19,7 +19,7 @@ import {
   selectCachedByteCounts, selectDownloadReasons, setCachedByteCounts
 } from './slice.js'
 
-/** Leaves room for a recording of the maximum length, which is about 350 MB. */
+/** Reserves space for a recording of the maximum length, which is about 350 MB. */
 const RESERVED_BYTE_COUNT = 500_000_000
 
 const selectAlbumDownloadIds = createSelector(

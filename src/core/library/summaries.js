@@ -27,7 +27,7 @@ const summarizeTrack = weakMapMemoize((track, userId, ...takes) => ({
 export const summarizeAlbum = weakMapMemoize((tracksById, takesById, userId) => {
   const tracks = Object.values(tracksById).sort(compareBySortIndex)
   const takesByTrackId = Object.fromEntries(tracks.map(track => [track.id, []]))
-  // An unsent take can outlast its track.
+  // An unsent take can remain after its track is deleted.
   for (const take of Object.values(takesById)) takesByTrackId[take.trackId]?.push(take)
 
   const summaries = tracks.map(track => summarizeTrack(track, userId, ...takesByTrackId[track.id]))

@@ -1,4 +1,4 @@
-// Stores each take's loop, so that it outlasts a restart.
+// Stores each take's loop, so that it persists across a restart.
 import { call, getContext, put } from 'redux-saga/effects'
 
 import { readStoredFile, writeCachedList } from '#core/storage/index.js'

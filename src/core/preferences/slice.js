@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { DEFAULT_TEMPO_BPM } from '#audio/index.js'
 
-/** Settings of this device, which outlast a sign-out. */
+/** Settings of this device, which persist across a sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: {

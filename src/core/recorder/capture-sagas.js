@@ -22,7 +22,7 @@ const EMPTY_NOTICE_BY_STOP_REASON = {
   diskFull: 'noSpace'
 }
 
-/** Returns the stored draft record, or null where the phone has no room for a recording. */
+/** Returns the stored draft record, or null where the phone has no space for a recording. */
 function * reserveDraft ({ tempoBpm, isMetronomeUsed }) {
   const { fileSystem, recorder } = yield getContext('services')
   if ((yield call(fileSystem.getFreeByteCount)) < MIN_STARTING_FREE_BYTE_COUNT) return null

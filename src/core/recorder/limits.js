@@ -4,7 +4,7 @@ import { SECOND_MS } from '@takesheet/common/time.js'
 /** The recorder runs on briefly after a stop, and the server refuses a take over its limit. */
 export const MAX_RECORDING_DURATION_MS = MAX_TAKE_DURATION_MS - 5 * SECOND_MS
 
-/** A recording stops below this, which leaves room to close its file and store its record. */
+/** A recording stops below this, which leaves space to close its file and store its record. */
 export const MIN_FREE_BYTE_COUNT = 20_000_000
-/** Leaves room for about three minutes at 192 kbps. */
+/** Reserves space for about three minutes at 192 kbps. */
 export const MIN_STARTING_FREE_BYTE_COUNT = MIN_FREE_BYTE_COUNT + 5_000_000

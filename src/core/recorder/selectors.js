@@ -42,7 +42,7 @@ export function selectNextDraft (state) {
     .find(({ id, sourceType }) => sourceType === 'recording' && !selectIsDraftSkipped(state, id))
 }
 
-/** The duration that the plan has room for, once the other kept takes have uploaded. */
+/** The quota that remains once the other kept takes have uploaded. */
 export function selectAvailableQuotaMs (state) {
   const user = selectConfirmedUser(state)
   if (!user) return 0

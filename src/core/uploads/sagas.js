@@ -46,7 +46,7 @@ function * reconcileSentRecord ({ id }, take) {
   } else if (take.status === 'failed') {
     if (yield select(selectUploadFailure, id)) return
     yield put(setUploadFailure({ id, errorCode: take.failureCode, isRefused: true }))
-    // Room can have been made while the app was closed.
+    // Quota may have been freed while the app was closed.
     if (take.failureCode === 'quota_exceeded') yield call(resumeUploadWithinQuota, id)
   } else {
     yield put(clearUploadFailure(id))

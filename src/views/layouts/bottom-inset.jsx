@@ -15,7 +15,7 @@ export function BottomInsetProvider ({ children }) {
   )
 }
 
-/** Pins the mini player to the bottom edge, above the home bar, and makes pages leave room. */
+/** Pins the mini player to the bottom edge, above the home bar, and sets the pages' inset. */
 export function BottomBar ({ style, children }) {
   const insets = useSafeAreaInsets()
   const setBarHeight = useContext(SetBarHeightContext)

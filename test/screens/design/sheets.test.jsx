@@ -39,7 +39,7 @@ test('the system back request closes a sheet', async () => {
   expect(getShownTitles()).toEqual([])
 })
 
-test('a sheet waits until the one that closed in the same render has gone', async () => {
+test('a sheet waits until the one that closed in the same render is dismissed', async () => {
   renderView(<SheetPair visibleTitles={['First']} />)
   await finishAnimations()
 
@@ -87,7 +87,7 @@ test('a sheet dismisses the keyboard as it starts to close', async () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1)
 })
 
-test('an action runs only once its sheet has gone', async () => {
+test('an action runs only once its sheet is dismissed', async () => {
   const onPress = jest.fn()
   await openSheet(ActionSheet, { actions: [{ label: 'Export audio', onPress }] })
 

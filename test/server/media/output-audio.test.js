@@ -68,7 +68,7 @@ test('copies an m4a that is in the output format without changing a sample', asy
   assert.deepEqual(await decodeChannels(m4aBytes), await decodeChannels(sourceBytes))
 })
 
-test('leaves out the metadata of the source', async () => {
+test('omits the metadata of the source', async () => {
   const sourceBytes = await buildAudioFile('m4a', { ffmpegArgs: ['-metadata', 'title=Mill Lane'] })
 
   const { m4aBytes } = await convertBytes(sourceBytes)
@@ -83,7 +83,7 @@ test('puts mono on both sides at its own level', async () => {
   assert.deepEqual(measureChannelLevels(channels, 0), [0.4, 0.4])
 })
 
-test('keeps left and right apart', async () => {
+test('keeps the left and right channels separate', async () => {
   const channels = await convertTones({ channelCount: 2 })
 
   assert.deepEqual(measureChannelLevels(channels, 0), [0.4, 0])

@@ -12,9 +12,9 @@ const NO_OUTPUT_ARGS = [...ENDLESS_INPUT_ARGS, '-f', 'null', '-']
 let lastChild
 subscribe('child_process', message => { lastChild = message.process })
 
-test('runs ffmpeg below normal priority', async t => {
+test('runs ffmpeg below normal priority', async context => {
   const chunks = streamFfmpegOutput(ENDLESS_OUTPUT_ARGS)
-  t.after(() => chunks.return())
+  context.after(() => chunks.return())
 
   await chunks.next()
 

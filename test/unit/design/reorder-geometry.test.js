@@ -26,7 +26,7 @@ test('targets the last cell when dragged past the end', () => {
   assert.equal(findNearestCellIndex(GRID_LAYOUTS, { x: 150, y: 900 }), 2)
 })
 
-test('a grid cell that makes room wraps to the next row', () => {
+test('a displaced grid cell wraps to the next row', () => {
   const drag = { layouts: GRID_LAYOUTS, fromIndex: 2, toIndex: 0 }
 
   assert.deepEqual(getCellShift(drag, 1, 2), { x: -100, y: 150 })

@@ -9,7 +9,7 @@ const UNTAGGED_ARGS = ['-id3v2_version', '0', '-write_xing', '0']
 const ID3_TAG = buildId3Tag(4, { TIT2: 'Night Bus' })
 const MP3_BYTES = await buildAudioFile('mp3', { durationMs: 300, ffmpegArgs: UNTAGGED_ARGS })
 
-function detectFormatOf (...parts) {
+function detectPartsFormat (...parts) {
   const bytes = Buffer.concat(parts.map(part => Buffer.from(part, 'latin1')))
   return detectAudioFormat((byteOffset, byteCount) => {
     return bytes.subarray(byteOffset, byteOffset + byteCount)
@@ -27,7 +27,7 @@ for (const [description, header, expectedFormat] of [
   ['AIFF-C', 'FORM\0\0\0\x04AIFC', 'aiff']
 ]) {
   test(`recognizes ${description}`, async () => {
-    assert.equal(await detectFormatOf(header), expectedFormat)
+    assert.equal(await detectPartsFormat(header), expectedFormat)
   })
 }
 
@@ -39,7 +39,7 @@ for (const [description, parts] of [
   ['that starts inside a frame', [MP3_BYTES.subarray(100)]]
 ]) {
   test(`recognizes an mp3 ${description}`, async () => {
-    assert.equal(await detectFormatOf(...parts), 'mp3')
+    assert.equal(await detectPartsFormat(...parts), 'mp3')
   })
 }
 
@@ -48,7 +48,7 @@ for (const sampleRate of [44_100, 22_050, 8000]) {
     const ffmpegArgs = [...UNTAGGED_ARGS, '-q:a', '5']
     const bytes = await buildAudioFile('mp3', { durationMs: 300, sampleRate, ffmpegArgs })
 
-    assert.equal(await detectFormatOf(bytes), 'mp3')
+    assert.equal(await detectPartsFormat(bytes), 'mp3')
   })
 }
 
@@ -56,7 +56,7 @@ for (const format of ['flac', 'aac', 'caf']) {
   test(`refuses ${format}, even after an ID3 tag`, async () => {
     const bytes = await buildAudioFile(format, { durationMs: 500 })
 
-    assert.equal(await detectFormatOf(ID3_TAG, bytes), null)
+    assert.equal(await detectPartsFormat(ID3_TAG, bytes), null)
   })
 }
 
@@ -68,6 +68,6 @@ for (const [description, content] of [
   ['a file of zeros', Buffer.alloc(2_000_000)]
 ]) {
   test(`refuses ${description}`, async () => {
-    assert.equal(await detectFormatOf(content), null)
+    assert.equal(await detectPartsFormat(content), null)
   })
 }

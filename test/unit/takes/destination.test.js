@@ -28,7 +28,7 @@ test("suggests the current track's album", () => {
   assert.equal(findSuggestedAlbum(ALBUMS, { trackId: 'intro' }), OLD_ALBUM)
 })
 
-test('suggests the last active album when the current one is gone', () => {
+test('suggests the last active album when the current one was deleted', () => {
   assert.equal(findSuggestedAlbum(ALBUMS, { albumId: 'deleted' }), RECENT_ALBUM)
 })
 

@@ -13,7 +13,7 @@ export const FLASH_LIST_DEFAULTS = {
 }
 
 /**
- * A FlashList of items with an `id` that ends with room for the mini player, and for the record
+ * A FlashList of items with an `id` with bottom padding for the mini player, and for the record
  * button with `hasRecordButton`. `onRefresh` turns on pull to refresh.
  */
 export function List ({

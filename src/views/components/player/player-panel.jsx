@@ -20,7 +20,7 @@ import { PlaybackButton, TransportControls } from './transport-controls.jsx'
 import { useViewport } from './use-viewport.js'
 import { MIN_SPAN_MS } from './viewport.js'
 
-/** Below this window height, the regular panel would leave no room for a comment. */
+/** Below this window height, the regular panel would leave no space for a comment. */
 const MIN_REGULAR_HEIGHT = 740
 const REGULAR_SIZES = { readout: 44, waveform: 130, composingWaveform: 130, playButton: 60 }
 const COMPACT_SIZES = { readout: 33, waveform: 72, composingWaveform: 58, playButton: 44 }
@@ -93,7 +93,7 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, paddingBottom: SPACING.sm },
-  // Where the keyboard leaves too little room, the top gives way and the waveform stays in view.
+  // Where the keyboard leaves too little space, the top is clipped and the waveform stays visible.
   content: { flexShrink: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   readoutRow: {
     flexDirection: 'row',
