@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { setOnline } from '#core/device/index.js'
 import { finishDownload, requestDownloads } from '#core/downloads/index.js'
 import { finishSync, loadAlbums, removeAlbum, selectAlbumSummary } from '#core/library/index.js'
-import { getAlbumPath, getPersonPath, LIBRARY_PATH } from '#core/navigation/index.js'
+import { getAlbumPath, getPersonPath, getTrackPath, LIBRARY_PATH } from '#core/navigation/index.js'
 import { playAlbum } from '#core/player/index.js'
 import { updateTrack } from '#core/tracks/index.js'
 import { indexById } from '#core/utils/entities.js'
@@ -73,6 +73,24 @@ describe('AlbumPage', () => {
 
     expect(queryButton('Leave album')).toBeOnTheScreen()
     expect(queryButton(/^Delete album/)).toBeNull()
+  })
+
+  test('shortens a long title inside the question before leaving', async () => {
+    await renderAlbumPage({ createdBy: JAVI.id, title: 'x'.repeat(80) })
+    await pressControl('2 members')
+
+    await pressControl('Leave album')
+
+    expect(screen.getByText(`Leave “${'x'.repeat(30)}…”?`)).toBeOnTheScreen()
+  })
+
+  test('is below a linked track once that has loaded', async () => {
+    const [trackId] = Object.keys(SPRING_EP.tracksById)
+    const store = await renderPages([], [LIBRARY_PATH, getTrackPath(trackId)])
+
+    await dispatchActions(store, ...LOAD_ACTIONS)
+
+    expect(queryButton('Back to Spring EP')).toBeOnTheScreen()
   })
 
   test('the menu marks what needs a connection while offline', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { finishSync, loadAlbums } from '#core/library/index.js'
-import { getAlbumPath, getPersonPath, LIBRARY_PATH } from '#core/navigation/index.js'
+import { getAlbumPath, getPersonPath, getTrackPath, LIBRARY_PATH } from '#core/navigation/index.js'
 import { indexById } from '#core/utils/entities.js'
 import { dispatchActions } from '#test/helpers/jest/interactions.js'
 import { renderWithStore } from '#test/helpers/jest/render-with-store.jsx'
@@ -11,10 +11,12 @@ import { StackNavigator } from '#views/navigation/index.js'
 import { AlbumPage } from '#views/pages/album/album-page.jsx'
 import { LibraryPage } from '#views/pages/library/library-page.jsx'
 import { PersonPage } from '#views/pages/person/person-page.jsx'
+import { TrackPage } from '#views/pages/track/track-page.jsx'
 
 const ROUTES = [
   { path: LIBRARY_PATH, Component: LibraryPage },
   { path: getAlbumPath(':albumId'), Component: AlbumPage },
+  { path: getTrackPath(':trackId'), Component: TrackPage },
   { path: getPersonPath(':userId'), Component: PersonPage }
 ]
 export const SPRING_EP = buildStoredAlbum({

@@ -20,14 +20,14 @@ export function EmptyState ({ icon, title, message, isCompact = false, style, ch
   const isSmall = isShortScreen || isCompact
   const drawingHeight = isSmall ? SMALL_DRAWING_HEIGHT : DRAWING_HEIGHT
   // The sleeve is only decorative, and must not push the buttons off a short screen.
-  const hasSleeve = !icon && !(isShortScreen && (isCompact || fontScale > 1))
+  const isCrowded = isShortScreen && children && (isCompact || fontScale > 1)
   // The same width in a parent with page margins and in one without.
   const widthStyle = { width: width - 2 * PAGE_MARGIN }
 
   return (
     <View style={[styles.container, isShortScreen && styles.short, widthStyle, style]}>
       {icon && <IconTile icon={icon} size={drawingHeight} />}
-      {hasSleeve && <RecordSleeve height={drawingHeight} />}
+      {!icon && !isCrowded && <RecordSleeve height={drawingHeight} />}
       <View style={styles.text}>
         <BalancedText role='heading' variant={isSmall ? 'bodyBold' : 'title'}>
           {title}

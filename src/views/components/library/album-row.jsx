@@ -12,6 +12,8 @@ import { useAlbumItem } from './use-album-item.js'
 
 export const ALBUM_ROW_COVER_SIZE = 60
 
+const MEMBERS_WIDTH = 88
+
 export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
   const item = useAlbumItem(albumId)
   if (!item) return null
@@ -45,6 +47,6 @@ export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
 })
 
 const styles = StyleSheet.create({
-  duration: { marginTop: SPACING.xs },
+  duration: { marginTop: SPACING.xs, marginRight: MEMBERS_WIDTH },
   members: { right: SIZES.touchTarget + SPACING.md, bottom: SPACING.md + BORDER_WIDTH }
 })

@@ -22,8 +22,9 @@ function isTooLong (title, columnCount) {
 export function ItemHeading ({ markColour = 'none', align, style, children }) {
   const { fontScale } = useWindowDimensions()
   const [width, handleLayout] = useLayoutWidth()
-  const textWidth = markColour === 'none' ? width : width - MARK_SIZE - SPACING.md
   const headingScale = Math.min(fontScale, MAX_HEADING_FONT_SCALE)
+  const markSize = MARK_SIZE * headingScale
+  const textWidth = markColour === 'none' ? width : width - markSize - SPACING.md
   const columnCount = countColumns(textWidth, TEXT_STYLES.itemHeading, headingScale)
 
   return (
@@ -36,7 +37,7 @@ export function ItemHeading ({ markColour = 'none', align, style, children }) {
       >
         {children}
       </MainHeading>
-      <ColourMark isSpoken colour={markColour} size={MARK_SIZE} />
+      <ColourMark isSpoken colour={markColour} size={markSize} />
     </View>
   )
 }

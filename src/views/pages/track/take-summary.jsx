@@ -7,7 +7,7 @@ import { selectHasLocalAudio } from '#core/downloads/index.js'
 import { isTakeNew } from '#core/library/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
-import { ColourMark, getColourName, Icon, Touchable } from '#views/components/index.js'
+import { ColourMark, getColourName, Icon, Text, Touchable } from '#views/components/index.js'
 import { DetailLine } from '#views/components/library/detail-line.jsx'
 import { RowTitle } from '#views/components/rows/row-title.jsx'
 import { joinSpokenParts } from '#views/components/text/text-parts.js'
@@ -67,7 +67,9 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
         >
           {take.name}
         </RowTitle>
-        <DetailLine parts={[date, !status.isLabelInTimeline && status.label]} />
+        {status.label && !status.isLabelInTimeline
+          ? <DetailLine parts={[date, status.label]} />
+          : <Text variant='detail' colour='textMuted'>{date}</Text>}
       </View>
       <TakeTimeline take={take} status={status} isCurrent={isCurrent} />
     </Touchable>
