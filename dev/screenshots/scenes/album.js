@@ -13,7 +13,8 @@ async function chooseMenuAction (phone, t, labelKey) {
   await getSheetButton(phone, t(labelKey)).tap()
 }
 
-async function captureSheet ({ t, captureScreen }, phone, { messageKey, name }) {
+/** Captures the screen once it shows the text of `messageKey`. */
+async function captureText ({ t, captureScreen }, phone, { messageKey, name }) {
   await phone.page.getByText(t(messageKey)).waitFor()
   await captureScreen(phone, name)
 }
@@ -44,7 +45,7 @@ export async function captureAlbum (scene) {
   await phone.dragElement(getTrackRow(phone, 'Paper Lanterns'), { deltaX: -160 })
   await captureScreen(phone, 'downloaded-and-swiped')
   await getPageButton(phone, t('common.colour')).tap()
-  await captureSheet(scene, phone, { messageKey: 'album.colourDetail', name: 'track-colour' })
+  await captureText(scene, phone, { messageKey: 'album.colourDetail', name: 'track-colour' })
 
   await phone.page.keyboard.press('Escape')
   await phone.page.getByRole('dialog').waitFor({ state: 'detached' })
@@ -80,25 +81,25 @@ export async function captureMembers (scene) {
   await captureScreen(phone, 'long-text')
 
   await chooseMenuAction(phone, t, 'album.report')
-  await captureSheet(scene, phone, { messageKey: 'album.reportMessage', name: 'report' })
+  await captureText(scene, phone, { messageKey: 'album.reportMessage', name: 'report' })
   await captureAboveKeyboard(scene, phone, 'report-above-keyboard')
   await cancelSheet(phone, t)
 
   await getPageButton(phone, t('common.memberCount', { count: 7 })).tap()
-  await captureSheet(scene, phone, { messageKey: 'album.membersDetail', name: 'members' })
+  await captureText(scene, phone, { messageKey: 'album.membersDetail', name: 'members' })
   await getSheetButton(phone, t('album.removeMember', { name: LONG_NAME })).tap()
-  await captureSheet(scene, phone, { messageKey: 'album.removeMessage', name: 'remove-member' })
+  await captureText(scene, phone, { messageKey: 'album.removeMessage', name: 'remove-member' })
   await cancelSheet(phone, t)
   await getSheetButton(phone, t('album.leaveAlbum')).tap()
-  await captureSheet(scene, phone, { messageKey: 'album.leaveMessage', name: 'leave' })
+  await captureText(scene, phone, { messageKey: 'album.leaveMessage', name: 'leave' })
   await failRequests(phone, '**/members/*', 'internal_error')
   await getSheetButton(phone, t('album.leaveAlbum')).tap()
-  await captureSheet(scene, phone, { messageKey: 'errors.internal_error', name: 'leave-error' })
+  await captureText(scene, phone, { messageKey: 'errors.internal_error', name: 'leave-error' })
   await cancelSheet(phone, t)
 
   await phone.goOffline()
   await chooseMenuAction(phone, t, 'album.revokeLinks')
-  await captureSheet(scene, phone, { messageKey: 'album.revokeMessage', name: 'revoke-offline' })
+  await captureText(scene, phone, { messageKey: 'album.revokeMessage', name: 'revoke-offline' })
 
   await client.delete(`/albums/${album.id}`)
   await phone.goOnline()

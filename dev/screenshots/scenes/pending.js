@@ -5,8 +5,8 @@ import { addPlanSteps } from '#test/helpers/e2e/plans.js'
 import { createUserWithTrack } from '#test/helpers/server/index.js'
 
 import { LONG_TITLE } from '../sample-data.js'
+import { buildErrorResponse } from '../scene-steps.js'
 
-const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: 'simulated' } }
 // The first file needs two chunks.
 const WAV_FILES = [
   { fileName: 'Basement jam.wav', bytes: buildWav({ durationMs: 8400 }) },
@@ -44,7 +44,7 @@ export async function captureWaitingList (scene) {
 
   await phone.page.route(/\/(albums|source)$/, route => {
     const request = route.request()
-    if (request.method() === 'POST') return route.fulfill(SERVER_ERROR)
+    if (request.method() === 'POST') return route.fulfill(buildErrorResponse('internal_error'))
     const isLaterChunk = /^bytes [1-9]/.test(request.headers()['content-range'])
     if (!isLaterChunk) return route.continue()
   })

@@ -1,11 +1,12 @@
 // The loading and error states of pages whose content is not stored, and the crash screen.
 import { randomUUID } from 'node:crypto'
 
-import { buildAppLink, LINK_TOKEN_LENGTH } from '@takesheet/common/links.js'
+import { buildAppLink } from '@takesheet/common/links.js'
 
 import { getFocusedPage, getPageButton } from '#test/helpers/e2e/library.js'
 import { createTestUser } from '#test/helpers/server/index.js'
 
+import { UNKNOWN_TOKEN } from '../sample-data.js'
 import { failRequests, holdRequests } from '../scene-steps.js'
 
 const LIBRARY_URL_PATTERN = '**/albums'
@@ -73,7 +74,7 @@ export async function captureCrash (scene) {
   const phone = await openEmptyLibrary(scene)
   // The Invite page throws while it renders a preview that has no members.
   await phone.page.route('**/invites/*', route => route.fulfill({ json: { album: {} } }))
-  await phone.openLink(buildAppLink('invite', 'x'.repeat(LINK_TOKEN_LENGTH)))
+  await phone.openLink(buildAppLink('invite', UNKNOWN_TOKEN))
   await phone.page.getByText(scene.t('common.crashMessage')).waitFor()
   await scene.captureScreen(phone, 'crash')
 }

@@ -4,9 +4,8 @@ import { renderSignInEmail } from '#server/emails/sign-in-email.js'
 import { createTeacher, endSubscription } from '#test/helpers/billing/fixtures.js'
 import { createAlbum, createInvite, createTestUser } from '#test/helpers/server/index.js'
 
-import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
+import { LONG_NAME, LONG_TITLE, UNKNOWN_TOKEN } from '../sample-data.js'
 
-const UNKNOWN_TOKEN = 'A'.repeat(22)
 const IN_APP_USER_AGENT = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Instagram 350.0'
 
 async function openBrowser ({ harness, contextOptions, hasLargeText, captureScreen }, overrides) {
