@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { DeviceEventEmitter } from 'react-native'
 
 import { setOnline } from '#core/device/index.js'
 import { rejectImportFile } from '#core/imports/index.js'
@@ -181,6 +182,16 @@ describe('ChooseTrackSheet', () => {
     await pressControl('Save to Night Bus')
 
     expect(onSubmit).toHaveBeenCalledWith({ albumId: 'ep', trackId: 'bus', name: 'Take 2' })
+  })
+
+  test('shows only the main button above the keyboard of a short screen', async () => {
+    await renderWithLibrary(sheet, [buildAlbum()])
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }))
+
+    expect(screen.getByRole('button', { name: 'Save to Night Bus' })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Save and record another' })).toBeNull()
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'))
   })
 
   test('creates one new track even if both save buttons are pressed', async () => {

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PAGE_MARGIN, SPACING, useTheme } from '#styles/index.js'
+import { FormScrollView } from '#views/components/fields/form-scroll-view.jsx'
 import { OverflowDivider } from '#views/components/rows/divider.jsx'
 import { useScrollOverflow } from '#views/hooks/use-scroll-overflow.js'
 import { useIsFocused } from '#views/navigation/navigation-context.js'
@@ -32,14 +33,13 @@ export function PageLayout ({ header, footer, isScrollable, hasDarkTop, contentS
       )}
       {header}
       {isScrollable && (
-        <ScrollView
-          keyboardShouldPersistTaps='handled'
+        <FormScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.scrollContent, scrollPadding, contentStyle]}
           {...measureProps}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {!isScrollable && <View style={[styles.fill, contentStyle]}>{children}</View>}
       {footer && isScrollable && hasOverflow && <OverflowDivider />}

@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { DeviceEventEmitter } from 'react-native'
+import { DeviceEventEmitter, ScrollView, View } from 'react-native'
+import { SPACING } from '#styles/index.js'
 import { advanceTime, renderView } from '#test/helpers/jest/render-view.jsx'
+import { FormScrollView } from '#views/components/fields/form-scroll-view.jsx'
 import {
   AvatarRow,
   Button,
   ColourPicker,
   PlayButton,
+  TextField,
   Toast
 } from '#views/components/index.js'
 
@@ -101,4 +104,35 @@ test('a toast moves to the top while the keyboard is open', async () => {
 
   expect(screen.getByTestId('toast')).toHaveStyle({ top: 0 })
   act(() => DeviceEventEmitter.emit('keyboardDidHide'))
+})
+
+describe('FormScrollView', () => {
+  /** Focuses a field that extends from 200 to 270 pt, and returns the mock of `scrollTo`. */
+  function focusField () {
+    jest.spyOn(View.prototype, 'measureLayout')
+      .mockImplementation((ancestor, onMeasured) => onMeasured(0, 200, 320, 70))
+    renderView(<FormScrollView testID='form'><TextField label='Title' value='' /></FormScrollView>)
+    fireEvent(screen.getByLabelText('Title'), 'focus')
+    return jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
+  }
+
+  function resizeViewport (height) {
+    fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height } } })
+  }
+
+  test('scrolls to a focused field that the keyboard covers', () => {
+    const scrollTo = focusField()
+
+    resizeViewport(150)
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: 270 - 150 + SPACING.xs })
+  })
+
+  test('does not scroll while the focused field is in view', () => {
+    const scrollTo = focusField()
+
+    resizeViewport(300)
+
+    expect(scrollTo).not.toHaveBeenCalled()
+  })
 })

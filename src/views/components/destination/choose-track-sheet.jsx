@@ -1,3 +1,4 @@
+import { buildExcerpt } from '@takesheet/common/text.js'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -6,12 +7,16 @@ import { selectUserId } from '#core/session/index.js'
 import { getErrorMessageKeys } from '#core/toasts/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Button, ErrorText, Sheet, TextField } from '#views/components/index.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
+import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 
 import { AccessWarning } from './access-warning.jsx'
 import { AlbumOptions } from './album-options.jsx'
 import { ChosenAlbumRow } from './chosen-album-row.jsx'
 import { TrackOptions } from './track-options.jsx'
 import { useDestinationForm } from './use-destination-form.js'
+
+const MAX_BUTTON_TITLE_LENGTH = 24
 
 function DestinationFields ({ form, hasNameField, movedTake, currentTrackId }) {
   const userId = useSelector(selectUserId)
@@ -45,6 +50,10 @@ function SubmitButtons ({ form, movedTake, onSubmit, onSubmitAndRecord, children
   const { t } = useTranslation()
   const sourceAlbum = form.albums.find(album => album.id === movedTake?.albumId)
   const labelKey = movedTake ? 'chooseTrack.moveTo' : 'chooseTrack.saveTo'
+  const title = buildExcerpt(form.trackTitle, MAX_BUTTON_TITLE_LENGTH)
+  const isCompact = useIsCompact()
+  // Above the keyboard of a short screen, a second button would leave no room for a field.
+  const hasSecondaryButtons = !useIsKeyboardVisible() || !isCompact
 
   return (
     <>
@@ -54,18 +63,18 @@ function SubmitButtons ({ form, movedTake, onSubmit, onSubmitAndRecord, children
       <ErrorText message={form.limitErrorCode && t(getErrorMessageKeys(form.limitErrorCode))} />
       <Button
         variant='accent'
-        label={form.needsTrack ? t('chooseTrack.title') : t(labelKey, { title: form.trackTitle })}
+        label={form.needsTrack ? t('chooseTrack.title') : t(labelKey, { title })}
         isDisabled={!form.isValid}
         onPress={() => form.submitForm(onSubmit)}
       />
-      {onSubmitAndRecord && (
+      {hasSecondaryButtons && onSubmitAndRecord && (
         <Button
           label={t('chooseTrack.saveAndRecord')}
           isDisabled={!form.isValid}
           onPress={() => form.submitForm(onSubmitAndRecord)}
         />
       )}
-      {children}
+      {hasSecondaryButtons && children}
     </>
   )
 }

@@ -15,6 +15,7 @@ import {
 import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import { ErrorText } from '../text/error-text.jsx'
 import { Text } from '../text/text.jsx'
+import { useRevealedFieldRef } from './form-scroll-view.jsx'
 
 const { fontFamily, fontSize, lineHeight } = TEXT_STYLES.body
 const INPUT_HEIGHT = SIZES.control - 2 * BORDER_WIDTH
@@ -56,6 +57,7 @@ export function TextField ({
   const { fontScale } = useWindowDimensions()
   const [width, handleLayout] = useLayoutWidth()
   const [isFocused, setIsFocused] = useState(false)
+  const fieldRef = useRevealedFieldRef({ isFocused, error })
   const isMultiline = maxLineCount > 1
   const multilineStyle = isMultiline &&
     [styles.multiline, getHeightRange({ value, width, minLineCount, maxLineCount, fontScale })]
@@ -71,7 +73,7 @@ export function TextField ({
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && <Text aria-hidden variant='label' colour='textMuted'>{label}</Text>}
       <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
         {leading}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/index.js'
+import { useRevealedFieldRef } from '#views/components/fields/form-scroll-view.jsx'
 import { Button, TextField, TextLink } from '#views/components/index.js'
 import { useDoublePressGuard } from '#views/hooks/use-double-press-guard.js'
 import { useServices } from '#views/hooks/use-services.js'
@@ -17,6 +18,9 @@ export function PasteLinkForm ({ tokenType, submitLabel, isBusy, onSubmit }) {
   const { clipboard } = useServices()
   const [text, setText] = useState('')
   const [errorKey, setErrorKey] = useState(null)
+  const [isFocused, setIsFocused] = useState(false)
+  // The button scrolls with the field, so both must stay above the keyboard.
+  const formRef = useRevealedFieldRef({ isFocused, error: errorKey })
   const submitOnce = useDoublePressGuard(onSubmit)
 
   function changeText (nextText) {
@@ -48,7 +52,7 @@ export function PasteLinkForm ({ tokenType, submitLabel, isBusy, onSubmit }) {
   )
 
   return (
-    <View style={styles.form}>
+    <View ref={formRef} style={styles.form}>
       <TextField
         label={t('invite.paste.label')}
         value={text}
@@ -59,6 +63,8 @@ export function PasteLinkForm ({ tokenType, submitLabel, isBusy, onSubmit }) {
         autoCorrect={false}
         spellCheck={false}
         enterKeyHint='go'
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         onChangeText={changeText}
         onSubmitEditing={() => submitText(text)}
       />

@@ -1,11 +1,17 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { Touchable } from '../buttons/touchable.jsx'
 import { Icon } from '../text/icon.jsx'
 import { joinSpokenParts } from '../text/text-parts.js'
 import { Text } from '../text/text.jsx'
 
-/** An action or setting: `detail` goes under the label, `value` and `trailing` on the right. */
+// In points at the default text size. In less, a label and a value would both wrap.
+const MIN_WINDOW_WIDTH_FOR_COLUMNS = 290
+
+/**
+ * An action or setting: `detail` goes under the label, `value` and `trailing` on the right. With
+ * large text on a narrow screen, `value` goes under the label too.
+ */
 export function MenuRow ({
   label,
   detail,
@@ -13,12 +19,15 @@ export function MenuRow ({
   icon,
   iconColour,
   labelVariant = 'body',
+  labelLineCount,
   trailing,
   hasChevron = false,
   isDanger = false,
   style,
   ...touchableProps
 }) {
+  const { width, fontScale } = useWindowDimensions()
+  const isStacked = width / fontScale < MIN_WINDOW_WIDTH_FOR_COLUMNS
   const colour = isDanger ? 'danger' : 'textPrimary'
 
   return (
@@ -31,10 +40,11 @@ export function MenuRow ({
     >
       {icon && <Icon name={icon} size={22} colour={iconColour ?? colour} />}
       <View style={styles.text}>
-        <Text variant={labelVariant} colour={colour}>{label}</Text>
+        <Text variant={labelVariant} colour={colour} numberOfLines={labelLineCount}>{label}</Text>
         {Boolean(detail) && <Text variant='detail' colour='textMuted'>{detail}</Text>}
+        {Boolean(value) && isStacked && <Text variant='detail' colour='textMuted'>{value}</Text>}
       </View>
-      {Boolean(value) && (
+      {Boolean(value) && !isStacked && (
         <Text variant='detail' colour='textMuted' align='right' style={styles.value}>{value}</Text>
       )}
       {trailing}

@@ -12,6 +12,7 @@ export function RadioRow ({ isSelected = false, ...rowProps }) {
       icon={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
       iconColour={isSelected ? 'accentText' : 'textMuted'}
       labelVariant={isSelected ? 'bodyBold' : 'body'}
+      labelLineCount={2}
       style={[styles.row, isSelected && styles.selected]}
       {...rowProps}
     />

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import Animated, {
   useAnimatedStyle,
@@ -12,6 +12,7 @@ import {
 } from '#styles/index.js'
 import { useDismissGesture } from '#views/hooks/use-dismiss-gesture.js'
 import { useScrollOverflow } from '#views/hooks/use-scroll-overflow.js'
+import { FormScrollView } from '../fields/form-scroll-view.jsx'
 import { OverflowDivider } from '../rows/divider.jsx'
 import { MainHeading } from '../text/main-heading.jsx'
 import { Text } from '../text/text.jsx'
@@ -60,14 +61,13 @@ export function SheetPanel ({ title, detail, footer, isPadded, onClose, children
               <MainHeading key={title} variant='title' numberOfLines={3}>{title}</MainHeading>
               {Boolean(detail) && <Text variant='detail' colour='textMuted'>{detail}</Text>}
             </View>
-            <ScrollView
+            <FormScrollView
               scrollEnabled={hasOverflow}
-              keyboardShouldPersistTaps='handled'
               contentContainerStyle={isPadded && styles.paddedContent}
               {...measureProps}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
             {footer && hasOverflow && <OverflowDivider />}
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
