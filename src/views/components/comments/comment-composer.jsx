@@ -18,10 +18,12 @@ import { getLengthError } from '#views/components/fields/text-validation.js'
 import {
   Button, ErrorText, IconButton, Text, TextField, TimeBadge
 } from '#views/components/index.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { useBackInterceptor } from '#views/navigation/index.js'
 
 const MAX_LINE_COUNT = 5
+const COMPACT_MAX_LINE_COUNT = 3
 const TIME_STEP_MS = SECOND_MS
 
 function TimeStepButton ({ atMs, distanceMs, ...buttonProps }) {
@@ -102,6 +104,7 @@ export function CommentComposer () {
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
   const { screenReader } = useServices()
+  const isCompact = useIsCompact()
   const draft = useSelector(selectOpenCommentDraft)
   const title = useComposerTitle(draft)
   const { atMs, body, parentId, commentId } = draft
@@ -139,7 +142,7 @@ export function CommentComposer () {
           placeholder={parentId ? t('comments.replyPlaceholder') : t('comments.placeholder')}
           value={body}
           minLineCount={2}
-          maxLineCount={MAX_LINE_COUNT}
+          maxLineCount={isCompact ? COMPACT_MAX_LINE_COUNT : MAX_LINE_COUNT}
           onChangeText={text => dispatch(changeCommentDraft({ body: text }))}
           style={styles.field}
         />
@@ -151,7 +154,7 @@ export function CommentComposer () {
           style={styles.submit}
         />
       </View>
-      <ErrorText message={lengthError} />
+      <ErrorText message={lengthError} style={styles.error} />
     </View>
   )
 }
@@ -171,5 +174,6 @@ const createStyles = ({ colours }) => StyleSheet.create({
   buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACING.md },
   form: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   field: { flex: 1 },
-  submit: { minWidth: 66 }
+  submit: { minWidth: 66 },
+  error: { marginTop: SPACING.sm }
 })

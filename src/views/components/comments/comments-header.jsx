@@ -1,17 +1,37 @@
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { openComposer } from '#core/composer/index.js'
-import { selectPreference, setPreferences } from '#core/preferences/index.js'
-import { BORDER_WIDTH, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
+import { setPreferences } from '#core/preferences/index.js'
+import {
+  BORDER_WIDTH, PAGE_MARGIN, SIZES, SPACING, TEXT_STYLES, countColumns, useStyles
+} from '#styles/index.js'
 import { Button, ChoiceSheet, IconButton, Text, TextLink } from '#views/components/index.js'
-import { preventLineBreaks } from '#views/components/text/text-parts.js'
+import { joinDetails } from '#views/components/text/text-parts.js'
+import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 
 import { selectAreDoneCommentsHidden, selectCommentCounts } from './comment-items.js'
+import { useRecordButtonInset } from './use-record-button-inset.js'
 
-const RECORD_BUTTON_INSET = PAGE_MARGIN + SIZES.recordButton + SPACING.sm
+const LINK_ICON_WIDTH = 20
+
+/** Shows the strings `counts` on one line where they fit, and otherwise on a line each. */
+function CountsLink ({ counts, ...linkProps }) {
+  const styles = useStyles(createStyles)
+  const { fontScale } = useWindowDimensions()
+  const [width, handleLayout] = useLayoutWidth()
+  const line = joinDetails(counts)
+  const columnCount = countColumns(width - LINK_ICON_WIDTH, TEXT_STYLES.label, fontScale)
+  const isStacked = width > 0 && line.length > columnCount
+
+  return (
+    <View onLayout={handleLayout} style={styles.counts}>
+      <TextLink variant='label' label={isStacked ? counts.join('\n') : line} {...linkProps} />
+    </View>
+  )
+}
 
 /**
  * The counts, which open the filter, and the button that comments at the playhead. With
@@ -26,8 +46,7 @@ export const CommentsHeader = memo(function CommentsHeader ({ takeId, isBesideRe
   const areDoneHidden = useSelector(selectAreDoneCommentsHidden)
   const openLabel = t('comments.openCount', { count: openCount })
   const doneLabel = t('comments.doneCount', { count: doneCount })
-  const side = useSelector(state => selectPreference(state, 'recordButtonSide'))
-  const insetStyle = side === 'left' ? styles.leftInset : styles.rightInset
+  const insetStyle = useRecordButtonInset()
   const buttonProps = {
     icon: 'comment-plus-outline',
     label: t('comments.comment'),
@@ -39,16 +58,14 @@ export const CommentsHeader = memo(function CommentsHeader ({ takeId, isBesideRe
   return (
     <View style={[styles.header, isBesideRecordButton && insetStyle]}>
       {doneCount > 0 && (
-        <TextLink
-          variant='label'
-          label={[`${openLabel} ·`, doneLabel].map(preventLineBreaks).join(' ')}
+        <CountsLink
+          counts={[openLabel, doneLabel]}
           trailingIcon={areDoneHidden ? 'eye-off-outline' : 'chevron-down'}
           onPress={() => setIsFilterOpen(true)}
-          style={styles.counts}
         />
       )}
       {doneCount === 0 && (
-        <Text role='heading' variant='label' colour='textMuted' style={styles.counts}>
+        <Text role='heading' variant='label' colour='textMuted' style={styles.title}>
           {openCount > 0 ? openLabel : t('comments.title')}
         </Text>
       )}
@@ -68,18 +85,16 @@ export const CommentsHeader = memo(function CommentsHeader ({ takeId, isBesideRe
   )
 })
 
-const createStyles = ({ colours, isDark }) => StyleSheet.create({
+const createStyles = ({ colours }) => StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     minHeight: SIZES.menuRow,
     paddingHorizontal: PAGE_MARGIN,
-    // In the dark theme, nothing else separates the comments from the panel.
-    borderTopWidth: isDark ? BORDER_WIDTH : 0,
     borderBottomWidth: BORDER_WIDTH,
     borderColor: colours.border
   },
-  leftInset: { paddingLeft: RECORD_BUTTON_INSET },
-  rightInset: { paddingRight: RECORD_BUTTON_INSET },
-  counts: { flexShrink: 1, marginRight: 'auto', paddingRight: SPACING.sm }
+  counts: { flex: 1, alignItems: 'flex-start' },
+  title: { flex: 1 }
 })

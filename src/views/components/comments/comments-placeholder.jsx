@@ -9,17 +9,26 @@ import { getErrorMessageKeys } from '#core/toasts/index.js'
 import { PAGE_MARGIN, SIZES, SPACING } from '#styles/index.js'
 import { IconTile } from '#views/components/artwork/icon-tile.jsx'
 import { Skeleton, SkeletonRows, Text, TextLink } from '#views/components/index.js'
+import { useIsCompact } from '#views/hooks/use-is-compact.js'
 
 import { selectCommentCounts } from './comment-items.js'
+import { useRecordButtonInset } from './use-record-button-inset.js'
 
-/** A horizontal empty state: under the panel, a small phone has no room for a centred one. */
+/**
+ * A horizontal empty state, because a centred one does not fit under the panel. A short screen has
+ * only a few lines beside the record button, so it omits `icon`, and `message` above an action.
+ */
 function Placeholder ({ icon, title, message, actionLabel, onAction }) {
+  const isCompact = useIsCompact()
+  const insetStyle = useRecordButtonInset()
+  const hasMessage = Boolean(message) && !(isCompact && actionLabel)
+
   return (
-    <View style={styles.placeholder}>
-      <IconTile icon={icon} size={SIZES.control} />
+    <View style={[styles.placeholder, isCompact && [styles.compact, insetStyle]]}>
+      {!isCompact && <IconTile icon={icon} size={SIZES.control} />}
       <View style={styles.text}>
         <Text variant='bodyBold'>{title}</Text>
-        {message && <Text variant='detail' colour='textMuted'>{message}</Text>}
+        {hasMessage && <Text variant='detail' colour='textMuted'>{message}</Text>}
         {actionLabel && <TextLink variant='detailBold' label={actionLabel} onPress={onAction} />}
       </View>
     </View>
@@ -60,7 +69,7 @@ export function CommentsPlaceholder ({ take }) {
   if (!errorCode) return <Skeleton><SkeletonRows rowCount={3} leadingSize={28} /></Skeleton>
   return (
     <Placeholder
-      icon='alert-circle-outline'
+      icon={errorCode === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t('comments.loadFailedTitle')}
       message={t(getErrorMessageKeys(errorCode))}
       actionLabel={t('common.retry')}
@@ -71,5 +80,6 @@ export function CommentsPlaceholder ({ take }) {
 
 const styles = StyleSheet.create({
   placeholder: { flexDirection: 'row', gap: SPACING.md, padding: PAGE_MARGIN },
+  compact: { paddingTop: SPACING.md },
   text: { flex: 1, alignItems: 'flex-start', gap: 2 }
 })

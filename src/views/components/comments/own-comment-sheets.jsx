@@ -4,7 +4,9 @@ import { useDispatch } from 'react-redux'
 
 import { removeComment } from '#core/comments/index.js'
 import { openComposer } from '#core/composer/index.js'
-import { ActionSheet, ConfirmSheet, Text } from '#views/components/index.js'
+import { ActionSheet, ConfirmSheet } from '#views/components/index.js'
+
+import { CommentQuote } from './comment-quote.jsx'
 
 /** Edit and delete for the user's own comment. `ref` receives `openMenu(comment)`. */
 export function OwnCommentSheets ({ ref }) {
@@ -19,7 +21,7 @@ export function OwnCommentSheets ({ ref }) {
   if (!comment) return null
   const { id: commentId, takeId, atMs, body } = comment
   const closeSheet = () => setSheet({ comment })
-  const excerpt = <Text variant='paragraph' colour='textMuted' numberOfLines={3}>{body}</Text>
+  const excerpt = <CommentQuote numberOfLines={3}>{body}</CommentQuote>
 
   function handleDelete () {
     closeSheet()

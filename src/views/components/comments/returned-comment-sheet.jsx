@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import {
   dismissReturnedComment, restoreReturnedComment, selectReturnedComment
 } from '#core/comments/index.js'
 import { getErrorMessageKeys, showToast, showUndoToast } from '#core/toasts/index.js'
-import { SPACING, useStyles } from '#styles/index.js'
-import { ConfirmSheet, Text } from '#views/components/index.js'
+import { ConfirmSheet } from '#views/components/index.js'
 import { useServices } from '#views/hooks/use-services.js'
+
+import { CommentQuote } from './comment-quote.jsx'
 
 function getReasonKeys (errorCode) {
   return errorCode === 'not_found' ? 'comments.targetGone' : getErrorMessageKeys(errorCode)
@@ -17,7 +17,6 @@ function getReasonKeys (errorCode) {
 /** Shows the text of a refused or discarded comment, so that its author can copy it. */
 export function ReturnedCommentSheet () {
   const { t } = useTranslation()
-  const styles = useStyles(createStyles)
   const dispatch = useDispatch()
   const { clipboard } = useServices()
   const comment = useSelector(selectReturnedComment)
@@ -44,11 +43,7 @@ export function ReturnedCommentSheet () {
       onConfirm={handleCopy}
       onClose={handleDiscard}
     >
-      <Text selectable style={styles.body}>{comment?.body}</Text>
+      <CommentQuote selectable>{comment?.body}</CommentQuote>
     </ConfirmSheet>
   )
 }
-
-const createStyles = ({ colours }) => StyleSheet.create({
-  body: { padding: SPACING.md, backgroundColor: colours.surfaceSunken }
-})

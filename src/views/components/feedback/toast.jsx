@@ -2,7 +2,9 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { FADE_DURATION_MS, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/index.js'
+import {
+  BORDER_WIDTH, FADE_DURATION_MS, PAGE_MARGIN, SIZES, SPACING, useStyles
+} from '#styles/index.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 import { useServices } from '#views/hooks/use-services.js'
@@ -84,6 +86,9 @@ const createStyles = ({ colours, floatingShadow }) => StyleSheet.create({
     gap: SPACING.lg,
     minHeight: SIZES.control,
     paddingHorizontal: SPACING.lg,
+    // A solid button under the toast has the same fill.
+    borderWidth: BORDER_WIDTH,
+    borderColor: colours.background,
     backgroundColor: colours.textPrimary,
     boxShadow: floatingShadow
   },

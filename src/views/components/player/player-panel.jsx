@@ -56,22 +56,25 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
   return (
     <DarkSurface style={[styles.panel, { paddingTop: insets.top }]}>
       <SwipeDownRegion style={styles.content}>
-        <PlayerHeader
-          take={take}
-          positionMs={positionMs}
-          canZoomIn={viewport.spanMs > MIN_SPAN_MS}
-          canZoomOut={isZoomed}
-          onZoom={zoomAtPlayhead}
-        />
-        <Collapsible isCollapsed={isCollapsed || (isComposing && isCompact)}>
-          <TakeSwitcher key={take.trackId} trackId={take.trackId} takeId={take.id} />
+        {/* On a short screen, only the waveform fits above the composer and the keyboard. */}
+        <Collapsible isCollapsed={isComposing && isCompact}>
+          <PlayerHeader
+            take={take}
+            positionMs={positionMs}
+            canZoomIn={viewport.spanMs > MIN_SPAN_MS}
+            canZoomOut={isZoomed}
+            onZoom={zoomAtPlayhead}
+          />
+          <Collapsible isCollapsed={isCollapsed}>
+            <TakeSwitcher key={take.trackId} trackId={take.trackId} takeId={take.id} />
+          </Collapsible>
+          <View style={[styles.readoutRow, { minHeight: sizes.readout + SPACING.md }]}>
+            <TimeReadout positionMs={positionMs} size={sizes.readout} />
+            {isCollapsed && !isComposing
+              ? collapsedControls
+              : <TakeDetails take={take} positionMs={positionMs} isCompact={isCompact} />}
+          </View>
         </Collapsible>
-        <View style={[styles.readoutRow, { minHeight: sizes.readout + SPACING.md }]}>
-          <TimeReadout positionMs={positionMs} size={sizes.readout} />
-          {isCollapsed && !isComposing
-            ? collapsedControls
-            : <TakeDetails take={take} positionMs={positionMs} isCompact={isCompact} />}
-        </View>
         <Timeline
           key={take.id}
           take={take}

@@ -77,5 +77,11 @@ export const TransportControls = memo(function TransportControls ({ playButtonSi
 })
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.lg }
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingTop: SPACING.xs
+  }
 })

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import {
@@ -18,14 +19,16 @@ import { PlayButton, Waveform } from '#views/components/index.js'
 import { getAdjustableProps } from '#views/components/player/adjustable-props.js'
 import { SKIP_DISTANCE_MS } from '#views/components/player/transport-controls.jsx'
 import { useIsCompact } from '#views/hooks/use-is-compact.js'
-import { useLayoutWidth } from '#views/hooks/use-layout-width.js'
 import { usePlaybackPosition, useWholeSecondsMs } from '#views/hooks/use-playback-progress.js'
 
 import { LabelledTime } from './labelled-time.jsx'
 import { QuotaNotice } from './quota-notice.jsx'
 
-const REGULAR_SIZES = { waveformHeight: 160, buttonSize: 64 }
-const COMPACT_SIZES = { waveformHeight: 80, buttonSize: 56 }
+const BUTTON_SIZE = 64
+const COMPACT_BUTTON_SIZE = 56
+const MIN_WAVEFORM_HEIGHT = 64
+const MAX_WAVEFORM_HEIGHT = 160
+const COMPACT_WAVEFORM_HEIGHT = 80
 const DRAG_DISTANCE = 8
 
 /** Returns the gesture that seeks by tap or drag, and the shared position to show meanwhile. */
@@ -64,8 +67,7 @@ export function ListenBack ({ record }) {
   const isPlaying = useSelector(selectIsPlaying)
   const isBuffering = useSelector(selectIsBuffering)
   const isCompact = useIsCompact()
-  const { waveformHeight, buttonSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES
-  const [width, handleLayout] = useLayoutWidth()
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 })
   const { durationMs, peaks } = record
 
   const { gesture, positionMs } = useSeekGesture(record, width)
@@ -93,16 +95,16 @@ export function ListenBack ({ record }) {
           <View
             {...sliderProps}
             collapsable={false}
-            onLayout={handleLayout}
-            style={isCompact && styles.rowWaveform}
+            onLayout={event => setLayout(event.nativeEvent.layout)}
+            style={isCompact ? styles.rowSlider : styles.columnSlider}
           >
-            <Waveform peaks={peaks} height={waveformHeight} progress={progress} />
+            <Waveform peaks={peaks} height={height} progress={progress} style={styles.waveform} />
           </View>
         </GestureDetector>
         <PlayButton
           isPlaying={isPlaying}
           isBusy={isBuffering}
-          size={buttonSize}
+          size={isCompact ? COMPACT_BUTTON_SIZE : BUTTON_SIZE}
           onPress={() => dispatch(togglePlayback())}
           style={styles.playButton}
         />
@@ -113,8 +115,11 @@ export function ListenBack ({ record }) {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.xxl, paddingTop: SPACING.xs },
+  column: { flexGrow: 1, gap: SPACING.xxl, paddingTop: SPACING.xs },
   row: { flexDirection: 'row-reverse', flexGrow: 1, alignItems: 'center', gap: SPACING.md },
-  rowWaveform: { flex: 1 },
+  // The slider takes the height that the notices leave, and the waveform fills it.
+  columnSlider: { flexGrow: 1, minHeight: MIN_WAVEFORM_HEIGHT, maxHeight: MAX_WAVEFORM_HEIGHT },
+  rowSlider: { flex: 1, height: COMPACT_WAVEFORM_HEIGHT },
+  waveform: { position: 'absolute', right: 0, left: 0 },
   playButton: { alignSelf: 'center' }
 })

@@ -10,10 +10,11 @@ import { seekToComment, selectCurrentTake } from '#core/player/index.js'
 import { selectUserId } from '#core/session/index.js'
 import { selectTakeDetails, selectTakeLoadErrorCode } from '#core/take-data/index.js'
 import { markTakeOpened } from '#core/takes/index.js'
-import { SIZES } from '#styles/index.js'
+import { SIZES, useTheme } from '#styles/index.js'
 import { CommentComposer } from '#views/components/comments/comment-composer.jsx'
 import { CommentList } from '#views/components/comments/comment-list.jsx'
 import { CommentsHeader } from '#views/components/comments/comments-header.jsx'
+import { Divider } from '#views/components/index.js'
 import { PlayerNotice } from '#views/components/player/player-notice.jsx'
 import { PlayerPanel } from '#views/components/player/player-panel.jsx'
 import { PageLayout, useBottomInset } from '#views/layouts/index.js'
@@ -43,6 +44,7 @@ function useOpenedMark (take) {
 
 function Player ({ take }) {
   const dispatch = useDispatch()
+  const { isDark } = useTheme()
   const listRef = useRef(null)
   const activeCommentId = useSharedValue(undefined)
   const isComposing = useSelector(selectIsComposerOpen)
@@ -77,6 +79,8 @@ function Player ({ take }) {
         onExpand={expandPanel}
         onPinPress={handlePinPress}
       />
+      {/* In the dark theme, nothing else separates the comments from the panel. */}
+      {isDark && <Divider colour='border' />}
       <View style={styles.comments}>
         {!isComposing && <PlayerNotice />}
         {!isComposing && <CommentsHeader takeId={take.id} isBesideRecordButton={isListShort} />}

@@ -82,7 +82,9 @@ export function RecorderHeader ({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  location: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
+  location: {
+    flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs
+  },
   parentTitle: { maxWidth: '55%' },
   title: { flexShrink: 1 },
   banner: { marginTop: SPACING.sm }
