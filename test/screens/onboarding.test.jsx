@@ -135,13 +135,35 @@ test("previews an invite with the album's title, counts and members", async () =
   expect(screen.getByText(/^Join Javi/)).toBeOnTheScreen()
 })
 
-test('says that an album is full before Join is pressed', async () => {
+test('offers the library instead of Join when the album is full', async () => {
   const members = Array.from({ length: MAX_MEMBERS_PER_ALBUM }, (_, index) => ({ id: `${index}` }))
 
   await openInvite({ members })
 
   expect(screen.getByText(/^This album is full/)).toBeOnTheScreen()
-  expect(screen.getByRole('button', { name: 'Join album' })).toBeDisabled()
+  expect(screen.getByRole('button', { name: 'Go to library' })).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Join album' })).toBeNull()
+})
+
+async function redeemSeatLink (errorFields) {
+  const responsesByPath = { '/seats/redeem': new ApiError(errorFields) }
+  const { controls } = await launchApp({ user: USER, responsesByPath })
+  act(() => controls.emitLink('takesheet://seat/K7QM4XPD'))
+  await finishAnimations()
+  await pressControl('Take my seat')
+}
+
+test('offers another code instead of Retry for a seat link with a wrong code', async () => {
+  await redeemSeatLink({ code: 'seat_code_invalid', status: 404 })
+
+  expect(screen.getByRole('button', { name: 'Enter another code' })).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull()
+})
+
+test('offers Retry for a seat link while every seat is taken', async () => {
+  await redeemSeatLink({ code: 'seats_full', status: 409 })
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
 })
 
 test('shows the expiry message when the invite expires before Join', async () => {

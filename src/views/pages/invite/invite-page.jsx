@@ -27,20 +27,22 @@ function InviteLayout ({ footer, children }) {
   )
 }
 
-function RefusedInvite ({ refusalCode }) {
+function LibraryButton () {
   const { t } = useTranslation()
   const { resetStack } = useNavigation()
+  const openLibrary = () => resetStack([LIBRARY_PATH])
+  return <Button variant='accent' label={t('invite.goToLibrary')} onPress={openLibrary} />
+}
+
+function RefusedInvite ({ refusalCode }) {
+  const { t } = useTranslation()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const title = t(`errors.${refusalCode}`)
   useAnnouncement(title)
 
   const footer = (
     <>
-      <Button
-        variant='accent'
-        label={t('invite.goToLibrary')}
-        onPress={() => resetStack([LIBRARY_PATH])}
-      />
+      <LibraryButton />
       <Button label={t('invite.pasteAnother')} onPress={() => setIsSheetVisible(true)} />
     </>
   )
@@ -63,19 +65,21 @@ function RefusedInvite ({ refusalCode }) {
 function JoinFooter ({ preview, isBusy, errorMessage, onJoin }) {
   const { t } = useTranslation()
   const { termsText } = describeInvite(t, preview)
-  const isFull = preview.members.length >= MAX_MEMBERS_PER_ALBUM
+
+  if (preview.members.length >= MAX_MEMBERS_PER_ALBUM) {
+    return (
+      <>
+        <ErrorText message={t('errors.too_many_members')} align='center' />
+        <LibraryButton />
+      </>
+    )
+  }
 
   return (
     <>
-      <ErrorText message={isFull ? t('errors.too_many_members') : errorMessage} align='center' />
-      <Button
-        variant='accent'
-        label={t('invite.join')}
-        isBusy={isBusy}
-        isDisabled={isFull}
-        onPress={onJoin}
-      />
-      {!isFull && <BalancedText variant='detail' colour='textMuted'>{termsText}</BalancedText>}
+      <ErrorText message={errorMessage} align='center' />
+      <Button variant='accent' label={t('invite.join')} isBusy={isBusy} onPress={onJoin} />
+      <BalancedText variant='detail' colour='textMuted'>{termsText}</BalancedText>
     </>
   )
 }

@@ -15,6 +15,8 @@ const MIN_COVER_SIZE = 120
 const MAX_COVER_SIZE = 240
 // The header, the text under the cover and the footer, at the default text size.
 const HEIGHT_WITHOUT_COVER = 440
+// The skeleton reserves it, so that the cover does not move when the invite arrives.
+const FOOTER_HEIGHT = 96
 const AVATAR_SIZE = 32
 const MAX_AVATAR_COUNT = 6
 
@@ -39,7 +41,7 @@ export function InvitePreview ({ preview }) {
   return (
     <View style={styles.preview}>
       <Cover albumId={album.id} source={coverSource} size={coverSize} />
-      <View style={styles.album}>
+      <View style={styles.lines}>
         <Text variant='label' colour='textMuted' align='center'>{inviterText}</Text>
         <ItemHeading align='center'>{album.title}</ItemHeading>
         <Text variant='detail' colour='textMuted' align='center'>{countsText}</Text>
@@ -56,20 +58,25 @@ export function InviteSkeleton () {
   const coverSize = useCoverSize()
 
   return (
-    <Skeleton style={styles.preview}>
+    <Skeleton style={[styles.preview, styles.skeleton]}>
       <SkeletonBlock width={coverSize} height={coverSize} />
-      <View style={styles.album}>
+      <View style={styles.lines}>
         <SkeletonBlock width='40%' height={12} />
         <SkeletonBlock width='55%' height={30} />
         <SkeletonBlock width='65%' height={14} />
       </View>
       <SkeletonBlock width='35%' height={AVATAR_SIZE} />
+      <View style={styles.lines}>
+        <SkeletonBlock width='75%' height={12} />
+        <SkeletonBlock width='70%' height={12} />
+      </View>
     </Skeleton>
   )
 }
 
 const styles = StyleSheet.create({
   preview: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
-  album: { alignItems: 'center', alignSelf: 'stretch', gap: SPACING.sm },
+  skeleton: { paddingBottom: FOOTER_HEIGHT },
+  lines: { alignItems: 'center', alignSelf: 'stretch', gap: SPACING.sm },
   members: { alignItems: 'center', gap: SPACING.lg }
 })

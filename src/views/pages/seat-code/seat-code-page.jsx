@@ -14,6 +14,9 @@ import { useOperation } from '#views/hooks/use-operation.js'
 import { PageHeader, PageLayout } from '#views/layouts/index.js'
 import { useIsFocused, useNavigation } from '#views/navigation/index.js'
 
+// Retrying the same code cannot succeed after these.
+const PERMANENT_ERROR_CODES = ['seat_code_invalid', 'own_seat_code']
+
 function SeatCodeLayout ({ introduction, footer, children }) {
   const { t } = useTranslation()
 
@@ -32,25 +35,36 @@ function SeatCodeLayout ({ introduction, footer, children }) {
   )
 }
 
+function LinkedCodeButtons ({ code, redemption }) {
+  const { t } = useTranslation()
+  const { goBack, replacePage } = useNavigation()
+  const { errorCode, isPending, runOperation } = redemption
+  const anotherCodeProps = {
+    label: t('seats.anotherCode'), onPress: () => replacePage(getSeatCodePath(''))
+  }
+  const dismissButton = <Button variant='ghost' label={t('common.notNow')} onPress={goBack} />
+
+  if (PERMANENT_ERROR_CODES.includes(errorCode)) {
+    return <><Button variant='accent' {...anotherCodeProps} />{dismissButton}</>
+  }
+
+  return (
+    <>
+      <Button
+        variant={errorCode ? 'solid' : 'accent'}
+        label={t(errorCode ? 'common.retry' : 'seats.redeem')}
+        isBusy={isPending}
+        onPress={() => runOperation(code)}
+      />
+      {errorCode ? <Button {...anotherCodeProps} /> : dismissButton}
+    </>
+  )
+}
+
 /** Anyone can send a link, so it is redeemed only once the user agrees. */
 function LinkedCode ({ code, redemption }) {
   const { t } = useTranslation()
-  const { goBack, replacePage } = useNavigation()
-  const enterAnotherCode = () => replacePage(getSeatCodePath(''))
-
-  const footer = (
-    <>
-      <Button
-        variant={redemption.errorCode ? 'solid' : 'accent'}
-        label={t(redemption.errorCode ? 'common.retry' : 'seats.redeem')}
-        isBusy={redemption.isPending}
-        onPress={() => redemption.runOperation(code)}
-      />
-      {redemption.errorCode
-        ? <Button label={t('seats.anotherCode')} onPress={enterAnotherCode} />
-        : <Button variant='ghost' label={t('common.notNow')} onPress={goBack} />}
-    </>
-  )
+  const footer = <LinkedCodeButtons code={code} redemption={redemption} />
 
   return (
     <SeatCodeLayout introduction={t('seats.linkIntroduction')} footer={footer}>

@@ -34,6 +34,13 @@ export function SeatBenefitsCard ({ style }) {
   )
 }
 
+/** Uses Pressable's `disabled`, because `isDisabled` would dim text that must stay readable. */
+function CurrentTier ({ seatCount }) {
+  const { t } = useTranslation()
+  const label = t('seats.seatCount', { count: seatCount })
+  return <RadioRow disabled icon='check' label={label} value={t('seats.current')} />
+}
+
 /** Sells a seat subscription. `pool` is the one that it replaces or renews, if any. */
 export function SeatOffer ({ pool, onPurchased }) {
   const { t } = useTranslation()
@@ -43,15 +50,14 @@ export function SeatOffer ({ pool, onPurchased }) {
     useState(() => suggestTier(activeSeatCount, pool?.students.length ?? 0))
 
   function renderTier (tier) {
+    if (tier.seatCount === activeSeatCount) return <CurrentTier key={tier.productId} {...tier} />
     const product = products.productsById[tier.productId]
-    const isCurrent = tier.seatCount === activeSeatCount
     return (
       <RadioRow
         key={tier.productId}
         label={t('seats.seatCount', { count: tier.seatCount })}
-        value={isCurrent ? t('seats.current') : product && formatPrice(t, product)}
+        value={product && formatPrice(t, product)}
         isSelected={tier === chosenTier}
-        isDisabled={isCurrent}
         onPress={() => setChosenTier(tier)}
       />
     )

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@takesheet/common/time.js'
 
-import { joinDetails } from '#views/components/text/text-parts.js'
+import { joinDetails, preventLineBreaks } from '#views/components/text/text-parts.js'
 
 export function getStudentName (t, { displayName }) {
   return displayName ?? t('seats.unnamedStudent')
@@ -13,6 +13,6 @@ export function describeUsage (t, { albumId, takeCount, durationMs }) {
   const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS))
   return joinDetails([
     t('common.takeCount', { count: takeCount }),
-    t('common.minutes', { value: minuteCount })
+    preventLineBreaks(t('common.minutes', { value: minuteCount }))
   ])
 }

@@ -23,16 +23,16 @@ function EmailForm ({ text, onChangeText }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { isPending, runOperation } = useOperation(sendSignInEmail)
-  const [error, setError] = useState(null)
+  const [{ isInvalid, errorCode }, setFailure] = useState({})
 
   function changeText (nextText) {
     onChangeText(nextText)
-    setError(null)
+    setFailure({})
   }
 
   const sendEmail = useDoublePressGuard(async email => {
-    const { errorCode } = await runOperation(email)
-    if (errorCode) setError({ code: errorCode, message: t(getErrorMessageKeys(errorCode)) })
+    const outcome = await runOperation(email)
+    setFailure({ errorCode: outcome.errorCode })
   })
 
   function handleSubmit () {
@@ -42,7 +42,7 @@ function EmailForm ({ text, onChangeText }) {
       changeText('')
       dispatch(openLink(link))
     } else if (!isValidEmail(email)) {
-      setError({ message: t('signIn.emailInvalid') })
+      setFailure({ isInvalid: true })
     } else if (!isPending) {
       sendEmail(email)
     }
@@ -54,7 +54,7 @@ function EmailForm ({ text, onChangeText }) {
         label={t('signIn.email')}
         placeholder={t('signIn.emailPlaceholder')}
         value={text}
-        error={error?.message}
+        error={isInvalid ? t('signIn.emailInvalid') : null}
         inputMode='email'
         autoCapitalize='none'
         autoComplete='email'
@@ -63,10 +63,11 @@ function EmailForm ({ text, onChangeText }) {
         onChangeText={changeText}
         onSubmitEditing={handleSubmit}
       />
+      <ErrorText message={errorCode && t(getErrorMessageKeys(errorCode))} />
       <Button
         isRepeatable
         variant='accent'
-        label={t(error?.code === 'offline' ? 'common.retry' : 'signIn.sendEmail')}
+        label={t(errorCode === 'offline' ? 'common.retry' : 'signIn.sendEmail')}
         isBusy={isPending}
         onPress={handleSubmit}
       />
