@@ -31,11 +31,12 @@ export async function captureAboveKeyboard ({ captureScreen }, phone, name) {
 }
 
 /** Captures the open sheet, and closes it. */
-export async function captureSheet ({ captureScreen }, phone, name) {
+export async function captureSheet ({ t, captureScreen }, phone, name) {
   const sheet = phone.page.getByRole('dialog')
   await sheet.waitFor()
   await captureScreen(phone, name)
-  await phone.page.keyboard.press('Escape')
+  const backdrop = sheet.getByRole('button', { name: t('common.dismiss'), exact: true }).first()
+  await phone.tapAt(backdrop, { y: 0.02 })
   await sheet.waitFor({ state: 'hidden' })
 }
 

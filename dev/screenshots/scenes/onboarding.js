@@ -77,10 +77,12 @@ async function createFullAlbumInvite (server) {
   return createInvite(client, album.id)
 }
 
-export async function captureInvite ({ harness, t, openPhone, captureScreen }) {
+export async function captureInvite (scene) {
+  const { harness, t, openPhone, captureScreen } = scene
   const { server } = harness
   const maraClient = await harness.createClient(MARA.email)
-  const album = await server.database('albums').where({ title: 'Spring EP' }).first()
+  const album = await server.database('albums')
+    .where({ title: 'Spring EP' }).orderBy('createdAt').first()
   const invite = await createInvite(maraClient, album.id)
   const phone = await openPhone((await createTestUser(server)).user)
   const { getButton, getField, getText } = createLocators(phone, t)
@@ -118,7 +120,8 @@ export async function captureInvite ({ harness, t, openPhone, captureScreen }) {
   await getButton('invite.pasteAnother').tap()
   await getField('invite.paste.label').fill('takesheet.example/inv')
   await getButton('common.continue').tap()
-  await captureScreen(phone, 'invite-paste')
+  await getField('invite.paste.label').focus()
+  await captureAboveKeyboard(scene, phone, 'invite-paste')
 
   await getField('invite.paste.label').fill(UNKNOWN_TOKEN)
   await getButton('common.continue').tap()
@@ -154,7 +157,7 @@ export async function captureSettingsNotices ({ harness, t, openPhone, captureSc
   const owner = await createReadyTake(server)
   const { user } = await createMember(server, owner, { displayName: LONG_NAME })
   const phone = await openPhone(user)
-  const { getButton, getControl, getRow, getSheetButton } = createLocators(phone, t)
+  const { getButton, getControl, getRow, getSheetButton, getText } = createLocators(phone, t)
 
   await waitForPushToken(server, { userId: user.id })
   await createComment(owner.client, { takeId: owner.take.id, body: 'late snare' })
@@ -169,6 +172,7 @@ export async function captureSettingsNotices ({ harness, t, openPhone, captureSc
   await phone.restartApp()
   await getButton('settings.title').tap()
   await getControl('switch', 'settings.newTakes').tap()
+  await getText('settings.notifications').first().scrollIntoViewIfNeeded()
   await captureScreen(phone, 'settings-notifications-denied')
 
   await getRow('settings.downloads').tap()

@@ -105,7 +105,7 @@ export async function captureQuotaPrompt (context) {
   await insertUsage(context.harness.server, musician, 340_000)
   const phone = await openPhone(context, musician)
   await importSilence(phone, 20_000)
-  await phone.getButton('plan.freeUpSpace').waitFor()
+  await phone.getSheetButton('plan.freeUpSpace').waitFor()
   await context.captureScreen(phone, 'quota-prompt')
 
   await phone.getButton('plan.upgradeToPro').tap()
@@ -113,7 +113,7 @@ export async function captureQuotaPrompt (context) {
   await context.captureScreen(phone, 'upgrade-sheet')
 
   await phone.restartApp()
-  await phone.getButton('plan.freeUpSpace').tap()
+  await phone.getSheetButton('plan.freeUpSpace').tap()
   await phone.getText('plan.largestTakes').waitFor()
   await context.captureScreen(phone, 'free-space')
 

@@ -1,9 +1,10 @@
 // The Player, the mini player and comments.
 import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
-import { SECOND_MS } from '@takesheet/common/time.js'
+import { MINUTE_MS, SECOND_MS } from '@takesheet/common/time.js'
 
 import { MARA } from '#dev/seed/test-logins.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
+import { buySeats } from '#test/helpers/billing/fixtures.js'
 import { openPlayer } from '#test/helpers/e2e/player.js'
 import {
   createComment, createMember, createReadyTake, createTake, insertTakes
@@ -11,8 +12,11 @@ import {
 
 import { LONG_NAME, LONG_TITLE, buildSongWav } from '../sample-data.js'
 import {
-  buildErrorResponse, captureAboveKeyboard, failRequests, holdRequests
+  buildErrorResponse, captureAboveKeyboard, capturePressed, failRequests, holdRequests
 } from '../scene-steps.js'
+
+const REHEARSAL_DURATION_MS = 107 * MINUTE_MS
+const REHEARSAL_COMMENT_COUNT = 30
 
 async function openSeededTake ({ harness, t, openPhone }) {
   const comment = await harness.server.database('comments')
@@ -37,10 +41,9 @@ export async function capturePlayer (scene) {
   const { phone, player } = await openSeededTake(scene)
   await captureScreen(phone, 'paused')
 
-  await phone.pinchElement(player.waveform, { scale: 4 })
-  await phone.holdAndDrag(player.getSwitch('player.full'), {
-    beforeRelease: () => captureScreen(phone, 'zoomed-and-pressed')
-  })
+  await phone.pinchElement(player.waveform, { scale: 2, position: { x: 0.75 } })
+  const locator = player.getSwitch('player.full')
+  await capturePressed(scene, phone, { locator, name: 'zoomed-and-pressed' })
 
   await scrollComments(phone, player)
   await player.getButton('player.showControls').waitFor()
@@ -149,6 +152,24 @@ export async function captureNotices ({ harness, t, openPhone, captureScreen }) 
   await phone.goOnline()
   await player.page.getByText(t('player.blockers.notReady')).waitFor({ state: 'hidden' })
   await captureScreen(phone, 'over-limit')
+}
+
+export async function captureRehearsal ({ harness: { server }, t, openPhone, captureScreen }) {
+  const owner = await createReadyTake(server, { name: 'Rehearsal', bytes: buildSongWav() })
+  const takeId = owner.take.id
+  await buySeats(owner, 3)
+  await server.database('takes').where({ id: takeId }).update({ durationMs: REHEARSAL_DURATION_MS })
+  for (let index = 0; index < REHEARSAL_COMMENT_COUNT; index++) {
+    const atMs = Math.round(REHEARSAL_DURATION_MS * (index / REHEARSAL_COMMENT_COUNT) ** 2)
+    await createComment(owner.client, { takeId, atMs })
+  }
+
+  const phone = await openPhone(owner.user)
+  const player = await openPlayer(phone, t, { takeId, atMs: REHEARSAL_DURATION_MS - MINUTE_MS })
+  await player.page.getByTestId('comment-row').first().waitFor()
+  await captureScreen(phone, 'rehearsal')
+  await player.getButton('comments.comment').tap()
+  await captureAboveKeyboard({ captureScreen }, phone, 'rehearsal-composer')
 }
 
 export async function captureCommentLoading ({ harness, t, openPhone, captureScreen }) {

@@ -21,7 +21,8 @@ async function openTrackRecorder ({ t, openPhone }, user, track) {
 
 export async function captureRecording (scene) {
   const { harness, t, captureScreen } = scene
-  const track = await harness.server.database('tracks').where({ title: 'Night Bus' }).first()
+  const track = await harness.server.database('tracks')
+    .where({ title: 'Night Bus' }).orderBy('createdAt').first()
   const { phone, recorder } = await openTrackRecorder(scene, MARA, track)
   await recorder.clickSwitch.tap()
   await recorder.getCountInOption(2).tap()
@@ -109,4 +110,11 @@ export async function captureFirstTake (scene) {
   await getButton('chooseTrack.saveAndRecord').tap()
   await recorder.getButton('recorder.record').waitFor()
   await captureScreen(phone, 'first-saved')
+
+  await getButton('common.close').tap()
+  await recorder.page.getByText(`${t('chooseTrack.album')} 1`).tap()
+  await recorder.page.getByText('Night Bus').tap()
+  await recorder.page.getByText(`${t('chooseTrack.take')} 1`).tap()
+  await getText('player.practiceAfterUpload').waitFor()
+  await captureScreen(phone, 'first-in-player')
 }
