@@ -87,6 +87,15 @@ test('a sheet dismisses the keyboard as it starts to close', async () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1)
 })
 
+test('an opening sheet ignores a press on its backdrop', async () => {
+  renderView(<ClosableSheet Component={Sheet} title='Take 4' />)
+
+  pressButton('Dismiss')
+  await finishAnimations()
+
+  expect(getShownTitles()).toEqual(['Take 4'])
+})
+
 test('an action runs only once its sheet is dismissed', async () => {
   const onPress = jest.fn()
   await openSheet(ActionSheet, { actions: [{ label: 'Export audio', onPress }] })

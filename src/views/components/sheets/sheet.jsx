@@ -53,6 +53,7 @@ export function Sheet ({ isVisible, inputRef, onClose, onHidden, ...contentProps
   const isRequested = Boolean(isVisible) && isFocused
   const { isShown, releaseLock } = useModalLock(isRequested)
   const panelProps = useLastVisibleValue(contentProps, isVisible)
+  // An opening sheet ignores touches, such as the second one of a double press.
   const [hasOpened, setHasOpened] = useState(false)
 
   // The page's keyboard would cover an opening sheet, and a closing sheet must take no more input.
@@ -91,6 +92,7 @@ export function Sheet ({ isVisible, inputRef, onClose, onHidden, ...contentProps
         <Pressable
           role='button'
           aria-label={t('common.dismiss')}
+          disabled={!hasOpened}
           onPress={handleClose}
           // VoiceOver would otherwise tap the centre of the screen, which the panel may cover.
           onAccessibilityTap={handleClose}
@@ -113,7 +115,6 @@ export function Sheet ({ isVisible, inputRef, onClose, onHidden, ...contentProps
           </FocusScope>
         </PressLock>
       </ThemeProvider>
-      {/* The second touch of a double press must reach neither a row nor the backdrop. */}
       {!hasOpened && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </ReactNativeModal>
   )
