@@ -127,6 +127,17 @@ describe('recording', () => {
     expect(getFocusedName(device)).toBe('0:42, Listen back')
   })
 
+  test('moves no focus when a widget starts the recording', async () => {
+    const { controls, device } = await openLibrary()
+    device.focusedView = null
+
+    await act(async () => controls.emitLink(`takesheet://record?launchToken=${device.launchToken}`))
+    await finishAnimations()
+
+    expect(getElement('button', 'Stop')).toBeOnTheScreen()
+    expect(device.focusedView).toBeNull()
+  })
+
   test('announces a toast only after the recording has stopped', async () => {
     let rejectReorder
     const reorderResponse = new Promise((resolve, reject) => { rejectReorder = reject })

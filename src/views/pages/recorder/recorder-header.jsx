@@ -4,7 +4,8 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectAlbum, selectTrack } from '#core/library/index.js'
 import {
-  postponeDraft, selectRecorderDestination, selectRecorderNotice, selectRecorderRecord
+  postponeDraft, selectIsCapturing, selectRecorderDestination, selectRecorderNotice,
+  selectRecorderRecord
 } from '#core/recorder/index.js'
 import { MAX_HEADING_FONT_SCALE, SPACING } from '#styles/index.js'
 import { useDefaultTakeName } from '#views/components/destination/use-default-take-name.js'
@@ -60,13 +61,15 @@ export function RecorderHeader ({ onClose }) {
   const trackTitle = useSelector(state => selectTrack(state, trackId)?.title)
   const keptName = useSelector(state => selectRecorderRecord(state)?.name)
   const nextTakeName = useDefaultTakeName(trackId)
+  // A widget opens this page with the microphone on, which would record a spoken heading.
+  const Heading = useSelector(selectIsCapturing) ? Text : MainHeading
 
   return (
     <SwipeDownRegion>
       <PageHeader closeIcon='close' onBack={onClose}>
-        <MainHeading variant='bodyBold' {...LINE_PROPS}>
+        <Heading role='heading' variant='bodyBold' {...LINE_PROPS}>
           {keptName ?? (trackTitle ? nextTakeName : t('recorder.newTake'))}
-        </MainHeading>
+        </Heading>
         <View accessible style={styles.location}>
           <Text {...LOCATION_PROPS} style={trackTitle ? styles.parentTitle : styles.title}>
             {albumTitle ?? t('recorder.noDestination')}
