@@ -3,9 +3,9 @@ import { after, describe, test } from 'node:test'
 import { getLimitMs } from '@takesheet/common/plans.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
-  assertApiError, assertFields, buildComment, buildTake, createAlbum, createMember, createReadyTake,
-  createTake, createTrack, createUploadingTake, getResponseData, insertTakes, putSource,
-  startTestServer, uploadTake, waitForConversion
+  assertApiError, assertFields, buildComment, buildTake, createAlbum, createInvite, createMember,
+  createReadyTake, createTake, createTrack, createUploadingTake, getResponseData, insertTakes,
+  putSource, startTestServer, uploadTake, waitForConversion
 } from '#test/helpers/server/index.js'
 
 const LIMIT_MS = getLimitMs('free')
@@ -181,6 +181,14 @@ describe('a user over the limit', () => {
     ])
 
     assert.deepEqual(responses.map(response => response.status), [200, 200, 200, 200])
+  })
+
+  test('can still invite a member, and join an album', async () => {
+    const { client, album } = await createUserOverLimit()
+    const invitee = await createUserOverLimit()
+    const { token } = await createInvite(client, album.id)
+
+    assert.equal((await invitee.client.post(`/invites/${token}/join`)).status, 200)
   })
 
   test('does not keep other members from playing their takes', async () => {
