@@ -11,7 +11,8 @@ function scaleTextStyle ({ style, allowFontScaling = true, maxFontSizeMultiplier
   return [
     style,
     fontSize && { fontSize: fontSize * scale },
-    lineHeight && { lineHeight: lineHeight * scale }
+    // A phone rounds layouts to pixels. Rows of fractional height would cover their dividers.
+    lineHeight && { lineHeight: Math.round(lineHeight * scale) }
   ]
 }
 

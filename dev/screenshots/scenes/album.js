@@ -28,7 +28,7 @@ export async function captureAlbum (scene) {
   const phone = await openPhone(MARA)
   await openAlbum(phone, 'Spring EP')
   await getPageButton(phone, `02, ${t('album.playTrack', { title: 'Night Bus' })}`).tap()
-  await phone.page.locator('[aria-busy="true"]').waitFor({ state: 'detached' })
+  await phone.page.getByText(/^Take 4 · 0:0[1-9]/).waitFor()
   await captureScreen(phone, 'playing')
 
   await getPageButton(phone, t('album.actions')).tap()

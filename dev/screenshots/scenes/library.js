@@ -46,6 +46,7 @@ export async function captureFirstUse (scene) {
 
   await phone.goOffline()
   await getPageButton(phone, t('library.newAlbum')).tap()
+  await phone.page.getByRole('textbox').tap()
   await phone.page.getByRole('textbox').fill('Basement tapes')
   await captureAboveKeyboard(scene, phone, 'new-album')
   await phone.page.keyboard.press('Escape')

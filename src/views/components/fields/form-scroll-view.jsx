@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react'
 import { ScrollView } from 'react-native'
 import { SPACING } from '#styles/index.js'
+import { ScrollEdgeDivider } from '../rows/divider.jsx'
 
 const RevealFieldContext = createContext(null)
 
@@ -12,6 +13,7 @@ export function FormScrollView ({ onLayout, children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null)
   const offsetRef = useRef(0)
   const [viewportHeight, setViewportHeight] = useState(Infinity)
+  const [isScrolled, setIsScrolled] = useState(false)
 
   const revealField = useCallback(field => {
     const scrollView = scrollViewRef.current
@@ -30,18 +32,22 @@ export function FormScrollView ({ onLayout, children, ...scrollViewProps }) {
 
   function handleScroll ({ nativeEvent }) {
     offsetRef.current = nativeEvent.contentOffset.y
+    setIsScrolled(offsetRef.current > 0)
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps='handled'
-      onLayout={handleLayout}
-      onScroll={handleScroll}
-      {...scrollViewProps}
-    >
-      <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
-    </ScrollView>
+    <>
+      {isScrolled && <ScrollEdgeDivider />}
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps='handled'
+        onLayout={handleLayout}
+        onScroll={handleScroll}
+        {...scrollViewProps}
+      >
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+      </ScrollView>
+    </>
   )
 }
 

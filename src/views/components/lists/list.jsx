@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list'
+import { useState } from 'react'
 import { RefreshControl } from 'react-native'
 import { useTheme } from '#styles/index.js'
 import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
+import { ScrollEdgeDivider } from '../rows/divider.jsx'
 
 // FlashList would otherwise follow the first visible row, hiding one inserted or moved above it.
 const CONTENT_POSITION_CONFIG = { disabled: true }
@@ -20,11 +22,13 @@ export function List ({
   hasRecordButton,
   isRefreshing = false,
   onRefresh,
+  onScroll,
   contentContainerStyle,
   ...flashListProps
 }) {
   const { colours } = useTheme()
   const paddingBottom = useBottomInset({ hasRecordButton })
+  const [isScrolled, setIsScrolled] = useState(false)
   const refreshControl = onRefresh && (
     <RefreshControl
       refreshing={isRefreshing}
@@ -35,13 +39,22 @@ export function List ({
     />
   )
 
+  function handleScroll (event) {
+    setIsScrolled(event.nativeEvent.contentOffset.y > 0)
+    onScroll?.(event)
+  }
+
   return (
-    <FlashList
-      {...FLASH_LIST_DEFAULTS}
-      keyboardDismissMode='on-drag'
-      refreshControl={refreshControl}
-      contentContainerStyle={{ paddingBottom, ...contentContainerStyle }}
-      {...flashListProps}
-    />
+    <>
+      {isScrolled && <ScrollEdgeDivider />}
+      <FlashList
+        {...FLASH_LIST_DEFAULTS}
+        keyboardDismissMode='on-drag'
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingBottom, ...contentContainerStyle }}
+        onScroll={handleScroll}
+        {...flashListProps}
+      />
+    </>
   )
 }

@@ -11,3 +11,8 @@ export function Divider ({ colour = 'divider', style }) {
 export function OverflowDivider () {
   return <Divider colour='border' style={{ marginTop: -BORDER_WIDTH }} />
 }
+
+/** Lies over the top edge of the scroll view that follows it, and also takes no height. */
+export function ScrollEdgeDivider () {
+  return <Divider style={{ zIndex: 1, marginBottom: -BORDER_WIDTH }} />
+}
