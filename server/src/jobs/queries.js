@@ -1,5 +1,14 @@
 import { buildTimeFromNow } from '../database/database.js'
 
+/** Returns the names of the queues that have a job which can start now. */
+export function listDueQueueNames (database) {
+  return database('pgboss.job')
+    .distinct()
+    .where('state', '<', 'active')
+    .where('startAfter', '<', database.fn.now())
+    .pluck('name')
+}
+
 export function upsertHeartbeat (database, job) {
   return database('jobHeartbeats')
     .insert({ jobId: job.id, queueName: job.name, updatedAt: database.fn.now() })

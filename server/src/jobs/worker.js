@@ -4,7 +4,7 @@
 import { EventEmitter } from 'node:events'
 import { SECOND_MS } from '@takesheet/common/time.js'
 import {
-  deleteHeartbeat, deleteStaleHeartbeats, renewHeartbeats, upsertHeartbeat
+  deleteHeartbeat, deleteStaleHeartbeats, listDueQueueNames, renewHeartbeats, upsertHeartbeat
 } from './queries.js'
 
 const POLL_INTERVAL_MS = 500
@@ -79,6 +79,12 @@ export function createWorker ({ boss, database, log }) {
     if (state.activeCount < state.queue.concurrency) trackTask(drainQueue(state))
   }
 
+  /** Finds delayed jobs, and those that another process has enqueued, with one query. */
+  async function wakeDueQueues () {
+    const names = await listDueQueueNames(database)
+    names.filter(name => queueStatesByName.has(name)).forEach(wakeQueue)
+  }
+
   /** Fails the jobs of workers that stopped sending heartbeats, which makes pg-boss retry them. */
   async function checkHeartbeats () {
     const jobIds = [...abortControllersByJob.keys()].map(job => job.id)
@@ -96,7 +102,7 @@ export function createWorker ({ boss, database, log }) {
       queueStatesByName.set(queue.name, { queue, activeCount: 0, mayHaveJobs: false })
     }
     timers = [
-      setInterval(() => queues.forEach(queue => wakeQueue(queue.name)), POLL_INTERVAL_MS),
+      setInterval(() => trackTask(wakeDueQueues()), POLL_INTERVAL_MS),
       setInterval(() => trackTask(checkHeartbeats()), HEARTBEAT_INTERVAL_MS)
     ]
   }
