@@ -14,5 +14,5 @@ export const UNKNOWN_TOKEN = 'A'.repeat(LINK_TOKEN_LENGTH)
 /** Returns a WAV file of the seeded band, for the microphone and for uploads. */
 export function buildSongWav () {
   const song = SONGS_BY_TITLE['Night Bus']
-  return synthesizeTake(song, { form: 'verse chorus', tempoBpm: song.tempoBpm })
+  return synthesizeTake(song, { form: 'verse chorus' })
 }

@@ -107,7 +107,7 @@ function listTakeEntries ({ id: albumId, members, tracks }) {
  * `createClient(email)` resolves with an axios instance that is signed in as `email`. Resolves
  * with true once every take is ready, or with false when an earlier run has completed.
  */
-export async function seedDatabase ({ createClient }) {
+export async function seedDatabase ({ createClient, albums = ALBUMS }) {
   // This login's display name is written last, so it marks a completed run.
   const emptyClient = await createClient(EMPTY_LOGIN.email)
   const { data: emptyUser } = await emptyClient.get('/me')
@@ -119,13 +119,13 @@ export async function seedDatabase ({ createClient }) {
     await clients.get(login).patch('/me', { displayName: login.displayName })
   }
 
-  for (const album of ALBUMS) await seedAlbum(clients, album)
+  for (const album of albums) await seedAlbum(clients, album)
   for (const [login, client] of clients) {
-    const albumIds = ALBUMS.filter(album => album.members.includes(login)).map(album => album.id)
+    const albumIds = albums.filter(album => album.members.includes(login)).map(album => album.id)
     await client.put('/me/album-order', { albumIds })
   }
 
-  const takeEntries = ALBUMS.flatMap(listTakeEntries)
+  const takeEntries = albums.flatMap(listTakeEntries)
   for (const entry of takeEntries) await uploadTake(clients.get(entry.take.uploader), entry)
   for (const entry of takeEntries) await seedTakeActivity(clients, entry)
 

@@ -79,7 +79,7 @@ function masterMix (mix) {
 }
 
 /** Returns the WAV bytes of one performance of `song`. The result is repeatable. */
-export function synthesizeTake (song, { form, lineup, tempoBpm }) {
+export function synthesizeTake (song, { form, lineup, tempoBpm = song.tempoBpm }) {
   const stepSeconds = MINUTE_MS / tempoBpm / STEPS_PER_BEAT / SECOND_MS
   const mix = mixNotes(arrangeSong(song, { form, lineup }), stepSeconds)
   addRoomEchoes(mix)
