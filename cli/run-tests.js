@@ -1,9 +1,9 @@
 // Usage: node cli/run-tests.js --processes=COUNT DIRECTORY...
 // Runs the *.test.js files under the directories with Node's test runner. Loading the server takes
-// longer than most files' tests, so the files are divided among COUNT parallel processes.
+// longer than most files' tests, so COUNT parallel processes each run several files.
 import { spawnSync } from 'node:child_process'
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import { constants, getPriority, setPriority, tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 
@@ -19,17 +19,20 @@ function listTestPaths (directory) {
   return readdirSync(directory, { recursive: true })
     .filter(path => path.endsWith('.test.js'))
     .map(path => join(directory, path))
-    .sort()
+}
+
+/** A large file tends to run long, and would delay the end if it started last. */
+function compareBySizeDescending (firstPath, secondPath) {
+  return statSync(secondPath).size - statSync(firstPath).size
 }
 
 /** Node's runner starts one process for each file that it is given. Returns the files' paths. */
 function writeEntryFiles (outputDirectory, testPaths, processCount) {
   return Array.from({ length: processCount }, (_, processIndex) => {
-    const assignedPaths = testPaths.filter((_, index) => index % processCount === processIndex)
     const entryPath = join(outputDirectory, `process-${processIndex}.mjs`)
     writeFileSync(entryPath, `
       import { runTestFiles } from ${JSON.stringify(RUNNER_URL)}
-      await runTestFiles(${JSON.stringify(assignedPaths)})
+      await runTestFiles(${JSON.stringify(testPaths)}, ${JSON.stringify(outputDirectory)})
     `)
     return entryPath
   })
@@ -39,9 +42,12 @@ const { values: options, positionals: testDirectories } = parseArgs({
   options: { processes: { type: 'string', default: '1' } },
   allowPositionals: true
 })
-const testPaths = testDirectories.flatMap(listTestPaths)
+const testPaths = testDirectories.flatMap(listTestPaths).sort(compareBySizeDescending)
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'takesheet-test-'))
 const entryPaths = writeEntryFiles(temporaryDirectory, testPaths, Number(options.processes))
+
+// The server runs ffmpeg at this priority. Test processes at a higher one would starve it.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
 
 // Ctrl+C also reaches the test processes. This one continues, to clean up after them.
 process.on('SIGINT', () => { process.exitCode = 1 })

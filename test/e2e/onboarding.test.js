@@ -51,6 +51,13 @@ async function recordAndKeepTake (phone, trackTitle) {
   await phone.page.getByRole('button', { name: `Save to ${trackTitle}` }).tap()
 }
 
+function waitForReadyTake (email) {
+  const uploaderId = server.database('users').where({ email }).select('id')
+  return waitUntil(`a ready take by ${email}`, () => {
+    return server.database('takes').where({ uploaderId, status: 'ready' }).first()
+  })
+}
+
 async function openFirstTake (phone, trackTitle) {
   await phone.focusedPage.getByText(trackTitle, { exact: true }).tap()
   await phone.focusedPage.getByText('Take 1', { exact: true }).tap()
@@ -72,7 +79,7 @@ test('a new user records and shares a take, and an invitee pins a comment on it'
   await invitee.getText('signIn.waiting.invite').waitFor()
   await signUpByEmail(invitee, { email: 'javi@example.com', displayName: 'Javi' })
   await invitee.getButton('invite.join').tap()
-  await waitUntil('conversion', () => server.database('takes').where({ status: 'ready' }).first())
+  await waitForReadyTake('mara@example.com')
   await openFirstTake(invitee, 'Intro')
   await invitee.getButton('common.play').tap()
   await invitee.focusedPage.locator('[role=slider]:not([aria-valuetext^="0:00"])').waitFor()
@@ -156,7 +163,7 @@ test('the app contacts only our server', async () => {
   const { user } = await createTestUser(server)
   const phone = await openPhone()
   const urls = []
-  phone.page.context().on('request', request => urls.push(new URL(request.url())))
+  phone.page.on('request', request => urls.push(new URL(request.url())))
   phone.page.on('websocket', socket => urls.push(new URL(socket.url())))
 
   await phone.restartApp({ link: invite.url })

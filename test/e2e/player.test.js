@@ -212,6 +212,7 @@ test('a tap under a beat makes it the downbeat for everyone', async () => {
 test('scrolling the comments collapses the panel on a small phone', async () => {
   const { phone, player } = await openTake({ viewport: VIEWPORTS.small })
   const list = player.page.getByTestId('comment-list')
+  await list.getByText('Too busy?').waitFor()
 
   await phone.dragElement(list, { from: { x: 0.1 }, deltaY: -70 })
 

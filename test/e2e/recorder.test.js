@@ -6,7 +6,6 @@ import { test } from 'node:test'
 
 import { SECOND_MS } from '@takesheet/common/time.js'
 
-import { buildSongWav } from '#dev/screenshots/sample-data.js'
 import { getTranslator } from '#server/i18n.js'
 import { runInTemporaryDirectory } from '#test/helpers/audio-files/index.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
@@ -17,7 +16,7 @@ import {
   createAlbum, createReadyTake, createTestUser, getSnapshot, waitUntil
 } from '#test/helpers/server/index.js'
 
-const harness = await setUpHarness({ microphoneWav: buildSongWav() })
+const harness = await setUpHarness()
 const t = getTranslator('en')
 
 /** Opens the Recorder for a new user, over the album `albumTitle` or else the empty library. */

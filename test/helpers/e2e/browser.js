@@ -29,6 +29,8 @@ export async function launchBrowser (microphoneWav = buildWav({ durationMs: 2000
     executablePath: await which(CHROMIUM_PATH),
     args: [
       `--disable-features=${[...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_FEATURES].join(',')}`,
+      // The phones of one context share its renderer process.
+      '--process-per-site',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-audio-capture=${microphonePath}`,
       '--autoplay-policy=no-user-gesture-required'

@@ -12,17 +12,23 @@ import { createSignedInClient, createTestSession } from '#dev/server/test-sessio
 import { startTestServer } from '#test/helpers/server/index.js'
 
 import { launchBrowser } from './browser.js'
+import { createContextPool } from './context-pool.js'
 import { createDevice, VIEWPORTS } from './device.js'
 
 const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/preview')
-const ACTION_TIMEOUT_MS = 60_000
+const EMPTY_PAGE_PATH = '/empty.html'
 
-const PHONE_CONTEXT_OPTIONS = {
+const PHONE_OPTIONS = {
   viewport: VIEWPORTS.standard,
   isMobile: true,
   hasTouch: true,
   locale: 'en-GB',
   timezoneId: 'UTC'
+}
+
+async function registerBuiltFiles (server) {
+  server.register(fastifyStatic, { root: BUILD_DIRECTORY })
+  server.get(EMPTY_PAGE_PATH, (request, reply) => reply.type('text/html').send(''))
 }
 
 /** Starts a real server on a database of its own, the built preview, and Chromium. */
@@ -40,48 +46,26 @@ export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
     port: 0,
     apiUrl: server.baseUrl,
     pushRelay,
-    registerFiles: async instance => instance.register(fastifyStatic, { root: BUILD_DIRECTORY }),
+    registerFiles: registerBuiltFiles,
     listEmails: () => server.inbox.messages,
     createTestSession: email => createTestSession(server.context, email)
   })
-  const pageErrors = []
-
-  /** Returns a browser profile with storage of its own, whose uncaught errors fail the test. */
-  async function openContext (contextOptions) {
-    const permissions = ['microphone', 'clipboard-read', 'clipboard-write']
-    const context = await browser.newContext({ permissions, ...contextOptions })
-    context.setDefaultTimeout(ACTION_TIMEOUT_MS)
-    context.on('weberror', webError => {
-      // A test that times out because of this error reports only its timeout.
-      console.error(webError.error())
-      pageErrors.push(webError.error().message)
-    })
-    return context
-  }
+  const contextPool = createContextPool(browser, preview.url + EMPTY_PAGE_PATH)
 
   return {
     server,
     previewUrl: preview.url,
-    openContext,
+    openContext: contextPool.openContext,
     /** Has the signature that `seedDatabase` takes. */
     createClient: email => createSignedInClient(server.context, server.baseUrl, email),
 
     /** `user` is anything with an `email`. Other options are those of Playwright's newContext. */
     async openDevice ({ user, ...contextOptions } = {}) {
-      return createDevice({
-        context: await openContext({ ...PHONE_CONTEXT_OPTIONS, ...contextOptions }),
-        previewUrl: preview.url,
-        email: user?.email
-      })
+      const context = await contextPool.getSharedContext({ ...PHONE_OPTIONS, ...contextOptions })
+      return createDevice({ context, previewUrl: preview.url, email: user?.email })
     },
 
-    /** Closes every device, and fails if one of them had an uncaught error. */
-    async closeDevices () {
-      const errorMessages = [...pageErrors]
-      await Promise.all(browser.contexts().map(context => context.close()))
-      pageErrors.length = 0
-      assert.deepEqual(errorMessages, [])
-    },
+    closeDevices: contextPool.closePages,
 
     async stopHarness () {
       await closeBrowser()

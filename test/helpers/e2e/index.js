@@ -1,13 +1,19 @@
-import { after, afterEach } from 'node:test'
+import { afterEach } from 'node:test'
+
+import { runAfterAllFiles } from '#test/helpers/run-test-files.js'
 
 import { startHarness } from './harness.js'
 
 export { VIEWPORTS } from './device.js'
 
-/** Starts one harness for a test file, and closes the devices after each test. */
-export async function setUpHarness (options) {
-  const harness = await startHarness(options)
-  afterEach(() => harness.closeDevices())
-  after(() => harness.stopHarness())
+let harness
+
+/** Returns the harness that this process's test files share, and closes devices after each test. */
+export async function setUpHarness () {
+  if (!harness) {
+    harness = await startHarness()
+    runAfterAllFiles(harness.stopHarness)
+  }
+  afterEach(harness.closeDevices)
   return harness
 }
