@@ -14,6 +14,9 @@ import { SignInPage } from '#views/pages/sign-in/sign-in-page.jsx'
 import { getServerUrl } from '../../src/config.js'
 
 jest.mock('../../src/config.js')
+jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
+  AppRegistry: { registerComponent: jest.fn(), registerHeadlessTask: jest.fn() }
+}))
 
 const USER = { id: 'user-id', displayName: 'Mara', plan: 'free', usedMs: 0, limitSeconds: 1800 }
 const WAIT_OPTIONS = { timeout: 60_000 }
@@ -26,11 +29,10 @@ let RootComponent
 beforeAll(async () => {
   await once(unresponsiveServer.listen(0, '127.0.0.1'), 'listening')
   getServerUrl.mockReturnValue(`http://127.0.0.1:${unresponsiveServer.address().port}`)
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
 
   jest.requireActual('../../index.js')
 
-  const [, getRootComponent] = registerComponent.mock.lastCall
+  const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall
   RootComponent = getRootComponent()
 })
 
