@@ -8,7 +8,7 @@ import { MAX_COMMENTS_PER_TAKE } from '@takesheet/common/limits.js'
 const PLURAL_SUFFIX_PATTERN = /_(one|other)$/
 const SYNONYM_PATTERN_BY_LANGUAGE = {
   es: /\b(disco|pista|tema|take|loop|click|claqueta|metrónomo)s?\b/i,
-  et: /\b(plaa[dt]|pala|ra[dj]a|laul|duub[el]|luu[bp]|silmus|klik|metronoom)/i
+  et: /\b(plaa[dt]|pala|ra[dj]a|laul|duub[el]|luu[bp]|silmus|klõps|metronoom)/i
 }
 
 function flattenMessages (messages, prefix = '') {

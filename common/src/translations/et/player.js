@@ -29,13 +29,13 @@ export default {
   barCount_other: '{{count}} takti',
   tempo: '{{tempoBpm}} BPM',
 
-  click: 'Klõps',
-  clickSettings: 'Klõpsu seaded',
+  click: 'Klikk',
+  clickSettings: 'Kliki seaded',
   clickSettingsDetail: 'Sinu rütmiparandused jõuavad kõigi albumi liikmeteni.',
-  clickVolume: 'Klõpsu helitugevus',
+  clickVolume: 'Kliki helitugevus',
   quieter: 'Vaiksemaks',
   louder: 'Valjemaks',
-  beatRate: 'Klõpsu kiirus',
+  beatRate: 'Kliki kiirus',
   halfTime: 'Pool',
   normalTime: 'Tavaline',
   doubleTime: 'Topelt',
@@ -45,8 +45,8 @@ export default {
   downbeatMoved: 'Taktid algavad nüüd sellelt löögilt.',
   clickStatuses: {
     detecting: 'Otsin rütmi…',
-    offline: 'Klõps vajab esimesel korral ühendust.',
-    noBeat: 'Sellest võttest ei leitud rütmi, seega klõpsu ei ole.'
+    offline: 'Klikk vajab esimesel korral ühendust.',
+    noBeat: 'Sellest võttest ei leitud rütmi, seega klikki ei ole.'
   },
 
   blockers: {
@@ -56,10 +56,10 @@ export default {
     notReady: 'See võte on alles teel.',
     failed: '$t(errors.conversion_failed)'
   },
-  practiceAfterUpload: 'Kordus ja klõps töötavad, kui võte on üles laaditud.',
+  practiceAfterUpload: 'Kordus ja klikk töötavad, kui võte on üles laaditud.',
   nothingToPlay: 'Esitamiseks pole veel võtteid.',
   playbackFailed: 'Seda võtet ei õnnestunud esitada. Proovi uuesti.',
-  practiceFailed: 'Kordus ja klõps lakkasid töötamast. Võte mängib ilma nendeta.',
+  practiceFailed: 'Kordus ja klikk lakkasid töötamast. Võte mängib ilma nendeta.',
   audioUnavailable: 'Esitada ei saa, kuni heli kasutab kõne või teine rakendus.',
   moved: '„{{name}}“ teisaldati loosse „{{title}}“.',
   goneTitle: 'Seda võtet enam pole',

@@ -18,8 +18,8 @@ export default {
   barCount_one: '{{count}} takt',
   barCount_other: '{{count}} takti',
   headphoneWarnings: {
-    silent: 'Kõrvaklappe pole. Pärast sisselugemist klõps ainult vilgub ega jää võttesse.',
-    aloud: 'Kõrvaklappe pole. Klõps kõlab kõlarist ja jääb võttesse.'
+    silent: 'Kõrvaklappe pole. Pärast sisselugemist klikk ainult vilgub ega jää võttesse.',
+    aloud: 'Kõrvaklappe pole. Klikk kõlab kõlarist ja jääb võttesse.'
   },
   playAloud: 'Mängi kõlarist',
   keepSilent: 'Vaigista',
@@ -30,10 +30,10 @@ export default {
   clipping: 'Liiga vali · mine kaugemale',
   notificationText: 'Sinu võte salvestatakse sellesse telefoni.',
   clickModes: {
-    off: '{{tempoBpm}} BPM · klõps väljas',
-    headphones: '{{tempoBpm}} BPM · klõps sees',
-    aloud: '{{tempoBpm}} BPM · klõps kõlarist',
-    silent: '{{tempoBpm}} BPM · hääletu klõps'
+    off: '{{tempoBpm}} BPM · klikk väljas',
+    headphones: '{{tempoBpm}} BPM · klikk sees',
+    aloud: '{{tempoBpm}} BPM · klikk kõlarist',
+    silent: '{{tempoBpm}} BPM · hääletu klikk'
   },
   exceedsQuota: 'Paketis on alles vaid {{duration}}. Võte laaditakse üles, kui ruumi tekib.',
   noQuotaLeft: 'Paketi minutid on otsas. Võte laaditakse üles, kui ruumi tekib.',
