@@ -28,7 +28,9 @@ export function * sendRequest (request) {
     return data
   } catch (error) {
     yield call(reportOnline, error.code !== 'offline')
-    if (token && error.code === 'unauthorized') {
+    // A late response must not end the session of another account that has signed in since.
+    const isCurrentToken = Boolean(token) && token === (yield select(selectToken))
+    if (isCurrentToken && error.code === 'unauthorized') {
       yield put(error.details.isAccountDeleted ? removeLocalAccount() : expireSession())
     }
     throw error
