@@ -136,6 +136,20 @@ test('"Play it aloud" sounds the click without headphones', async () => {
   assert.ok(await recordAudio(1000) > 0.1)
 })
 
+test("a take with an audible click holds only the microphone's bytes", async () => {
+  const { app, recordAudio } =
+    await startMetronomeApp({ isRecorderClickOn: true }, { hasHeadphones: true })
+  const { device, fileSystem } = app.services
+  const { filePath } = await startTake(app)
+  await recordAudio(1000)
+
+  app.dispatch(stopRecording())
+
+  await waitForPhase(app, 'review')
+  const storedBytes = await fileSystem.readBytes(filePath, 0, Number.MAX_SAFE_INTEGER)
+  assert.equal(Buffer.compare(storedBytes, device.recordingBytes), 0)
+})
+
 test('plugging in headphones sounds the click', async () => {
   const { app, recordAudio } = await startMetronomeApp({ isRecorderClickOn: true })
   await startTake(app)
