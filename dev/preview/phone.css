@@ -36,6 +36,9 @@ body {
 /* Fields draw their own focus border. */
 input, textarea { outline: none; }
 
+/* react-native-web ignores a field's `selectionColor`. */
+::selection { background: rgb(255 73 47 / 30%); }
+
 * { scrollbar-width: none; }
 
 /* On a phone, a covered page also leaves the focus order. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector, GestureStateManager, usePanGesture } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { LONG_PRESS_DURATION_MS, PAGE_MARGIN, useStyles } from '#styles/index.js'
+import { BORDER_WIDTH, LONG_PRESS_DURATION_MS, PAGE_MARGIN, useStyles } from '#styles/index.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { useBottomInset } from '#views/layouts/bottom-inset.jsx'
 import { PressLock } from '../buttons/touchable.jsx'
@@ -136,6 +136,10 @@ const createStyles = ({ colours, floatingShadow }) => StyleSheet.create({
     position: 'absolute',
     backgroundColor: colours.surfaceRaised,
     boxShadow: floatingShadow,
+    // A shadow alone is invisible in the dark theme.
+    outlineColor: colours.border,
+    outlineStyle: 'solid',
+    outlineWidth: BORDER_WIDTH,
     pointerEvents: 'none'
   }
 })

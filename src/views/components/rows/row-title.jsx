@@ -3,14 +3,12 @@ import { SPACING } from '#styles/index.js'
 import { Badge } from '../text/badge.jsx'
 import { Text } from '../text/text.jsx'
 
-/** A title and its `marks`. The badge wraps before the title does. Other props go to Text. */
+/** A title with `marks`, which wrap below it with a badge. Other props go to Text. */
 export function RowTitle ({ marks, badgeLabel, ...textProps }) {
   return (
-    <View style={[styles.line, styles.wrapping]}>
-      <View style={[styles.line, styles.shrinking]}>
-        <Text variant='bodyBold' style={styles.shrinking} {...textProps} />
-        {marks}
-      </View>
+    <View style={[styles.line, Boolean(badgeLabel) && styles.wrapping]}>
+      <Text variant='bodyBold' style={styles.title} {...textProps} />
+      {marks}
       {Boolean(badgeLabel) && <Badge label={badgeLabel} />}
     </View>
   )
@@ -19,5 +17,5 @@ export function RowTitle ({ marks, badgeLabel, ...textProps }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   wrapping: { flexWrap: 'wrap' },
-  shrinking: { flexShrink: 1 }
+  title: { flexShrink: 1 }
 })

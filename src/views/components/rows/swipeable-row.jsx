@@ -83,7 +83,7 @@ export function SwipeableRow ({ itemId, actions, children }) {
   )
 }
 
-const createStyles = ({ colours }) => StyleSheet.create({
+const createStyles = ({ colours, isDark }) => StyleSheet.create({
   content: { backgroundColor: colours.background },
   actions: { flexDirection: 'row', gap: BORDER_WIDTH },
   invisible: { opacity: 0 },
@@ -93,7 +93,8 @@ const createStyles = ({ colours }) => StyleSheet.create({
     gap: SPACING.xs,
     minWidth: 72,
     paddingHorizontal: SPACING.sm,
-    backgroundColor: colours.divider
+    // In the dark theme, `divider` is almost the colour of a playing row.
+    backgroundColor: isDark ? colours.border : colours.divider
   },
   dangerAction: { backgroundColor: colours.danger }
 })
