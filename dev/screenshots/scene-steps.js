@@ -40,16 +40,6 @@ export async function captureSheet ({ t, captureScreen }, phone, name) {
   await sheet.waitFor({ state: 'hidden' })
 }
 
-/** Captures `locator` under a finger, which then slides off it, so that nothing is activated. */
-export async function capturePressed ({ captureScreen }, phone, { locator, name }) {
-  const { mouse } = phone.page
-  await locator.hover()
-  await mouse.down()
-  await captureScreen(phone, name)
-  await mouse.move(0, 0)
-  await mouse.up()
-}
-
 export function scrollToEnd (listLocator) {
   return listLocator.evaluate(list => { list.scrollTop = list.scrollHeight })
 }

@@ -149,6 +149,7 @@ export async function captureSettings (scene) {
 
   await getRow('settings.deleteAccount').tap()
   await captureSheet(scene, phone, 'settings-delete-account')
+  await phone.page.getByRole('link', { name: t('legal.terms.title') }).scrollIntoViewIfNeeded()
   await captureScreen(phone, 'settings-end')
 }
 

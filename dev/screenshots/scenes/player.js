@@ -12,7 +12,7 @@ import {
 
 import { LONG_NAME, LONG_TITLE, buildSongWav } from '../sample-data.js'
 import {
-  buildErrorResponse, captureAboveKeyboard, capturePressed, failRequests, holdRequests
+  buildErrorResponse, captureAboveKeyboard, failRequests, holdRequests
 } from '../scene-steps.js'
 
 const REHEARSAL_DURATION_MS = 107 * MINUTE_MS
@@ -41,10 +41,6 @@ export async function capturePlayer (scene) {
   const { phone, player } = await openSeededTake(scene)
   await captureScreen(phone, 'paused')
 
-  await phone.pinchElement(player.waveform, { scale: 2, position: { x: 0.75 } })
-  const locator = player.getSwitch('player.full')
-  await capturePressed(scene, phone, { locator, name: 'zoomed-and-pressed' })
-
   await scrollComments(phone, player)
   await player.getButton('player.showControls').waitFor()
   await captureScreen(phone, 'collapsed')
@@ -52,6 +48,14 @@ export async function capturePlayer (scene) {
   await player.getButton('common.close').tap()
   await phone.page.getByTestId('mini-player').waitFor()
   await captureScreen(phone, 'mini')
+}
+
+export async function captureZoom (scene) {
+  const { phone, player } = await openSeededTake(scene)
+  await phone.pinchElement(player.waveform, { scale: 4 })
+  await phone.holdAndDrag(player.getSwitch('player.full'), {
+    beforeRelease: () => scene.captureScreen(phone, 'zoomed-and-pressed')
+  })
 }
 
 export async function capturePractice (scene) {

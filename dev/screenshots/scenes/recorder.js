@@ -116,5 +116,6 @@ export async function captureFirstTake (scene) {
   await recorder.page.getByText('Night Bus').tap()
   await recorder.page.getByText(`${t('chooseTrack.take')} 1`).tap()
   await getText('player.practiceAfterUpload').waitFor()
+  await phone.page.getByTestId('toast').waitFor({ state: 'hidden' })
   await captureScreen(phone, 'first-in-player')
 }

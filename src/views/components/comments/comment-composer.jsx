@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { MAX_COMMENT_LENGTH } from '@takesheet/common/limits.js'
@@ -18,12 +18,12 @@ import { getLengthError } from '#views/components/fields/text-validation.js'
 import {
   Button, ErrorText, IconButton, Text, TextField, TimeBadge
 } from '#views/components/index.js'
-import { useIsCompact } from '#views/hooks/use-is-compact.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { useBackInterceptor } from '#views/navigation/index.js'
 
 const MAX_LINE_COUNT = 5
-const COMPACT_MAX_LINE_COUNT = 3
+// In points at the default text size. In less, the time stepper leaves no room for the title.
+const MIN_WINDOW_WIDTH_FOR_TITLE = 360
 const TIME_STEP_MS = SECOND_MS
 
 function TimeStepButton ({ atMs, distanceMs, ...buttonProps }) {
@@ -104,10 +104,12 @@ export function CommentComposer () {
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
   const { screenReader } = useServices()
-  const isCompact = useIsCompact()
+  const { width, fontScale } = useWindowDimensions()
   const draft = useSelector(selectOpenCommentDraft)
   const title = useComposerTitle(draft)
   const { atMs, body, parentId, commentId } = draft
+  const isTimeFixed = Boolean(parentId || commentId)
+  const hasTitle = isTimeFixed || width / fontScale >= MIN_WINDOW_WIDTH_FOR_TITLE
   const trimmedBody = body.trim()
   const lengthError = getLengthError(t, trimmedBody, MAX_COMMENT_LENGTH)
   const handleClose = () => dispatch(closeComposer())
@@ -121,10 +123,12 @@ export function CommentComposer () {
   return (
     <View testID='composer' style={styles.composer}>
       <View style={styles.header}>
-        <Text variant='label' colour='textMuted' numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        {parentId || commentId
+        {hasTitle && (
+          <Text variant='label' colour='textMuted' numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        {isTimeFixed
           ? <TimeBadge atMs={atMs} style={styles.fixedTime} />
           : <TimeStepper atMs={atMs} />}
         <View style={styles.buttons}>
@@ -142,7 +146,7 @@ export function CommentComposer () {
           placeholder={parentId ? t('comments.replyPlaceholder') : t('comments.placeholder')}
           value={body}
           minLineCount={2}
-          maxLineCount={isCompact ? COMPACT_MAX_LINE_COUNT : MAX_LINE_COUNT}
+          maxLineCount={MAX_LINE_COUNT}
           onChangeText={text => dispatch(changeCommentDraft({ body: text }))}
           style={styles.field}
         />

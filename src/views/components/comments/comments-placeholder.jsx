@@ -29,7 +29,15 @@ function Placeholder ({ icon, title, message, actionLabel, onAction }) {
       <View style={styles.text}>
         <Text variant='bodyBold'>{title}</Text>
         {hasMessage && <Text variant='detail' colour='textMuted'>{message}</Text>}
-        {actionLabel && <TextLink variant='detailBold' label={actionLabel} onPress={onAction} />}
+        {actionLabel && (
+          <TextLink
+            variant='detailBold'
+            colour='accentText'
+            label={actionLabel}
+            onPress={onAction}
+            style={styles.action}
+          />
+        )}
       </View>
     </View>
   )
@@ -81,5 +89,6 @@ export function CommentsPlaceholder ({ take }) {
 const styles = StyleSheet.create({
   placeholder: { flexDirection: 'row', gap: SPACING.md, padding: PAGE_MARGIN },
   compact: { paddingTop: SPACING.md },
+  action: { justifyContent: 'flex-start' },
   text: { flex: 1, alignItems: 'flex-start', gap: 2 }
 })

@@ -1,4 +1,3 @@
-import { buildExcerpt } from '@takesheet/common/text.js'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -7,6 +6,7 @@ import { selectUserId } from '#core/session/index.js'
 import { getErrorMessageKeys } from '#core/toasts/index.js'
 import { PAGE_MARGIN, SPACING } from '#styles/index.js'
 import { Button, ErrorText, Sheet, TextField } from '#views/components/index.js'
+import { shortenTitle } from '#views/components/text/text-parts.js'
 import { useIsCompact } from '#views/hooks/use-is-compact.js'
 import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 
@@ -15,8 +15,6 @@ import { AlbumOptions } from './album-options.jsx'
 import { ChosenAlbumRow } from './chosen-album-row.jsx'
 import { TrackOptions } from './track-options.jsx'
 import { useDestinationForm } from './use-destination-form.js'
-
-const MAX_BUTTON_TITLE_LENGTH = 24
 
 function DestinationFields ({ form, hasNameField, movedTake, currentTrackId }) {
   const userId = useSelector(selectUserId)
@@ -50,7 +48,7 @@ function SubmitButtons ({ form, movedTake, onSubmit, onSubmitAndRecord, children
   const { t } = useTranslation()
   const sourceAlbum = form.albums.find(album => album.id === movedTake?.albumId)
   const labelKey = movedTake ? 'chooseTrack.moveTo' : 'chooseTrack.saveTo'
-  const title = buildExcerpt(form.trackTitle, MAX_BUTTON_TITLE_LENGTH)
+  const title = shortenTitle(form.trackTitle)
   const isCompact = useIsCompact()
   // Above the keyboard of a short screen, a second button would leave no room for a field.
   const hasSecondaryButtons = !useIsKeyboardVisible() || !isCompact

@@ -32,6 +32,9 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
   const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT
   const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES
   const areControlsHidden = isCollapsed || isComposing
+  // On a short screen, nothing else fits above the composer and the keyboard.
+  const isWaveformOnly = isComposing && isCompact
+  const paddingTop = insets.top + (isWaveformOnly ? SPACING.xs : 0)
 
   const playbackPositionMs = usePlaybackPosition(take.id)
   const scrubPositionMs = useSharedValue(null)
@@ -54,10 +57,9 @@ export function PlayerPanel ({ take, isCollapsed, isComposing, onExpand, ...pinP
   )
 
   return (
-    <DarkSurface style={[styles.panel, { paddingTop: insets.top }]}>
+    <DarkSurface style={[styles.panel, { paddingTop }]}>
       <SwipeDownRegion style={styles.content}>
-        {/* On a short screen, only the waveform fits above the composer and the keyboard. */}
-        <Collapsible isCollapsed={isComposing && isCompact}>
+        <Collapsible isCollapsed={isWaveformOnly}>
           <PlayerHeader
             take={take}
             positionMs={positionMs}
