@@ -7,10 +7,11 @@ import { Text } from '../text/text.jsx'
 
 // In points at the default text size. In less, a label and a value would both wrap.
 const MIN_WINDOW_WIDTH_FOR_COLUMNS = 290
+const MAX_SHORT_VALUE_LENGTH = 4
 
 /**
  * An action or setting: `detail` goes under the label, `value` and `trailing` on the right. With
- * large text on a narrow screen, `value` goes under the label too.
+ * large text on a narrow screen, a long `value` goes under the label too.
  */
 export function MenuRow ({
   label,
@@ -27,7 +28,8 @@ export function MenuRow ({
   ...touchableProps
 }) {
   const { width, fontScale } = useWindowDimensions()
-  const isStacked = width / fontScale < MIN_WINDOW_WIDTH_FOR_COLUMNS
+  const isStacked = width / fontScale < MIN_WINDOW_WIDTH_FOR_COLUMNS &&
+    value?.length > MAX_SHORT_VALUE_LENGTH
   const colour = isDanger ? 'danger' : 'textPrimary'
 
   return (
