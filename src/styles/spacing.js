@@ -1,6 +1,6 @@
 // Every value is in points.
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 }
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const PAGE_MARGIN = SPACING.lg
 export const BORDER_WIDTH = 1
 

@@ -5,9 +5,8 @@ import { isDeepStrictEqual } from 'node:util'
 import sharp from 'sharp'
 
 import { setUpHarness, VIEWPORTS } from '#test/helpers/e2e/index.js'
-import {
-  getAlbumItem, getFocusedPage, getPageButton, getSheetButton, getTrackRow, openAlbum
-} from '#test/helpers/e2e/library.js'
+import { getAlbumItem, getTrackRow, openAlbum } from '#test/helpers/e2e/library.js'
+import { getFocusedPage, getPageButton, getSheetButton } from '#test/helpers/e2e/locators.js'
 import {
   createAlbum, createComment, createMember, createTestUser, createTrack, createUserWithTrack,
   getResponseData, getSnapshot, uploadTake, waitUntil

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { getTranslator } from '#server/i18n.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
-import { addPlanSteps } from '#test/helpers/e2e/plans.js'
+import { addLocators } from '#test/helpers/e2e/locators.js'
 import { createRecorderPage } from '#test/helpers/e2e/recorder.js'
 import { createTestUser, getResponseData, getSnapshot } from '#test/helpers/server/index.js'
 
@@ -38,7 +38,7 @@ async function commentOnTake (phone, takeName, body) {
 
 test('work done offline persists across restarts, and reaches the server once', async () => {
   const { user, client } = await createTestUser(harness.server)
-  const phone = addPlanSteps(await harness.openDevice({ user }), t)
+  const phone = addLocators(await harness.openDevice({ user }), t)
   await phone.focusedPage.getByText('Create an album or record a take').waitFor()
   await phone.goOffline()
   await phone.restartApp()

@@ -6,15 +6,13 @@ import { SECOND_MS } from '@takesheet/common/time.js'
 
 import { getTranslator } from '#server/i18n.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
-import { getFocusedPage } from '#test/helpers/e2e/library.js'
-import {
-  createLocators, requestSignInEmail, waitForPushToken
-} from '#test/helpers/e2e/onboarding.js'
+import { addLocators } from '#test/helpers/e2e/locators.js'
+import { requestSignInEmail } from '#test/helpers/e2e/onboarding.js'
 import { openPlayer } from '#test/helpers/e2e/player.js'
 import { createRecorderPage } from '#test/helpers/e2e/recorder.js'
 import {
   backdateRows, createComment, createInvite, createMember, createReadyTake, createTestUser,
-  createUserWithTrack, putPicture, waitUntil
+  createUserWithTrack, putPicture, waitForPushToken, waitUntil
 } from '#test/helpers/server/index.js'
 
 const harness = await setUpHarness()
@@ -23,8 +21,7 @@ const t = getTranslator('en')
 const URL_PATTERN = /https?:\S+/
 
 async function openPhone (user) {
-  const phone = await harness.openDevice({ user })
-  return { ...phone, ...createLocators(phone, t), focusedPage: getFocusedPage(phone) }
+  return addLocators(await harness.openDevice({ user }), t)
 }
 
 async function signUpByEmail (phone, { email, displayName }) {

@@ -9,8 +9,8 @@ import {
   createStudent, createTeacher, getPlan, getPool, insertUsage
 } from '#test/helpers/billing/fixtures.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
+import { addLocators } from '#test/helpers/e2e/locators.js'
 import { requestSignInEmail } from '#test/helpers/e2e/onboarding.js'
-import { addPlanSteps } from '#test/helpers/e2e/plans.js'
 import { createRecorderPage } from '#test/helpers/e2e/recorder.js'
 import {
   createTestUser, createUserWithTrack, getSnapshot, waitUntil
@@ -21,12 +21,12 @@ const { server } = harness
 const t = getTranslator('en')
 
 async function openPhone ({ user } = {}) {
-  return addPlanSteps(await harness.openDevice({ user }), t)
+  return addLocators(await harness.openDevice({ user }), t)
 }
 
 async function openSeats (teacher) {
   const phone = await openPhone(teacher)
-  await phone.openFromSettings('settings.seats')
+  await phone.openSettingsRow('settings.seats')
   return phone
 }
 
@@ -68,7 +68,7 @@ test('12. Seat code', async () => {
   const code = await teacherPhone.page.getByTestId('seat-code').textContent()
 
   const studentPhone = await openPhone(student)
-  await studentPhone.openFromSettings('settings.enterSeatCode')
+  await studentPhone.openSettingsRow('settings.enterSeatCode')
   await studentPhone.getField('seats.code').fill(code.toLowerCase())
   await studentPhone.getButton('seats.redeem').tap()
 

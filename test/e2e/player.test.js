@@ -5,9 +5,10 @@ import { getTranslator } from '#server/i18n.js'
 import { assertNear } from '#test/helpers/audio/measurements.js'
 import { buildAudioFile } from '#test/helpers/audio-files/index.js'
 import { VIEWPORTS, setUpHarness } from '#test/helpers/e2e/index.js'
+import { readSliderValue } from '#test/helpers/e2e/locators.js'
 import { openPlayer } from '#test/helpers/e2e/player.js'
 import {
-  createComment, createMember, createReadyTake, uploadTake, waitUntil
+  createComment, createMember, createReadyTake, uploadTake, waitForPushToken, waitUntil
 } from '#test/helpers/server/index.js'
 
 // The click zooms to six bars, at 120 BPM.
@@ -29,14 +30,10 @@ async function openTake ({ user = owner.user, take = owner.take, viewport } = {}
   return { phone, player: await openPlayer(phone, t, { takeId: take.id }) }
 }
 
-async function readSlider (slider) {
-  return Number(await slider.getAttribute('aria-valuenow'))
-}
-
 /** Returns the slider's value once it is at least `minValue`. */
 function waitForSlider (slider, minValue) {
   return waitUntil(`a slider value of ${minValue}`, async () => {
-    const value = await readSlider(slider)
+    const value = await readSliderValue(slider)
     return value >= minValue && value
   })
 }
@@ -49,9 +46,7 @@ async function playToEnd (player, durationMs) {
 test('5. Pinned comment', async () => {
   const member = await createMember(harness.server, owner, { displayName: 'Javi' })
   const [first, second] = await Promise.all([openTake(), openTake({ user: member.user })])
-  await waitUntil('a push token', () =>
-    harness.server.database('pushTokens').where({ userId: member.user.id }).first()
-  )
+  await waitForPushToken(harness.server, { userId: member.user.id })
 
   await first.phone.doubleTapAt(first.player.waveform, { x: 83_500 / takeDurationMs })
   await first.player.commentField.fill('late snare')
@@ -61,7 +56,7 @@ test('5. Pinned comment', async () => {
   await second.player.getButton('comments.pin', pinValues).waitFor()
   const notification = await second.phone.waitForNotification(({ body }) => /snare/.test(body))
   assert.ok(notification.url.includes(takeId))
-  assert.equal(await readSlider(first.player.waveform), 0)
+  assert.equal(await readSliderValue(first.player.waveform), 0)
 })
 
 test('6. Comment scope', async () => {
@@ -107,7 +102,7 @@ test('a tap on a pin seeks, and scrolls to its comment', async () => {
   await player.page.getByRole('button', { name: /^Comment at 1:00/ }).tap()
 
   await waitUntil('the row at the top', async () => (await row.boundingBox()).y <= listBox.y + 1)
-  assert.equal(await readSlider(player.waveform), 60_000)
+  assert.equal(await readSliderValue(player.waveform), 60_000)
 })
 
 test('hold and drag makes a loop, with a haptic tick', async () => {
@@ -115,8 +110,8 @@ test('hold and drag makes a loop, with a haptic tick', async () => {
 
   await phone.holdAndDrag(player.waveform, { from: { x: 0.3 }, to: { x: 0.5 } })
 
-  assertNear(await readSlider(player.getSlider('player.loopStart')), 30_000, TOLERANCE_MS)
-  assertNear(await readSlider(player.getSlider('player.loopEnd')), 50_000, TOLERANCE_MS)
+  assertNear(await readSliderValue(player.getSlider('player.loopStart')), 30_000, TOLERANCE_MS)
+  assertNear(await readSliderValue(player.getSlider('player.loopEnd')), 50_000, TOLERANCE_MS)
   assert.deepEqual((await phone.readLog()).haptics, ['impact'])
 })
 
@@ -185,7 +180,7 @@ test('a handle snaps to a nearby beat while the click is on', async () => {
   await player.page.getByTestId('bar-numbers').waitFor()
   await player.getSwitch('player.loop').tap()
   const endHandle = player.getSlider('player.loopEnd')
-  const endMs = await readSlider(endHandle)
+  const endMs = await readSliderValue(endHandle)
   const { beats } = (await owner.client.get(`/takes/${takeId}`)).data
   const expectedMs = beats[beats.indexOf(endMs) + 2]
   const pointsPerMs = (await player.waveform.boundingBox()).width / CLICK_SPAN_MS

@@ -6,7 +6,7 @@ import { SAMPLE_RATE } from '@takesheet/common/stream-format.js'
 import { decodeChannels } from '#test/helpers/audio-files/index.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
 import {
-  createComment, createMember, createReadyTake, waitUntil
+  createComment, createMember, createReadyTake, waitForPushToken, waitUntil
 } from '#test/helpers/server/index.js'
 import { describeServices } from '#test/helpers/services/describe-services.js'
 import { createFakeServices } from '#test/helpers/services/index.js'
@@ -41,9 +41,7 @@ test('a push shows on a locked phone, and a tap on it unlocks the phone', async 
   const owner = await createReadyTake(harness.server)
   const member = await createMember(harness.server, owner)
   const { page, updateSettings } = await harness.openDevice({ user: owner.user })
-  await waitUntil('a push token', () =>
-    harness.server.database('pushTokens').where({ userId: owner.user.id }).first()
-  )
+  await waitForPushToken(harness.server, { userId: owner.user.id })
   // The app asks for the permission only in the foreground.
   await waitUntil('the notification permission', async () =>
     await page.evaluate(() => window.phone.services.push.getPermissionStatus()) === 'granted'

@@ -10,6 +10,7 @@ import { getTranslator } from '#server/i18n.js'
 import { runInTemporaryDirectory } from '#test/helpers/audio-files/index.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
 import { openAlbum } from '#test/helpers/e2e/library.js'
+import { readSliderValue } from '#test/helpers/e2e/locators.js'
 import { openPlayer } from '#test/helpers/e2e/player.js'
 import { createRecorderPage } from '#test/helpers/e2e/recorder.js'
 import {
@@ -47,10 +48,6 @@ function probeStream (client, takeId) {
     const args = ['-v', 'error', '-show_streams', '-of', 'json', filePath]
     return JSON.parse(execFileSync('ffprobe', args)).streams[0]
   })
-}
-
-async function readTempo (recorder) {
-  return Number(await recorder.tempoSlider.getAttribute('aria-valuenow'))
 }
 
 /** The touches carry their own timestamps, so a busy machine cannot stretch the intervals. */
@@ -130,26 +127,27 @@ test('dragging the number sets a tempo that persists across a restart', async ()
   await recorder.tempoSlider.tap({ trial: true })
 
   await phone.dragElement(recorder.tempoSlider, { deltaX: 120 })
-  const draggedBpm = await readTempo(recorder)
+  const draggedBpm = await readSliderValue(recorder.tempoSlider)
   await phone.restartApp()
   await recorder.openRecorder()
 
   assertBetween('draggedBpm', draggedBpm, [140, 150])
-  assertBetween('restoredBpm', await readTempo(recorder), [140, 150])
+  assertBetween('restoredBpm', await readSliderValue(recorder.tempoSlider), [140, 150])
 })
 
 test('holding an arrow keeps changing the tempo until it is released', async () => {
   const { phone, recorder } = await openNewRecorder()
+  const readTempo = () => readSliderValue(recorder.tempoSlider)
   await recorder.getButton('recorder.faster').tap()
 
   await phone.holdAndDrag(recorder.getButton('recorder.faster'), {
-    beforeRelease: () => waitUntil('repeated steps', async () => await readTempo(recorder) > 130)
+    beforeRelease: () => waitUntil('repeated steps', async () => await readTempo() > 130)
   })
 
   const restingBpm = await waitUntil('a resting tempo', async () => {
-    const tempoBpm = await readTempo(recorder)
+    const tempoBpm = await readTempo()
     await phone.page.waitForTimeout(300)
-    return tempoBpm === await readTempo(recorder) && tempoBpm
+    return tempoBpm === await readTempo() && tempoBpm
   })
   assertBetween('restingBpm', restingBpm, [131, 299])
 })
@@ -178,7 +176,7 @@ test('a take that is killed while recording plays back after launch', async () =
   await recorder.getButton('common.play').tap()
 
   const position = recorder.page.getByRole('slider', { name: 'Position' })
-  await waitUntil('playback', async () => Number(await position.getAttribute('aria-valuenow')) >= 1)
+  await waitUntil('playback', async () => await readSliderValue(position) >= 1)
 })
 
 test('the floating button stays on the side it was dragged to, across launches', async () => {

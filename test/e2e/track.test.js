@@ -6,9 +6,8 @@ import { buildAppLink } from '@takesheet/common/links.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import { buildBextChunk } from '#test/helpers/audio-files/metadata.js'
 import { setUpHarness } from '#test/helpers/e2e/index.js'
-import {
-  getAlbumItem, getPageButton, getSheetButton, getTrackRow
-} from '#test/helpers/e2e/library.js'
+import { getAlbumItem, getTrackRow } from '#test/helpers/e2e/library.js'
+import { getPageButton, getSheetButton } from '#test/helpers/e2e/locators.js'
 import {
   createReadyTake, createUserWithTrack, getSnapshot, uploadTake, waitUntil
 } from '#test/helpers/server/index.js'

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 
 import { getAccountPaths } from '#core/storage/paths.js'
 import {
-  findCaptures, findMissing, hasPath, listPaths, readAllText, readText, readXml
+  findCaptures, findMissingValues, hasPath, listPaths, readAllText, readText, readXml
 } from '#test/helpers/native/project-files.js'
 
 const MAIN_DIRECTORY = 'android/app/src/main'
@@ -48,27 +48,27 @@ test('every class in the manifest exists', () => {
 test('every activity, service and widget provider is in the manifest', () => {
   const classNames = findCaptures(kotlinSource, COMPONENT_CLASS_PATTERN)
 
-  assert.deepEqual(findMissing(classNames.map(name => `.${name}`), componentNames), [])
+  assert.deepEqual(findMissingValues(classNames.map(name => `.${name}`), componentNames), [])
 })
 
 test('every resource that XML refers to exists', () => {
   const usedResources = findCaptures(xmlSource, /@([a-z]+\/[\w.]+)/g)
 
-  assert.deepEqual(findMissing(usedResources, listDefinedResources()), [])
+  assert.deepEqual(findMissingValues(usedResources, listDefinedResources()), [])
 })
 
 test('every resource that Kotlin refers to exists', () => {
   const usedResources = findCaptures(kotlinSource, /(?<![\w.])R\.(\w+\.\w+)/g)
     .map(reference => reference.replace('.', '/'))
 
-  assert.deepEqual(findMissing(usedResources, listDefinedResources()), [])
+  assert.deepEqual(findMissingValues(usedResources, listDefinedResources()), [])
 })
 
 test('every property that the build script reads is in gradle.properties', () => {
   const usedNames = findCaptures(readText('android/app/build.gradle'), /property\("(\w+)"\)/g)
   const definedNames = findCaptures(readText('android/gradle.properties'), /^(\w+)=/gm)
 
-  assert.deepEqual(findMissing(usedNames, definedNames), [])
+  assert.deepEqual(findMissingValues(usedNames, definedNames), [])
 })
 
 test('each foreground service type has its permission', () => {
@@ -78,7 +78,7 @@ test('each foreground service type has its permission', () => {
     .map(suffix => `android.permission.FOREGROUND_SERVICE_${suffix}`)
   const permissions = manifest['uses-permission'].map(permission => permission.name)
 
-  assert.deepEqual(findMissing(expectedPermissions, permissions), [])
+  assert.deepEqual(findMissingValues(expectedPermissions, permissions), [])
 })
 
 test('no other app can start a service', () => {

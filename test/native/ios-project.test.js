@@ -3,7 +3,7 @@ import { basename, dirname } from 'node:path'
 import { describe, test } from 'node:test'
 
 import {
-  findCaptures, findMissing, hasPath, listPaths, readAllText, readPlist, readText
+  findCaptures, findMissingValues, hasPath, listPaths, readAllText, readPlist, readText
 } from '#test/helpers/native/project-files.js'
 import {
   APP_TARGET_NAME, EXTENSION_TARGET_NAMES, getObjects, getTarget, listBuildSettings,
@@ -35,7 +35,7 @@ for (const targetName of TARGET_NAMES) {
     test('compiles every source file in its directory', () => {
       const expectedPaths = listPaths(new RegExp(`^ios/${targetName}/.*\\.(swift|m)$`))
 
-      assert.deepEqual(findMissing(expectedPaths, sourcePaths), [])
+      assert.deepEqual(findMissingValues(expectedPaths, sourcePaths), [])
     })
 
     test('compiles every shared file whose type it uses', () => {
@@ -44,7 +44,7 @@ for (const targetName of TARGET_NAMES) {
       const usedPaths = listPaths(/^ios\/Shared\/.*\.swift$/)
         .filter(path => source.includes(`${basename(path, '.swift')}.`))
 
-      assert.deepEqual(findMissing(usedPaths, sourcePaths), [])
+      assert.deepEqual(findMissingValues(usedPaths, sourcePaths), [])
     })
 
     test('bundles its strings and its privacy manifest', () => {
@@ -53,14 +53,14 @@ for (const targetName of TARGET_NAMES) {
         `ios/${targetName}/PrivacyInfo.xcprivacy`
       ]
 
-      assert.deepEqual(findMissing(expectedPaths, resourcePaths), [])
+      assert.deepEqual(findMissingValues(expectedPaths, resourcePaths), [])
     })
 
     test('bundles the fonts that it declares', () => {
       const { UIAppFonts: declaredNames } = readPlist(`ios/${targetName}/Info.plist`)
       const bundledNames = resourcePaths.map(path => basename(path))
 
-      assert.deepEqual(findMissing(declaredNames, [...bundledNames, ICON_FONT_NAME]), [])
+      assert.deepEqual(findMissingValues(declaredNames, [...bundledNames, ICON_FONT_NAME]), [])
     })
 
     test('uses its own Info.plist and entitlements in every configuration', () => {
@@ -108,7 +108,7 @@ test('every class that an Info.plist names exists', () => {
   const classNames = findCaptures(readAllText(/Info\.plist$/), /PRODUCT_MODULE_NAME\)\.(\w+)/g)
   const declaredNames = findCaptures(readAllText(/\.swift$/), /class (\w+):/g)
 
-  assert.deepEqual(findMissing(classNames, declaredNames), [])
+  assert.deepEqual(findMissingValues(classNames, declaredNames), [])
 })
 
 test('the app declares every font that JavaScript can use', () => {
@@ -134,7 +134,7 @@ test('every colour and image that is loaded by name is in the shared catalog', (
 
   const usedNames = [...findCaptures(source, loadPattern), ...Object.values(appInfo.UILaunchScreen)]
 
-  assert.deepEqual(findMissing(usedNames, assetNames), [])
+  assert.deepEqual(findMissingValues(usedNames, assetNames), [])
 })
 
 test('every file that an asset catalog lists exists', () => {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 
 import {
-  findCaptures, findMissing, readAllText, readText
+  findCaptures, findMissingValues, readAllText, readText
 } from '#test/helpers/native/project-files.js'
 
 const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/takesheet'
@@ -89,7 +89,7 @@ describe('Android', () => {
   test('the package registers every module under its own name', () => {
     const registeredNames = findCaptures(kotlinSource, /"(\w+)" to ::\1Module/g)
 
-    assert.deepEqual(findMissing(ANDROID_MODULE_NAMES, registeredNames), [])
+    assert.deepEqual(findMissingValues(ANDROID_MODULE_NAMES, registeredNames), [])
     assert.deepEqual(findCaptures(kotlinSource, /getName\(\): String = "(\w+)"/g), registeredNames)
   })
 

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 
 import { buildSignedOutSnapshot } from '#core/system-integration/build-snapshot.js'
 import {
-  findCaptures, findMissing, hasPath, readAllText, readText
+  findCaptures, findMissingValues, hasPath, readAllText, readText
 } from '#test/helpers/native/project-files.js'
 import {
   buildAlbum, buildListeningEntry, buildSnapshot, i18n
@@ -56,7 +56,7 @@ test('the snapshot has every key that Kotlin reads', () => {
 
   const publishedKeys = findCaptures(JSON.stringify(snapshotByState.full), /"(\w+)":/g)
 
-  assert.deepEqual(findMissing(readKeys, publishedKeys), [])
+  assert.deepEqual(findMissingValues(readKeys, publishedKeys), [])
 })
 
 test("a cover's assetName is a bundled image", () => {

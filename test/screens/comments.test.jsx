@@ -99,7 +99,7 @@ describe('comments', () => {
     expect(store.dispatch).toHaveBeenCalledWith(removeComment({ takeId, commentId: 'mine' }))
   })
 
-  test('a reply outlasts its deleted parent', async () => {
+  test('a reply remains after its parent is deleted', async () => {
     const parent = buildComment('', { id: 'parent', isDeleted: true })
 
     await renderComments(parent, buildComment('Heard it', { parentId: parent.id }))
@@ -132,7 +132,7 @@ describe('comments', () => {
 })
 
 describe('the composer', () => {
-  test('a nudge stops at the start of the take', async () => {
+  test('a time adjustment stops at the start of the take', async () => {
     const store = await renderPlayer(showCommentDraft({ takeId, atMs: 400, body: '' }))
 
     await pressControl('One second earlier')

@@ -88,7 +88,7 @@ describe('the panel', () => {
     expect(screen.getByText('Available when online')).toBeOnTheScreen()
   })
 
-  test('says so when the album is lost', async () => {
+  test('shows a missing-take message when the album is removed', async () => {
     const store = await renderPlayer()
 
     await act(async () => store.dispatch(removeAlbum(ALBUM.id)))

@@ -91,7 +91,7 @@ test('two taps set the tempo, with a haptic for each', async () => {
   expect(device.haptics).toEqual(['impact', 'impact'])
 })
 
-test('the headphone warning goes when headphones are plugged in', async () => {
+test('the headphone warning is hidden when headphones are plugged in', async () => {
   const { store } = await renderRecorder(CLICK_ON_ACTION)
   expect(screen.getByText('Play it aloud')).toBeOnTheScreen()
 
@@ -135,7 +135,7 @@ test('shows clipping for two seconds', async () => {
   expect(screen.queryByText(/^Too loud/)).toBeNull()
 })
 
-test('says so once the take outgrows the minutes left', async () => {
+test('warns once the take exceeds the remaining quota', async () => {
   const { controls } = await renderRecorder(RECORDING_ACTION)
   await reportProgress(controls, { positionMs: 9000 })
   expect(screen.queryByText(/left in your plan/)).toBeNull()

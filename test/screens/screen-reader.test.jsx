@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { ApiError } from '#core/api/index.js'
-import { launchApp } from '#test/helpers/jest/launch-app.jsx'
 import { advanceTime, finishAnimations } from '#test/helpers/jest/render-view.jsx'
+import {
+  COMMENT, getFocusedName, getSliderValue, openAlbum, openLibrary, openPlayer, openTrack,
+  postComment, recordTake
+} from '#test/helpers/jest/screen-reader-steps.js'
 import {
   activateElement, adjustSlider, getElement, listActionNames, listNestedElements, runAction
 } from '#test/helpers/jest/screen-reader.js'
-import { buildStoredAlbum, buildStoredTake, JAVI, MARA } from '#test/helpers/library-entities.js'
 
 jest.useFakeTimers()
 jest.mock('#core/api/client.js')
@@ -14,85 +16,6 @@ jest.mock('socket.io-client', () => ({ io: () => ({ active: true, on () {}, disc
 // These two need an AudioContext.
 jest.mock('#core/player/buffer-engine.js')
 jest.mock('#core/recorder/click-sagas.js')
-
-const ALBUMS = [
-  buildStoredAlbum({
-    members: [MARA, JAVI],
-    trackTitles: ['Night Bus', 'Outro'],
-    takes: [buildStoredTake({ colour: 'green' })]
-  }),
-  buildStoredAlbum({ id: 'demos', title: 'Demos', sortIndex: 1 })
-]
-const COMMENT = {
-  id: 'comment',
-  takeId: 'take-1',
-  authorName: 'Javi',
-  body: 'Late snare',
-  atMs: 23_000,
-  done: false,
-  createdAt: '2026-01-05T20:30:00.000Z'
-}
-const PENDING_RESPONSE = new Promise(() => {})
-
-function buildSnapshot ({ members, tracksById, takesById, ...album }) {
-  return { album, members, tracks: Object.values(tracksById), takes: Object.values(takesById) }
-}
-
-/** Unless `responsesByPath` says otherwise, a write stays pending and its edit stays applied. */
-function openLibrary (responsesByPath) {
-  return launchApp({
-    user: MARA,
-    defaultResponse: PENDING_RESPONSE,
-    responsesByPath: {
-      '/me': MARA,
-      '/albums': { albums: ALBUMS },
-      '/albums/ep': buildSnapshot(ALBUMS[0]),
-      '/albums/demos': buildSnapshot(ALBUMS[1]),
-      '/takes/take-1': { peaks: [1], beats: null },
-      '/takes/take-1/stream-url': { url: '/audio' },
-      ...responsesByPath
-    }
-  })
-}
-
-async function openAlbum (responsesByPath) {
-  const services = await openLibrary(responsesByPath)
-  await activateElement('button', /^Spring EP/)
-  return services
-}
-
-async function openTrack (responsesByPath) {
-  const services = await openAlbum(responsesByPath)
-  await activateElement('button', /^Night Bus/)
-  return services
-}
-
-async function openPlayer (comments = []) {
-  const services = await openTrack({
-    '/takes/take-1/comments': ({ method }) => method === 'POST' ? PENDING_RESPONSE : { comments }
-  })
-  await activateElement('button', /^Take 1/)
-  return services
-}
-
-async function recordTake (controls, durationMs) {
-  await activateElement('button', 'Record')
-  await act(async () => controls.emitRecordingProgress({ positionMs: durationMs, levelDb: -12 }))
-  await activateElement('button', 'Stop')
-}
-
-async function postComment (body) {
-  fireEvent.changeText(screen.getByLabelText('Your comment'), body)
-  await activateElement('button', 'Post')
-}
-
-function getFocusedName ({ focusedView: { props } }) {
-  return props['aria-label'] ?? props.accessibilityLabel ?? props.children
-}
-
-function getSliderValue (name) {
-  return getElement('adjustable', name).props['aria-valuetext']
-}
 
 describe('recording', () => {
   test('records a take with a count-in and keeps it in a chosen track', async () => {

@@ -26,8 +26,8 @@ const verifier = createIdentityVerifier(config, endpoints)
 const { privateKey: unknownKey } = generateRsaKeys()
 
 after(() => {
-  servers.apple.close()
-  servers.google.close()
+  servers.apple.stopServer()
+  servers.google.stopServer()
 })
 
 async function buildCredential (provider, claims, signOptions) {

@@ -23,9 +23,9 @@ const sender = createPushSender({ ...apns.config, ...fcm.config }, endpoints)
 
 after(() => {
   sender.closeConnections()
-  apns.production.close()
-  apns.sandbox.close()
-  fcm.close()
+  apns.production.stopServer()
+  apns.sandbox.stopServer()
+  fcm.stopServer()
 })
 
 describe('APNs', () => {

@@ -17,8 +17,8 @@ const endpoints = { ...appStore.endpoints, playUrl: playStore.url }
 const verifier = createReceiptVerifier({ ...appStore.config, ...playStore.config }, endpoints)
 
 after(() => {
-  appStore.close()
-  playStore.close()
+  appStore.stopServer()
+  playStore.stopServer()
 })
 
 describe('App Store', () => {

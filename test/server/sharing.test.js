@@ -234,39 +234,3 @@ describe('events', () => {
     })
   })
 })
-
-describe('recent listening', () => {
-  async function listPlayedTakeIds ({ client }) {
-    return (await client.get('/me/recent-listening')).data.entries.map(entry => entry.takeId)
-  }
-
-  test("shows each other member's last take in an album", async () => {
-    const { creator, member, take } = await createSharedAlbum()
-    const lastTake = await createTake(creator.client, { trackId: take.trackId })
-
-    await member.client.put(`/takes/${take.id}/listening`, {})
-    await member.client.put(`/takes/${lastTake.id}/listening`, {})
-
-    assert.deepEqual(await listPlayedTakeIds(creator), [lastTake.id])
-    assert.deepEqual(await listPlayedTakeIds(member), [])
-  })
-
-  test('shows nothing to someone who has left the album', async () => {
-    const { creator, member, album, take } = await createSharedAlbum()
-    await creator.client.put(`/takes/${take.id}/listening`, {})
-
-    await removeMember(member, album, member)
-
-    assert.deepEqual(await listPlayedTakeIds(member), [])
-  })
-
-  test('shows nothing of a member who has switched it off', async () => {
-    const { creator, member, take } = await createSharedAlbum()
-    await member.client.put(`/takes/${take.id}/listening`, {})
-
-    await member.client.patch('/me', { sharesListening: false })
-    await member.client.put(`/takes/${take.id}/listening`, {})
-
-    assert.deepEqual(await listPlayedTakeIds(creator), [])
-  })
-})

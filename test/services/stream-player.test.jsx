@@ -143,7 +143,7 @@ test('plays in the background, with lock-screen controls', () => {
   expect(video).toMatchObject({ playInBackground: true, showNotificationControls: true })
 })
 
-test('gives up the lock screen when it is disabled', () => {
+test('releases the lock-screen controls when they are disabled', () => {
   const { streamPlayer } = createPlayingPlayer()
 
   act(() => streamPlayer.setLockScreenEnabled(false))

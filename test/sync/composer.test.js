@@ -8,7 +8,7 @@ import {
 } from '#core/composer/index.js'
 import { selectIsPlaying, showTake } from '#core/player/index.js'
 import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
-import { startTake } from '#test/helpers/app/player.js'
+import { startTakePlayback } from '#test/helpers/app/player.js'
 import { createComment, createReadyTake } from '#test/helpers/server/index.js'
 
 const { testServer, startApp } = await startAppSuite()
@@ -31,7 +31,7 @@ test('the composer opens at the playhead', async () => {
 
 test('the composer pauses playback until the comment is posted', async () => {
   const app = await startApp(owner)
-  await startTake(app, takeId)
+  await startTakePlayback(app, takeId)
   writeComment(app, 'late snare')
   const wasPlaying = app.selectState(selectIsPlaying)
 
@@ -52,7 +52,7 @@ test('posting does not start a take that was paused', async () => {
 
 test('posting does not resume after the headphones were unplugged', async () => {
   const app = await startApp(owner)
-  await startTake(app, takeId)
+  await startTakePlayback(app, takeId)
   writeComment(app, 'late snare')
   app.services.controls.emitAudioSessionEvent({ type: 'headphonesDisconnected' })
 

@@ -9,11 +9,10 @@ import { selectIsPushDenied } from '#core/notifications/index.js'
 import { updateProfile } from '#core/profile/index.js'
 import { signOut } from '#core/session/index.js'
 import { dismissToast, selectToast, showUndoToast } from '#core/toasts/index.js'
-import { startTake } from '#test/helpers/app/app-recorder.js'
+import { startTakeRecording } from '#test/helpers/app/app-recorder.js'
 import { failRequests, startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
-import { waitForPushToken } from '#test/helpers/e2e/onboarding.js'
 import {
-  createMember, createTestUser, createUserWithTrack, waitUntil
+  createMember, createTestUser, createUserWithTrack, waitForPushToken, waitUntil
 } from '#test/helpers/server/index.js'
 
 const { testServer, startApp } = await startAppSuite()
@@ -152,7 +151,7 @@ test('holds a message while a toast offers Undo', async () => {
 
 test('shows no message during a recording', async () => {
   const app = await startApp(await createTestUser(testServer))
-  await startTake(app)
+  await startTakeRecording(app)
 
   app.services.controls.emitPushMessage(MESSAGE)
 

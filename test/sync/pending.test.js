@@ -28,7 +28,7 @@ async function startOwner ({ usedMs = 1000 } = {}) {
 }
 
 /** Queues an album rename that the server keeps failing, and a track rename after it. */
-async function startWithStuckEdit () {
+async function startWithFailingEdit () {
   const owner = await startOwner()
   const { app, album, track } = owner
   app.proxy.chooseFault = failRequests(/^PATCH \/albums/, SERVER_ERROR)
@@ -86,23 +86,23 @@ test('a take whose album was deleted stays in the list, and shows the banner', a
   await client.delete(`/albums/${album.id}`)
 
   app.setConnected(true)
-  await app.waitForState(state => selectBannerStatus(state)?.kind === 'stuckTakes')
+  await app.waitForState(state => selectBannerStatus(state)?.kind === 'failingTakes')
 
   assert.deepEqual(app.selectState(selectWaitingTakes).map(take => take.id), [id])
 })
 
-test('an edit that keeps failing is stuck, and blocks the next', async () => {
-  const { app } = await startWithStuckEdit()
+test('an edit that keeps failing blocks the next', async () => {
+  const { app } = await startWithFailingEdit()
 
   const states = app.selectState(selectWaitingEdits)
     .map(mutation => app.selectState(selectEditProgress, mutation).state)
 
-  assert.deepEqual(states, ['stuck', 'blocked'])
-  assert.deepEqual(app.selectState(selectBannerStatus), { kind: 'stuckEdits', count: 2 })
+  assert.deepEqual(states, ['failing', 'blocked'])
+  assert.deepEqual(app.selectState(selectBannerStatus), { kind: 'failingEdits', count: 2 })
 })
 
-test('discarding a stuck edit sends the next one', async () => {
-  const { app, client, album } = await startWithStuckEdit()
+test('discarding a failing edit sends the next one', async () => {
+  const { app, client, album } = await startWithFailingEdit()
   const [mutation] = app.selectState(selectWaitingEdits)
 
   app.dispatch(discardMutation({ mutation }))

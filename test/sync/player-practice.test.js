@@ -11,7 +11,7 @@ import { deleteTakeWithUndo } from '#core/takes/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { failRequests, startAppSuite } from '#test/helpers/app/index.js'
 import {
-  getAnchoredPositionMs, getToastKey, startTake, waitForStream
+  getAnchoredPositionMs, getToastKey, startTakePlayback, waitForStream
 } from '#test/helpers/app/player.js'
 import { createPhoneOutput, getPeak } from '#test/helpers/audio/index.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
@@ -29,7 +29,7 @@ async function playOnPhone (account = owner, outputOptions) {
   const app = await startApp(account)
   const phone = createPhoneOutput(outputOptions)
   app.services.audioOutput = phone.audioOutput
-  await startTake(app, account.take.id)
+  await startTakePlayback(app, account.take.id)
   return { app, phone, ...app.services.controls }
 }
 

@@ -14,7 +14,7 @@ import {
   addDraft, failRequests, keepTake, startAppSuite, waitForTakeStatus
 } from '#test/helpers/app/index.js'
 import {
-  getAnchoredPositionMs, getToastKey, stallStream, startTake, waitForStream
+  getAnchoredPositionMs, getToastKey, stallStream, startTakePlayback, waitForStream
 } from '#test/helpers/app/player.js'
 import {
   createMember, createReadyTake, insertTakes, waitUntil
@@ -29,17 +29,17 @@ const { take, track } = owner
 
 async function playCachedTake (account) {
   const app = await startApp(account)
-  await startTake(app, account.take.id)
+  await startTakePlayback(app, account.take.id)
   await app.waitForState(selectIsTakeCached, account.take.id)
   await app.restartApp()
-  await startTake(app, account.take.id)
+  await startTakePlayback(app, account.take.id)
   return app
 }
 
 async function playUncachedTake () {
   const app = await startApp(owner)
   app.proxy.chooseFault = failRequests(/GET .*\/stream$/, 'noResponse')
-  await startTake(app, take.id)
+  await startTakePlayback(app, take.id)
   return app
 }
 
@@ -50,7 +50,7 @@ function failStream (app) {
 test('streams an uncached take from a signed URL that needs no token', async () => {
   const app = await startApp(owner)
 
-  const { source } = await startTake(app, take.id)
+  const { source } = await startTakePlayback(app, take.id)
 
   assert.equal((await fetch(source.uri, { method: 'HEAD' })).status, 200)
 })
@@ -63,7 +63,7 @@ test('plays the cached file once a take has been played', async () => {
 
 test('continues from the cached file when the connection drops', async () => {
   const app = await startApp(owner)
-  await startTake(app, take.id, 2000)
+  await startTakePlayback(app, take.id, 2000)
   await app.waitForState(selectIsTakeCached, take.id)
 
   app.setConnected(false)
@@ -146,7 +146,7 @@ test('plays an unsent take from its file, past the lead-in', async () => {
   const record = keepTake(app, track)
   app.dispatch(updateUploadRecord({ id: record.id, changes: { trimStartMs: 4000 } }))
 
-  const { source } = await startTake(app, record.id)
+  const { source } = await startTakePlayback(app, record.id)
 
   assert.ok(source.uri.endsWith(record.filePath))
   assert.equal(source.positionMs, 4000)
@@ -155,7 +155,7 @@ test('plays an unsent take from its file, past the lead-in', async () => {
 test('keeps playing the file of a take that becomes ready', async () => {
   const app = await startApp(owner)
   const record = keepTake(app, track)
-  const { source } = await startTake(app, record.id)
+  const { source } = await startTakePlayback(app, record.id)
 
   await waitForTakeStatus(app, record.id, 'ready')
   await app.waitForState(selectIsTakeCached, record.id)
@@ -178,7 +178,7 @@ test('refuses an unsent AIFF file on Android', async () => {
 test('marks a take as opened on its first play', async () => {
   const app = await startApp(await createMember(testServer, owner))
 
-  await startTake(app, take.id)
+  await startTakePlayback(app, take.id)
 
   assert.equal(app.selectState(selectTake, take.id).isOpened, true)
 })
@@ -186,7 +186,7 @@ test('marks a take as opened on its first play', async () => {
 test("reports a play to the band's recent listening", async () => {
   const member = await createMember(testServer, owner)
 
-  await startTake(await startApp(member), take.id)
+  await startTakePlayback(await startApp(member), take.id)
 
   const entry = await waitUntil('a listening entry', async () => {
     const { data } = await owner.client.get('/me/recent-listening')

@@ -4,20 +4,17 @@ import { test } from 'node:test'
 import { buildAppLink } from '@takesheet/common/links.js'
 import {
   pausePlayback, playAlbum, playNextTrack, playPreviousTrack, seekTo, selectAnchor,
-  selectCurrentTake, selectCurrentTakeId, selectIsPlaying, selectLoop, setLoop, showTake,
-  switchTake, togglePlayback
+  selectCurrentTake, selectCurrentTakeId, selectIsPlaying, showTake, switchTake, togglePlayback
 } from '#core/player/index.js'
 import { openRecorder, selectIsRecorderBusy } from '#core/recorder/index.js'
 import { selectSessionStatus, signOut } from '#core/session/index.js'
-import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
+import { startAppSuite } from '#test/helpers/app/index.js'
 import {
-  getAnchoredPositionMs, getToastKey, stallStream, startTake, waitForStream
+  getAnchoredPositionMs, getToastKey, stallStream, startTakePlayback, waitForStream
 } from '#test/helpers/app/player.js'
 import {
   createMember, createReadyTake, createTrack, uploadTake
 } from '#test/helpers/server/index.js'
-
-const LOOP = { startMs: 1000, endMs: 2000 }
 
 const { testServer, startApp } = await startAppSuite()
 const owner = await createReadyTake(testServer, { durationMs: 3000 })
@@ -29,7 +26,7 @@ const lastTake = await uploadTake(client, { trackId: lastTrack.id })
 
 async function playMainTake (account = owner) {
   const app = await startApp(account)
-  await startTake(app, mainTake.id)
+  await startTakePlayback(app, mainTake.id)
   return { app, ...app.services.controls }
 }
 
@@ -108,60 +105,13 @@ test('switching takes keeps the position and continues playback', async () => {
   assert.equal(source.positionMs, 2000)
 })
 
-test('switching to a take that ends before the position starts it over', async () => {
+test('switching to a take that ends before the position restarts it', async () => {
   const app = await startApp(owner)
   app.dispatch(showTake({ takeId: mainTake.id, positionMs: 4000 }))
 
   app.dispatch(switchTake(olderTake.id))
 
   assert.equal(getAnchoredPositionMs(app), 0)
-})
-
-async function startWithLoop () {
-  const app = await startApp(owner)
-  app.dispatch(showTake({ takeId: mainTake.id }))
-  app.dispatch(setLoop(LOOP))
-  return app
-}
-
-test('each take remembers its loop', async () => {
-  const app = await startWithLoop()
-
-  const loops = [olderTake, mainTake].map(take => {
-    app.dispatch(switchTake(take.id))
-    return app.selectState(selectLoop)
-  })
-
-  assert.deepEqual(loops, [null, LOOP])
-})
-
-test('a loop persists across a restart', async () => {
-  const app = await startWithLoop()
-  await waitForStorage()
-
-  await app.restartApp()
-  app.dispatch(showTake({ takeId: mainTake.id }))
-
-  assert.deepEqual(app.selectState(selectLoop), LOOP)
-})
-
-test('an album plays a take without its loop', async () => {
-  const app = await startWithLoop()
-
-  app.dispatch(playAlbum({ albumId: album.id }))
-
-  assert.equal(app.selectState(selectLoop), null)
-})
-
-test('a take still has its loop after the album has played it', async () => {
-  const app = await startWithLoop()
-  app.dispatch(playAlbum({ albumId: album.id }))
-  app.dispatch(pausePlayback())
-
-  app.dispatch(switchTake(olderTake.id))
-  app.dispatch(switchTake(mainTake.id))
-
-  assert.deepEqual(app.selectState(selectLoop), LOOP)
 })
 
 test('a progress event from before a seek does not move the playhead back', async () => {
@@ -243,7 +193,7 @@ test('shows a toast when another device moves the take', async () => {
   const account = await createReadyTake(testServer)
   const otherTrack = await createTrack(account.client, { albumId: account.album.id })
   const app = await startApp(account)
-  await startTake(app, account.take.id)
+  await startTakePlayback(app, account.take.id)
 
   await account.client.post(`/takes/${account.take.id}/move`, { trackId: otherTrack.id })
 

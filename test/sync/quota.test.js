@@ -12,7 +12,7 @@ import { deleteTakeWithUndo } from '#core/takes/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { keepUpload } from '#core/uploads/index.js'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
-import { recordDraft, startTake } from '#test/helpers/app/app-recorder.js'
+import { recordDraft, startTakeRecording } from '#test/helpers/app/app-recorder.js'
 import {
   keepTake, runOperation, startAppSuite, waitForTakeStatus
 } from '#test/helpers/app/index.js'
@@ -85,7 +85,7 @@ test('a take kept after a dismissal opens the prompt again', async () => {
 
 test('the prompt stays closed during a recording', async () => {
   const { app, track } = await startWithFullPlan()
-  await startTake(app)
+  await startTakeRecording(app)
 
   keepTake(app, track)
   await waitForRefusals(app, 1)

@@ -11,7 +11,7 @@ import {
 import { MAX_RECORDING_DURATION_MS, MIN_FREE_BYTE_COUNT } from '#core/recorder/limits.js'
 import { selectDraftRecords } from '#core/uploads/index.js'
 import {
-  recordDraft, reportProgress, startTake, waitForPhase
+  recordDraft, reportProgress, startTakeRecording, waitForPhase
 } from '#test/helpers/app/app-recorder.js'
 import { startAppSuite, waitForStorage } from '#test/helpers/app/index.js'
 import { createReadyTake, createTestUser } from '#test/helpers/server/index.js'
@@ -35,7 +35,7 @@ test('stores the draft record before the microphone opens', async context => {
     storedKeys = [...app.services.device.storedValues.keys()]
   })
 
-  const { id } = await startTake(app)
+  const { id } = await startTakeRecording(app)
 
   assert.ok(storedKeys.some(key => key.endsWith(id)))
 })
@@ -59,7 +59,7 @@ test('a take without the metronome has no tempo and no lead-in', async () => {
 
 test('holds the recording session only while recording', async () => {
   const app = await startApp(account)
-  await startTake(app)
+  await startTakeRecording(app)
   assert.equal(app.services.controls.audioState.sessionMode, 'recording')
 
   app.dispatch(stopRecording())
@@ -139,7 +139,7 @@ test('leaves no draft when the microphone cannot open', async context => {
 
 test('a call stops the recording and leads to keep or discard', async () => {
   const app = await startApp(account)
-  await startTake(app)
+  await startTakeRecording(app)
   await reportProgress(app, 3000)
 
   app.services.controls.emitAudioSessionEvent({ type: 'interruptionBegan' })
@@ -149,7 +149,7 @@ test('a call stops the recording and leads to keep or discard', async () => {
 
 test('a disk that fills while the phone is locked stops the recording in time', async () => {
   const app = await startApp(account)
-  await startTake(app)
+  await startTakeRecording(app)
   app.services.controls.setAppActive(false)
 
   app.services.controls.setFreeByteCount(MIN_FREE_BYTE_COUNT - 1)
@@ -160,7 +160,7 @@ test('a disk that fills while the phone is locked stops the recording in time', 
 
 test('stops just before the length limit of a take', async () => {
   const app = await startApp(account)
-  await startTake(app)
+  await startTakeRecording(app)
   await reportProgress(app, MAX_TAKE_DURATION_MS - 10_000)
   assert.equal(app.selectState(selectRecorderPhase), 'recording')
 
@@ -172,7 +172,7 @@ test('stops just before the length limit of a take', async () => {
 test('a recorder that stops reporting leads to keep or discard with the whole file', async () => {
   const app = await startApp(account)
   app.services.controls.audioState.sourceDurationMs = 4200
-  await startTake(app)
+  await startTakeRecording(app)
 
   await reportProgress(app, 3000)
 
@@ -182,7 +182,7 @@ test('a recorder that stops reporting leads to keep or discard with the whole fi
 
 test('the Stop button of the notification leads to keep or discard', async () => {
   const app = await startApp(account, { platform: 'android' })
-  await startTake(app)
+  await startTakeRecording(app)
   await reportProgress(app, 3000)
 
   app.services.controls.emitAudioSessionEvent({ type: 'remoteStopRecording' })

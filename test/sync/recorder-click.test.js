@@ -7,7 +7,7 @@ import {
   setClickAloud, stopRecording
 } from '#core/recorder/index.js'
 import { selectDraftRecords } from '#core/uploads/index.js'
-import { reportProgress, startTake, waitForPhase } from '#test/helpers/app/app-recorder.js'
+import { reportProgress, startTakeRecording, waitForPhase } from '#test/helpers/app/app-recorder.js'
 import { startAppSuite } from '#test/helpers/app/index.js'
 import { createPhoneOutput, getPeak } from '#test/helpers/audio/index.js'
 import { createTestUser } from '#test/helpers/server/index.js'
@@ -67,7 +67,7 @@ test('closing the Recorder stops the audio output', async () => {
 test('a count-in sounds with the click off, and the take is silent', async () => {
   const { app, recordAudio } = await startMetronomeApp({ countInBars: 1 }, { hasHeadphones: true })
 
-  await startTake(app)
+  await startTakeRecording(app)
 
   assert.ok(await recordAudio(2000) > 0.1)
   assert.equal(await recordAudio(1000), 0)
@@ -75,7 +75,7 @@ test('a count-in sounds with the click off, and the take is silent', async () =>
 
 test('the take starts on the downbeat after the count-in', async () => {
   const { app, recordAudio } = await startMetronomeApp({ countInBars: 1 })
-  await startTake(app)
+  await startTakeRecording(app)
 
   await recordAudio(3000)
   app.dispatch(stopRecording())
@@ -87,7 +87,7 @@ test('the take starts on the downbeat after the count-in', async () => {
 
 test('a take that is killed just after the downbeat keeps its lead-in', async () => {
   const { app, recordAudio } = await startMetronomeApp({ countInBars: 1 })
-  await startTake(app)
+  await startTakeRecording(app)
   await recordAudio(2200)
 
   await app.restartApp()
@@ -97,7 +97,7 @@ test('a take that is killed just after the downbeat keeps its lead-in', async ()
 
 test('a recording that is killed during the count-in is offered untrimmed', async () => {
   const { app, recordAudio } = await startMetronomeApp({ countInBars: 1 })
-  await startTake(app)
+  await startTakeRecording(app)
   await recordAudio(1000)
 
   await app.restartApp()
@@ -107,7 +107,7 @@ test('a recording that is killed during the count-in is offered untrimmed', asyn
 
 test('stopping during the count-in cancels the recording', async () => {
   const { app, recordAudio } = await startMetronomeApp({ countInBars: 3 })
-  const { filePath } = await startTake(app)
+  const { filePath } = await startTakeRecording(app)
   await recordAudio(1000)
 
   app.dispatch(stopRecording())
@@ -120,7 +120,7 @@ test('stopping during the count-in cancels the recording', async () => {
 test('without headphones the click is silent, and its beat clock runs', async () => {
   const { app, recordAudio } = await startMetronomeApp({ isRecorderClickOn: true })
 
-  await startTake(app)
+  await startTakeRecording(app)
 
   assert.equal(await recordAudio(1000), 0)
   assert.ok(app.selectState(selectBeatClock).beatPosition > 0)
@@ -131,7 +131,7 @@ test('"Play it aloud" sounds the click without headphones', async () => {
   app.dispatch(openRecorder())
 
   app.dispatch(setClickAloud(true))
-  await startTake(app)
+  await startTakeRecording(app)
 
   assert.ok(await recordAudio(1000) > 0.1)
 })
@@ -140,7 +140,7 @@ test("a take with an audible click holds only the microphone's bytes", async () 
   const { app, recordAudio } =
     await startMetronomeApp({ isRecorderClickOn: true }, { hasHeadphones: true })
   const { device, fileSystem } = app.services
-  const { filePath } = await startTake(app)
+  const { filePath } = await startTakeRecording(app)
   await recordAudio(1000)
 
   app.dispatch(stopRecording())
@@ -152,7 +152,7 @@ test("a take with an audible click holds only the microphone's bytes", async () 
 
 test('plugging in headphones sounds the click', async () => {
   const { app, recordAudio } = await startMetronomeApp({ isRecorderClickOn: true })
-  await startTake(app)
+  await startTakeRecording(app)
   await recordAudio(800)
 
   app.services.controls.emitAudioSessionEvent({ type: 'headphonesConnected' })
@@ -163,7 +163,7 @@ test('plugging in headphones sounds the click', async () => {
 test('unplugging headphones mutes the click', async () => {
   const { app, recordAudio } =
     await startMetronomeApp({ isRecorderClickOn: true }, { hasHeadphones: true })
-  await startTake(app)
+  await startTakeRecording(app)
   assert.ok(await recordAudio(800) > 0.1)
 
   app.services.controls.emitAudioSessionEvent({ type: 'headphonesDisconnected' })
@@ -174,7 +174,7 @@ test('unplugging headphones mutes the click', async () => {
 test('unplugging mutes the click on a locked phone, which sends no event', async () => {
   const { app, recordAudio } =
     await startMetronomeApp({ isRecorderClickOn: true }, { hasHeadphones: true })
-  await startTake(app)
+  await startTakeRecording(app)
   app.services.controls.setAppActive(false)
 
   app.services.device.hasHeadphones = false
@@ -185,7 +185,7 @@ test('unplugging mutes the click on a locked phone, which sends no event', async
 
 test('the take starts even if the audio clock stalls during the count-in', async () => {
   const { app, recordAudio } = await startMetronomeApp({ countInBars: 1 })
-  await startTake(app)
+  await startTakeRecording(app)
   await recordAudio(500)
 
   await reportProgress(app, 60_000)
@@ -200,7 +200,7 @@ test('records without a count-in when the audio output fails', async context => 
   context.mock.method(app.services.audioOutput, 'getContext', () => {
     throw new Error('no output')
   })
-  await startTake(app)
+  await startTakeRecording(app)
 
   await reportProgress(app, REPORT_INTERVAL_MS)
 

@@ -13,7 +13,7 @@ import { expireSession, selectSessionStatus } from '#core/session/index.js'
 import { dismissToast, selectToast, showErrorToast } from '#core/toasts/index.js'
 import { keepUpload, selectDraftRecords, selectUploadRecord } from '#core/uploads/index.js'
 import {
-  recordDraft, reportProgress, startTake, waitForPhase
+  recordDraft, reportProgress, startTakeRecording, waitForPhase
 } from '#test/helpers/app/app-recorder.js'
 import { startAppSuite, waitForStorage, waitForTakeStatus } from '#test/helpers/app/index.js'
 import { buildAudioFile } from '#test/helpers/audio-files/index.js'
@@ -46,7 +46,7 @@ test('a take that is killed while recording can be kept, and reaches ready', asy
   const app = await startApp(owner)
   const aacBytes = await buildAudioFile('aac', { durationMs: 2000 })
   app.services.device.recordingBytes = aacBytes.subarray(0, -100)
-  const record = await startTake(app, destination)
+  const record = await startTakeRecording(app, destination)
   await reportProgress(app, 2000)
 
   await app.restartApp()
@@ -58,7 +58,7 @@ test('a take that is killed while recording can be kept, and reaches ready', asy
 
 test('a take that is killed while recording gets the duration of its file', async () => {
   const app = await startApp(owner)
-  await startTake(app)
+  await startTakeRecording(app)
   await reportProgress(app, 5000)
 
   await app.restartApp(({ controls }) => { controls.audioState.sourceDurationMs = 8400 })
@@ -99,7 +99,7 @@ test('offers several drafts one after another', async () => {
 
 test('closing the Recorder stops the recording, and offers it on the next opening', async () => {
   const app = await startApp(owner)
-  const record = await startTake(app)
+  const record = await startTakeRecording(app)
   await reportProgress(app, 1000)
 
   app.dispatch(closeRecorder())
@@ -153,7 +153,7 @@ test('a record link without the launch token only opens the Recorder', async () 
 
 test('an expired session ends only once the Recorder has closed, and keeps the draft', async () => {
   const app = await startApp(owner)
-  const record = await startTake(app)
+  const record = await startTakeRecording(app)
 
   app.dispatch(expireSession())
   await reportProgress(app, 1000)

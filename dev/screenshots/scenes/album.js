@@ -1,8 +1,7 @@
 // The Album page and its sheets.
 import { MARA } from '#dev/seed/test-logins.js'
-import {
-  getFocusedPage, getPageButton, getSheetButton, getTrackRow, openAlbum
-} from '#test/helpers/e2e/library.js'
+import { getTrackRow, openAlbum } from '#test/helpers/e2e/library.js'
+import { getFocusedPage, getPageButton, getSheetButton } from '#test/helpers/e2e/locators.js'
 
 import { createLargeAlbum } from '../large-album.js'
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'

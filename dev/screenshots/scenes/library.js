@@ -1,8 +1,7 @@
 // The Library, search and the person page.
 import { MARA } from '#dev/seed/test-logins.js'
-import {
-  getAlbumItem, getFocusedPage, getPageButton, getSheetButton
-} from '#test/helpers/e2e/library.js'
+import { getAlbumItem } from '#test/helpers/e2e/library.js'
+import { getFocusedPage, getPageButton, getSheetButton } from '#test/helpers/e2e/locators.js'
 import { createTestUser } from '#test/helpers/server/index.js'
 
 import { createLargeAlbum } from '../large-album.js'

@@ -5,13 +5,12 @@ import { INVITE_LIFETIME_MS, MAX_MEMBERS_PER_ALBUM } from '@takesheet/common/lim
 import { LINK_TOKEN_LENGTH, buildAppLink } from '@takesheet/common/links.js'
 
 import { MARA } from '#dev/seed/test-logins.js'
-import {
-  createLocators, requestSignInEmail, waitForPushToken
-} from '#test/helpers/e2e/onboarding.js'
+import { createLocators } from '#test/helpers/e2e/locators.js'
+import { requestSignInEmail } from '#test/helpers/e2e/onboarding.js'
 import { openPlayer } from '#test/helpers/e2e/player.js'
 import {
   backdateRows, createAlbum, createComment, createInvite, createMember, createReadyTake,
-  createTestUser, waitUntil
+  createTestUser, waitForPushToken, waitUntil
 } from '#test/helpers/server/index.js'
 
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'

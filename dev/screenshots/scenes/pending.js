@@ -1,7 +1,7 @@
 import { buildAppLink } from '@takesheet/common/links.js'
 
 import { buildWav } from '#test/helpers/audio-files/index.js'
-import { addPlanSteps } from '#test/helpers/e2e/plans.js'
+import { addLocators } from '#test/helpers/e2e/locators.js'
 import { createUserWithTrack } from '#test/helpers/server/index.js'
 
 import { LONG_TITLE } from '../sample-data.js'
@@ -15,7 +15,7 @@ const WAV_FILES = [
 
 async function openOfflinePhone ({ harness, t, openPhone }) {
   const owner = await createUserWithTrack(harness.server)
-  const phone = addPlanSteps(await openPhone(owner.user), t)
+  const phone = addLocators(await openPhone(owner.user), t)
   await phone.focusedPage.getByText(owner.album.title).waitFor()
   await phone.goOffline()
   return { ...owner, phone }
@@ -50,7 +50,7 @@ export async function captureWaitingList (scene) {
   })
   await phone.goOnline()
   await phone.getText('track.progress.uploading', { percentage: 62 }).waitFor()
-  await captureScreen(phone, 'stuck')
+  await captureScreen(phone, 'failing')
 
   await phone.getButton('common.discard').tap()
   await captureScreen(phone, 'discard')
@@ -64,7 +64,7 @@ export async function captureLostDestination (scene) {
   await phone.goOnline()
   await phone.getText('chooseTrack.goneDetail', { count: 2 }).waitFor()
   await phone.getSheetButton('common.notNow').tap()
-  await phone.getPageButton('offline.banner.stuckTakes', { count: 2 }).tap()
+  await phone.getPageButton('offline.banner.failingTakes', { count: 2 }).tap()
   await captureScreen(phone, 'needs-track')
 
   await phone.getButton('track.takeActions', { name: 'Basement jam' }).tap()

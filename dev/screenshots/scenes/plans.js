@@ -6,7 +6,7 @@ import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
   buySeats, createStudent, createTeacher, endSubscription, insertUsage
 } from '#test/helpers/billing/fixtures.js'
-import { addPlanSteps } from '#test/helpers/e2e/plans.js'
+import { addLocators } from '#test/helpers/e2e/locators.js'
 import { createAlbum, createTestUser, createTrack } from '#test/helpers/server/index.js'
 
 import { LONG_NAME, LONG_TITLE } from '../sample-data.js'
@@ -23,7 +23,7 @@ const DURATION_MS_BY_TAKE_NAME = {
 }
 
 async function openPhone (context, { user }) {
-  return addPlanSteps(await context.openPhone(user), context.t)
+  return addLocators(await context.openPhone(user), context.t)
 }
 
 /** Returns a free user with 24:10 of audio. */
@@ -54,7 +54,7 @@ async function importSilence (phone, durationMs) {
 
 export async function captureUpgrade (context) {
   const phone = await openPhone(context, await createMusician(context.harness))
-  await phone.openFromSettings('settings.storage')
+  await phone.openSettingsRow('settings.storage')
   await context.captureScreen(phone, 'storage-free')
   await phone.getPageButton('common.moreActions').tap()
   await captureSheet(context, phone, 'storage-menu')
@@ -80,7 +80,7 @@ export async function captureUpgrade (context) {
 export async function captureUnavailableStore (context) {
   const phone = await openPhone(context, await createTestUser(context.harness.server))
   await phone.updateSettings({ purchaseOutcome: 'unavailable' })
-  await phone.openFromSettings('settings.storage')
+  await phone.openSettingsRow('settings.storage')
   await phone.goOffline()
   await context.captureScreen(phone, 'store-unavailable')
 
@@ -130,11 +130,11 @@ export async function captureSeatOffer (context) {
   const phone = await openPhone(context, await createTestUser(context.harness.server))
   await phone.getButton('settings.title').waitFor()
   await phone.goOffline()
-  await phone.openFromSettings('settings.seats')
+  await phone.openSettingsRow('settings.seats')
   await context.captureScreen(phone, 'seats-offline')
 
   await phone.goOnline()
-  await phone.getText('seats.pitch').waitFor()
+  await phone.getText('seats.offerTitle').waitFor()
   await context.captureScreen(phone, 'seats-offer')
 }
 
@@ -143,7 +143,7 @@ export async function captureSeatLoading (context) {
   const phone = await openPhone(context, await createTeacher(harness.server))
   const heldRoutes = await holdRequests(phone, '**/seats')
   await phone.restartApp()
-  await phone.openFromSettings('settings.seats')
+  await phone.openSettingsRow('settings.seats')
   await phone.focusedPage.getByRole('progressbar', { name: t('common.loading') }).waitFor()
   await captureScreen(phone, 'seats-loading')
 
@@ -164,7 +164,7 @@ export async function captureSeats (context) {
   await addStudent(harness, teacher, 'Lucía Peña', 21 * MINUTE_MS)
   await addStudent(harness, teacher, 'Kim Ito')
   const phone = await openPhone(context, teacher)
-  await phone.openFromSettings('settings.seats')
+  await phone.openSettingsRow('settings.seats')
   await phone.getButton('seats.copy').waitFor()
   await captureScreen(phone, 'seats')
 
@@ -203,7 +203,7 @@ export async function captureSeatCode (context) {
   const teacher = await createTeacher(harness.server, { displayName: 'Mara' })
   const student = await addStudent(harness, teacher, 'Tõnu Saar', 11.5 * HOUR_MS)
   const phone = await openPhone(context, student)
-  await phone.openFromSettings('settings.storage')
+  await phone.openSettingsRow('settings.storage')
   await captureScreen(phone, 'storage-seat')
 
   await phone.openLink(buildAppLink('seat', 'K7QM4XPD'))

@@ -3,7 +3,7 @@ import { getLimitMs } from '@takesheet/common/plans.js'
 import { SECOND_MS } from '@takesheet/common/time.js'
 
 import { MARA } from '#dev/seed/test-logins.js'
-import { createLocators } from '#test/helpers/e2e/onboarding.js'
+import { createLocators } from '#test/helpers/e2e/locators.js'
 import { createRecorderPage } from '#test/helpers/e2e/recorder.js'
 import { createAlbum, createTake, createTestUser, createTrack } from '#test/helpers/server/index.js'
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 
 import { buildAppLink } from '@takesheet/common/links.js'
 
-import { getFocusedPage, getPageButton } from '#test/helpers/e2e/library.js'
+import { getFocusedPage, getPageButton } from '#test/helpers/e2e/locators.js'
 import { createTestUser } from '#test/helpers/server/index.js'
 
 import { UNKNOWN_TOKEN } from '../sample-data.js'

@@ -45,7 +45,7 @@ export function deleteSession (database, id) {
   return database('sessions').where({ id }).delete()
 }
 
-/** Outlasts the session, so that a phone that lost the response can still learn the outcome. */
+/** The row remains after the session, so a client that lost the response still gets the outcome. */
 export function insertAccountDeletion (transaction, sessionId) {
   return transaction.raw(`
     insert into account_deletions (token_hash) select token_hash from sessions where id = ?

@@ -21,7 +21,7 @@ import { getService, waitForState, watchEvents } from '#core/utils/saga-effects.
 
 import { openLink } from './actions.js'
 
-// These links outlast sign-in and a restart, in the `pendingLink` preference.
+// These links persist across sign-in and a restart, in the `pendingLink` preference.
 const STORED_LINK_TYPES = ['invite', 'seat']
 
 /** The page shows a loading, error or gone state for an album that is not stored. */

@@ -20,28 +20,28 @@ export const selectWaitingTakes = createSelector(
 )
 
 /** A failure that reconnecting will not resolve. */
-function isStuck (failure) {
+function isPersistentFailure (failure) {
   return Boolean(failure) && failure.errorCode !== 'offline'
 }
 
-function selectStuckMutation (state) {
+function selectFailingMutation (state) {
   const failure = selectLastMutationFailure(state)
-  if (!isStuck(failure)) return undefined
+  if (!isPersistentFailure(failure)) return undefined
   return selectMutations(state).find(({ id }) => id === failure.mutationId)
 }
 
 /** A silent mutation is listed only while it blocks other edits, so that it can be discarded. */
 export const selectWaitingEdits = createSelector(
-  [selectPendingEdits, selectStuckMutation],
-  (edits, stuckMutation) => {
-    const isBlockedSilently = stuckMutation && edits.length > 0 && !edits.includes(stuckMutation)
-    return isBlockedSilently ? [stuckMutation, ...edits] : edits
+  [selectPendingEdits, selectFailingMutation],
+  (edits, failingMutation) => {
+    const isBlockerHidden = failingMutation && edits.length > 0 && !edits.includes(failingMutation)
+    return isBlockerHidden ? [failingMutation, ...edits] : edits
   }
 )
 
 /**
- * Returns `{ state, errorCode, hasFailed }`, where `state` is `stuck`, `offline`, `waitingForTake`,
- * `blocked` or `sending`.
+ * Returns `{ state, errorCode, hasFailed }`, where `state` is `failing`, `offline`,
+ * `waitingForTake`, `blocked` or `sending`.
  */
 export function selectEditProgress (state, mutation) {
   const failure = selectLastMutationFailure(state)
@@ -50,10 +50,10 @@ export function selectEditProgress (state, mutation) {
 }
 
 function selectEditState (state, { id, payload }) {
-  const stuckMutation = selectStuckMutation(state)
-  if (stuckMutation?.id === id) return 'stuck'
+  const failingMutation = selectFailingMutation(state)
+  if (failingMutation?.id === id) return 'failing'
   if (!selectIsOnline(state)) return 'offline'
-  if (stuckMutation) return 'blocked'
+  if (failingMutation) return 'blocked'
   return selectUploadRecord(state, payload.takeId)?.stage === 'kept' ? 'waitingForTake' : 'sending'
 }
 
@@ -72,12 +72,12 @@ export function selectBannerStatus (state) {
 
   const failures = selectUnsentRecords(state)
     .map(record => selectUploadFailure(state, record.id))
-    .filter(isStuck)
+    .filter(isPersistentFailure)
   if (failures.length > 0) {
     const needsSpace = failures.every(failure => failure.errorCode === 'quota_exceeded')
-    return { kind: needsSpace ? 'takesNeedSpace' : 'stuckTakes', count: failures.length }
+    return { kind: needsSpace ? 'takesNeedSpace' : 'failingTakes', count: failures.length }
   }
 
-  const editCount = selectStuckMutation(state) ? selectWaitingEdits(state).length : 0
-  return editCount > 0 ? { kind: 'stuckEdits', count: editCount } : null
+  const editCount = selectFailingMutation(state) ? selectWaitingEdits(state).length : 0
+  return editCount > 0 ? { kind: 'failingEdits', count: editCount } : null
 }

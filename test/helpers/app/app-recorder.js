@@ -10,7 +10,7 @@ export function waitForPhase (app, phase) {
 }
 
 /** Resolves with the draft's record once the microphone is open. */
-export async function startTake (app, destination) {
+export async function startTakeRecording (app, destination) {
   app.dispatch(openRecorder({ ...destination, shouldStart: true }))
   return app.waitForState(selectRecorderRecord)
 }
@@ -23,7 +23,7 @@ export async function reportProgress (app, positionMs, levelDb = -6) {
 
 /** Resolves with the draft's record once it awaits keep or discard. */
 export async function recordDraft (app, destination, durationMs = 1000) {
-  await startTake(app, destination)
+  await startTakeRecording(app, destination)
   await reportProgress(app, durationMs)
   app.dispatch(stopRecording())
   await waitForPhase(app, 'review')

@@ -1,9 +1,7 @@
 import { after, afterEach } from 'node:test'
 import { setImmediate as waitForEventLoop } from 'node:timers/promises'
 
-import {
-  createUserWithTrack, getResponseData, startTestServer
-} from '#test/helpers/server/index.js'
+import { createUserWithTrack, startTestServer } from '#test/helpers/server/index.js'
 
 import { startTestApp } from './test-app.js'
 
@@ -32,10 +30,6 @@ export async function startAppSuite (serverOptions) {
 /** The fakes' storage settles within one turn of the event loop. */
 export function waitForStorage () {
   return waitForEventLoop()
-}
-
-export function fetchSnapshot (client, albumId) {
-  return getResponseData(client.get(`/albums/${albumId}`))
 }
 
 /** Dispatches the action of an operation, and returns its `{ result }` or `{ errorCode }`. */

@@ -11,7 +11,7 @@ export function waitForStream (app, uriPattern = /./) {
   )
 }
 
-export function startTake (app, takeId, positionMs) {
+export function startTakePlayback (app, takeId, positionMs) {
   app.dispatch(playTake({ takeId, positionMs }))
   return waitForStream(app)
 }

@@ -25,8 +25,8 @@ export async function startStoreSuite () {
 
   after(async () => {
     await testServer.stopServer()
-    appStore.close()
-    playStore.close()
+    appStore.stopServer()
+    playStore.stopServer()
   })
 
   async function createAppStoreSubscriber (fields) {

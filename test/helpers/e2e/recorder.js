@@ -1,10 +1,9 @@
-/** Returns the Recorder's locators and common steps on `phone`. `t` translates a key. */
-export function createRecorderPage ({ page }, t) {
-  const focusedPage = page.getByTestId('focused-page')
+import { createLocators } from './locators.js'
 
-  function getButton (key) {
-    return page.getByRole('button', { name: t(key), exact: true })
-  }
+/** Returns the Recorder's locators and common steps on `phone`. `t` translates a key. */
+export function createRecorderPage (phone, t) {
+  const { page } = phone
+  const { focusedPage, getButton } = createLocators(phone, t)
 
   async function openRecorder () {
     await page.getByTestId('floating-record-button').tap()

@@ -71,6 +71,6 @@ export function findCaptures (text, pattern) {
   return [...new Set(captures)].sort()
 }
 
-export function findMissing (expectedValues, actualValues) {
+export function findMissingValues (expectedValues, actualValues) {
   return expectedValues.filter(value => !actualValues.includes(value))
 }

@@ -9,7 +9,8 @@ export const APP_TARGET_NAME = 'Takesheet'
 export const EXTENSION_TARGET_NAMES = ['TakesheetShare', 'TakesheetWidget']
 export const TARGET_NAMES = [APP_TARGET_NAME, ...EXTENSION_TARGET_NAMES]
 
-export const { objects: OBJECT_BY_ID, rootObject: PROJECT_ID } = parse(readText(PROJECT_FILE_PATH))
+const { objects, rootObject: PROJECT_ID } = parse(readText(PROJECT_FILE_PATH))
+export const OBJECT_BY_ID = objects
 
 function listPathEntries (id, parentPath) {
   const { path = '', children = [] } = OBJECT_BY_ID[id]

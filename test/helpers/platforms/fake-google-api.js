@@ -36,9 +36,9 @@ export async function startFakeGoogleApi (scope, handleRequest) {
     tokenRequests: tokenServer.requests,
     config: { androidPackageName: 'app.takesheet', googleServiceAccountPath: keyFilePath },
 
-    close () {
-      apiServer.close()
-      tokenServer.close()
+    stopServer () {
+      apiServer.stopServer()
+      tokenServer.stopServer()
     }
   }
 }

@@ -43,7 +43,7 @@ export async function startLoopbackServer (handleRequest, tlsOptions) {
       queuedResponses.push(response)
     },
 
-    close () {
+    stopServer () {
       server.close()
       for (const socket of sockets) socket.destroy()
     }

@@ -123,3 +123,7 @@ export async function putPicture (client, url) {
     .toBuffer()
   return getResponseData(client.put(url, bytes, { headers: BINARY_HEADERS }))
 }
+
+export function waitForPushToken ({ database }, conditions) {
+  return waitUntil('a push token', () => database('pushTokens').where(conditions).first())
+}

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises'
+import { setTimeout as waitForTimeout } from 'node:timers/promises'
 
 const DEFAULT_TIMEOUT_MS = 60_000
 const MIN_POLL_INTERVAL_MS = 20
@@ -13,7 +13,7 @@ export async function waitUntil (description, getResult, timeoutMs = DEFAULT_TIM
   while (Date.now() < deadlineMs) {
     const result = await getResult()
     if (result) return result
-    await sleep(intervalMs)
+    await waitForTimeout(intervalMs)
     intervalMs = Math.min(intervalMs * POLL_INTERVAL_FACTOR, MAX_POLL_INTERVAL_MS)
   }
   throw new Error(`timed out after ${timeoutMs} ms waiting for ${description}`)

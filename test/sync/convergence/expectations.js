@@ -4,12 +4,11 @@ import { selectCommentsById } from '#core/comments/index.js'
 import { selectAlbumsById, selectTake } from '#core/library/index.js'
 import { selectOpenTakeId } from '#core/take-data/index.js'
 import { indexById } from '#core/utils/entities.js'
-import { fetchSnapshot } from '#test/helpers/app/index.js'
-import { getResponseData } from '#test/helpers/server/index.js'
+import { getResponseData, getSnapshot } from '#test/helpers/server/index.js'
 
 async function fetchLibrary (client) {
   const { albums } = await getResponseData(client.get('/albums'))
-  const snapshots = await Promise.all(albums.map(album => fetchSnapshot(client, album.id)))
+  const snapshots = await Promise.all(albums.map(album => getSnapshot(client, album.id)))
   return indexById(snapshots.map(({ album, members, tracks, takes }) => ({
     ...album, members, tracksById: indexById(tracks), takesById: indexById(takes)
   })))

@@ -8,10 +8,10 @@ export default {
     overQuota: 'Storage is full. Playback is paused.',
     takesNeedSpace_one: '{{count}} take is waiting for space.',
     takesNeedSpace_other: '{{count}} takes are waiting for space.',
-    stuckTakes_one: '{{count}} take needs your attention.',
-    stuckTakes_other: '{{count}} takes need your attention.',
-    stuckEdits_one: '{{count}} change couldn’t be sent.',
-    stuckEdits_other: '{{count}} changes couldn’t be sent.'
+    failingTakes_one: '{{count}} take needs your attention.',
+    failingTakes_other: '{{count}} takes need your attention.',
+    failingEdits_one: '{{count}} change couldn’t be sent.',
+    failingEdits_other: '{{count}} changes couldn’t be sent.'
   },
   fix: 'Fix',
 
@@ -28,7 +28,7 @@ export default {
     sending: 'Sending',
     waitingForTake: 'Waiting for its take',
     blocked: 'Waiting for an earlier change',
-    stuck: 'Couldn’t be sent'
+    failing: 'Couldn’t be sent'
   },
   discardTitle: 'Discard this change?',
   discardMessage: 'It won’t be sent, and the changes after it can go ahead.',

@@ -8,7 +8,7 @@ export default {
   missingSpace: 'Free up {{duration}} to upload what is waiting.',
 
   proTitle: 'Pro · 15 hours',
-  proPitch: '30 times the room for rehearsals.',
+  proSummary: '30 times the room for rehearsals.',
   upgrade: 'Upgrade',
   upgradeToPro: 'Upgrade to 15 hours',
   pricePer: {
@@ -46,7 +46,7 @@ export default {
   openTrack: 'Open its track',
   inFormerAlbum: 'Former album · {{date}}',
 
-  noRoom: {
+  noSpace: {
     title_one: 'This take doesn’t fit',
     title_other: '{{count}} takes don’t fit',
     message_one: 'It’s safe on this phone, and uploads as soon as there’s room.',

@@ -3,7 +3,7 @@ export default {
   offlineTitle: 'Seats need a connection',
   offline: 'Offline. This list may be out of date.',
 
-  pitch: 'A seat for each student',
+  offerTitle: 'A seat for each student',
   benefits: {
     teacher: {
       storage: '15 hours of audio for each student, and for you',

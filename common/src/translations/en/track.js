@@ -34,7 +34,7 @@ export default {
     failed: 'Failed'
   },
   spaceNotice: 'It uploads when your plan has room.',
-  makeRoom: 'Make room',
+  freeSpace: 'Make room',
   destinationNotice: 'It was deleted from the album, but is safe on this phone.',
   chooseTrack: 'Choose track',
 

@@ -8,10 +8,10 @@ export default {
     overQuota: 'Sin espacio. Reproducción en pausa.',
     takesNeedSpace_one: 'Falta espacio para {{count}} toma.',
     takesNeedSpace_other: 'Falta espacio para {{count}} tomas.',
-    stuckTakes_one: '{{count}} toma requiere tu atención.',
-    stuckTakes_other: '{{count}} tomas requieren tu atención.',
-    stuckEdits_one: 'No se ha podido enviar {{count}} cambio.',
-    stuckEdits_other: 'No se han podido enviar {{count}} cambios.'
+    failingTakes_one: '{{count}} toma requiere tu atención.',
+    failingTakes_other: '{{count}} tomas requieren tu atención.',
+    failingEdits_one: 'No se ha podido enviar {{count}} cambio.',
+    failingEdits_other: 'No se han podido enviar {{count}} cambios.'
   },
   fix: 'Resolver',
 
@@ -28,7 +28,7 @@ export default {
     sending: 'Enviando',
     waitingForTake: 'Esperando a su toma',
     blocked: 'Esperando a un cambio anterior',
-    stuck: 'No se ha podido enviar'
+    failing: 'No se ha podido enviar'
   },
   discardTitle: '¿Descartar este cambio?',
   discardMessage: 'No se enviará, y los cambios siguientes podrán continuar.',

@@ -10,7 +10,7 @@ export default {
   missingSpace: 'Libera {{duration}} más para subir lo pendiente.',
 
   proTitle: 'Pro · 15 horas',
-  proPitch: '30 veces más espacio para ensayar.',
+  proSummary: '30 veces más espacio para ensayar.',
   upgrade: 'Mejorar el plan',
   upgradeToPro: 'Ampliar a 15 horas',
   pricePer: {
@@ -48,7 +48,7 @@ export default {
   openTrack: 'Abrir su canción',
   inFormerAlbum: 'Antiguo álbum · {{date}}',
 
-  noRoom: {
+  noSpace: {
     title_one: 'Esta toma no cabe',
     title_other: '{{count}} tomas no caben',
     message_one: 'Está a salvo en este teléfono y se subirá en cuanto haya espacio.',

@@ -3,7 +3,7 @@ export default {
   offlineTitle: 'Las plazas necesitan conexión',
   offline: 'Sin conexión. La lista puede no estar al día.',
 
-  pitch: 'Una plaza por estudiante',
+  offerTitle: 'Una plaza por estudiante',
   benefits: {
     teacher: {
       storage: '15 horas de audio para cada estudiante y para ti',

@@ -34,7 +34,7 @@ export default {
     failed: 'Ha fallado'
   },
   spaceNotice: 'Se subirá cuando haya espacio en tu plan.',
-  makeRoom: 'Liberar espacio',
+  freeSpace: 'Liberar espacio',
   destinationNotice: 'Se ha eliminado del álbum, pero está a salvo en este teléfono.',
   chooseTrack: 'Elegir canción',
 

@@ -8,10 +8,10 @@ export default {
     overQuota: 'Maht on täis. Esitus on peatatud.',
     takesNeedSpace_one: '{{count}} võte ootab ruumi.',
     takesNeedSpace_other: '{{count}} võtet ootab ruumi.',
-    stuckTakes_one: '{{count}} võte vajab sinu tähelepanu.',
-    stuckTakes_other: '{{count}} võtet vajab sinu tähelepanu.',
-    stuckEdits_one: '{{count}} muudatus jäi saatmata.',
-    stuckEdits_other: '{{count}} muudatust jäi saatmata.'
+    failingTakes_one: '{{count}} võte vajab sinu tähelepanu.',
+    failingTakes_other: '{{count}} võtet vajab sinu tähelepanu.',
+    failingEdits_one: '{{count}} muudatus jäi saatmata.',
+    failingEdits_other: '{{count}} muudatust jäi saatmata.'
   },
   fix: 'Lahenda',
 
@@ -28,7 +28,7 @@ export default {
     sending: 'Saatmisel',
     waitingForTake: 'Ootab oma võtet',
     blocked: 'Ootab varasemat muudatust',
-    stuck: 'Saatmine ebaõnnestus'
+    failing: 'Saatmine ebaõnnestus'
   },
   discardTitle: 'Kas viskad selle muudatuse ära?',
   discardMessage: 'Seda ei saadeta ja järgmised muudatused saavad teele minna.',

@@ -9,7 +9,7 @@ export default {
   missingSpace: 'Ootel võtete üleslaadimiseks vabasta veel {{duration}}.',
 
   proTitle: 'Pro · 15 tundi',
-  proPitch: '30 korda rohkem ruumi proovidele.',
+  proSummary: '30 korda rohkem ruumi proovidele.',
   upgrade: 'Telli Pro',
   upgradeToPro: 'Suurenda 15 tunnini',
   pricePer: {
@@ -47,7 +47,7 @@ export default {
   openTrack: 'Ava lugu',
   inFormerAlbum: 'Endine album · {{date}}',
 
-  noRoom: {
+  noSpace: {
     title_one: 'See võte ei mahu',
     title_other: '{{count}} võtet ei mahu',
     message_one: 'See on selles telefonis alles ja laaditakse üles kohe, kui ruumi tekib.',

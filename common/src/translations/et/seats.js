@@ -3,7 +3,7 @@ export default {
   offlineTitle: 'Kohad vajavad ühendust',
   offline: 'Ühendust pole. Loend võib olla aegunud.',
 
-  pitch: 'Koht igale õpilasele',
+  offerTitle: 'Koht igale õpilasele',
   benefits: {
     teacher: {
       storage: '15 tundi heli igale õpilasele ja sulle endale',

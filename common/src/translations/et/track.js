@@ -34,7 +34,7 @@ export default {
     failed: 'Ebaõnnestus'
   },
   spaceNotice: 'See laaditakse üles, kui su paketis on ruumi.',
-  makeRoom: 'Vabasta ruumi',
+  freeSpace: 'Vabasta ruumi',
   destinationNotice: 'See kustutati albumist, aga on selles telefonis alles.',
   chooseTrack: 'Vali lugu',
 

@@ -11,7 +11,7 @@ export function getColourName (t, colour) {
  * A track's or take's `colour` as a square, or nothing for 'none'. Inside a control, whose label
  * names the colour, `isSpoken` would make it a second stop for TalkBack.
  */
-export function ColourMark ({ colour, size = 10, isSpoken = false, style }) {
+export function ColourMark ({ colour, size = 10, isSpoken = false }) {
   const { t } = useTranslation()
   const backgroundColor = MARK_COLOURS[colour]
 
@@ -22,7 +22,7 @@ export function ColourMark ({ colour, size = 10, isSpoken = false, style }) {
       aria-hidden={!isSpoken}
       role='img'
       aria-label={getColourName(t, colour)}
-      style={[{ width: size, height: size, backgroundColor }, style]}
+      style={{ width: size, height: size, backgroundColor }}
     />
   )
 }

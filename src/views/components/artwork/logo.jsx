@@ -3,10 +3,12 @@ import { LOGO_SHAPES } from '@takesheet/common/logo-art.js'
 import { useTheme } from '#styles/index.js'
 import { ShapeArt } from './shape-art.jsx'
 
-export function Logo ({ size = 36 }) {
+const SIZE = 36
+
+export function Logo () {
   const { colours } = useTheme()
   return (
-    <View aria-hidden style={{ width: size, height: size, backgroundColor: colours.accent }}>
+    <View aria-hidden style={{ width: SIZE, height: SIZE, backgroundColor: colours.accent }}>
       <ShapeArt shapes={LOGO_SHAPES} />
     </View>
   )

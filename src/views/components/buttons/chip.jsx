@@ -5,7 +5,7 @@ import { Text } from '../text/text.jsx'
 import { Touchable } from './touchable.jsx'
 
 /** One of several exclusive choices. Give their container the role 'radiogroup'. */
-export function Chip ({ label, icon, isSelected = false, style, ...touchableProps }) {
+export function Chip ({ label, icon, isSelected = false, ...touchableProps }) {
   const styles = useStyles(createStyles)
   const colour = isSelected ? 'accentText' : 'textMuted'
 
@@ -17,7 +17,7 @@ export function Chip ({ label, icon, isSelected = false, style, ...touchableProp
       aria-checked={isSelected}
       feedback={isSelected ? 'fade' : 'highlight'}
       hitSlop={getHitSlop(SIZES.smallControl)}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isSelected && styles.selected]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={14} colour={colour} />}

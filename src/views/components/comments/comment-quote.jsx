@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { SPACING, useStyles } from '#styles/index.js'
 import { Text } from '#views/components/index.js'
 
-/** Sets a comment's text apart from the wording of a sheet. Its props go to Text. */
+/** A comment's text as a block quote in a sheet. Its props go to Text. */
 export function CommentQuote (textProps) {
   const styles = useStyles(createStyles)
   return <View style={styles.quote}><Text {...textProps} /></View>

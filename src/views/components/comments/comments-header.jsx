@@ -35,7 +35,7 @@ function CountsLink ({ counts, ...linkProps }) {
 
 /**
  * The counts, which open the filter, and the button that comments at the playhead. With
- * `isBesideRecordButton`, it leaves room for the floating record button.
+ * `isBesideRecordButton`, it reserves space for the floating record button.
  */
 export const CommentsHeader = memo(function CommentsHeader ({ takeId, isBesideRecordButton }) {
   const { t } = useTranslation()

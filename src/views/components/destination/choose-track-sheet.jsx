@@ -50,7 +50,7 @@ function SubmitButtons ({ form, movedTake, onSubmit, onSubmitAndRecord, children
   const labelKey = movedTake ? 'chooseTrack.moveTo' : 'chooseTrack.saveTo'
   const title = shortenTitle(form.trackTitle)
   const isCompact = useIsCompact()
-  // Above the keyboard of a short screen, a second button would leave no room for a field.
+  // Above the keyboard of a short screen, a second button would leave no space for a field.
   const hasSecondaryButtons = !useIsKeyboardVisible() || !isCompact
 
   return (
@@ -80,7 +80,7 @@ function SubmitButtons ({ form, movedTake, onSubmit, onSubmitAndRecord, children
 /**
  * Chooses the destination of `takeCount` new takes, suggesting `albumId` and `trackId`, or of an
  * existing `movedTake`. It creates a new album or track itself, and then calls `onSubmit` or
- * `onSubmitAndRecord` once, with `{ albumId, trackId, name }`. What the user entered outlasts a
+ * `onSubmitAndRecord` once, with `{ albumId, trackId, name }`. The input persists across a
  * dismissal while `formKey` stays the same. `children` go above the form, `extraButton` below it.
  */
 export function ChooseTrackSheet ({

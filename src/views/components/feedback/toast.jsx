@@ -46,8 +46,7 @@ export function Toast ({
   hasRecordButton,
   isAtTop,
   onAction,
-  onDismiss,
-  style
+  onDismiss
 }) {
   const styles = useStyles(createStyles)
   const bottom = useBottomInset({ hasRecordButton })
@@ -66,7 +65,7 @@ export function Toast ({
       testID='toast'
       role='status'
       entering={ENTERING_ANIMATION}
-      style={[styles.toast, !actionLabel && styles.passive, position, style]}
+      style={[styles.toast, !actionLabel && styles.passive, position]}
     >
       <Text variant='detail' colour='background' style={styles.message}>{message}</Text>
       {Boolean(actionLabel) && (

@@ -32,12 +32,12 @@ function Swatch ({ colour, isSelected }) {
 }
 
 /** Chooses a track's or take's colour mark. `value` is one of COLOURS. */
-export function ColourPicker ({ value, onChange, style }) {
+export function ColourPicker ({ value, onChange }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
 
   return (
-    <View role='radiogroup' aria-label={t('common.colour')} style={[styles.row, style]}>
+    <View role='radiogroup' aria-label={t('common.colour')} style={styles.row}>
       {COLOURS.map(colour => (
         <Touchable
           key={colour}

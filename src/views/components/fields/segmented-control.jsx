@@ -4,7 +4,7 @@ import { Touchable } from '../buttons/touchable.jsx'
 import { Text } from '../text/text.jsx'
 
 /** `options` is a list of `{ value, label }`. The group's own `label` is only spoken. */
-export function SegmentedControl ({ label, options, value, onChange, isDisabled, style }) {
+export function SegmentedControl ({ label, options, value, onChange }) {
   const styles = useStyles(createStyles)
 
   function renderOption (option) {
@@ -17,7 +17,6 @@ export function SegmentedControl ({ label, options, value, onChange, isDisabled,
         aria-checked={isSelected}
         // VoiceOver does not speak the label of a group.
         accessibilityHint={label}
-        isDisabled={isDisabled}
         feedback={isSelected ? 'fade' : 'highlight'}
         onPress={() => onChange(option.value)}
         style={[styles.segment, isSelected && styles.selected]}
@@ -34,7 +33,7 @@ export function SegmentedControl ({ label, options, value, onChange, isDisabled,
   }
 
   return (
-    <View role='radiogroup' aria-label={label} style={[styles.group, style]}>
+    <View role='radiogroup' aria-label={label} style={styles.group}>
       {options.map(renderOption)}
     </View>
   )

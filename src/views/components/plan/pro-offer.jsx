@@ -25,7 +25,7 @@ export function ProOffer () {
           {product && <Text variant='detailBold'>{formatPrice(t, product)}</Text>}
         </View>
         <Text variant='detail' colour='textMuted' style={styles.description}>
-          {t('plan.proPitch')}
+          {t('plan.proSummary')}
         </Text>
         <PurchaseButton productId={PRO_PRODUCT_ID} products={products} label={t('plan.upgrade')} />
         <RestoreLink />

@@ -62,7 +62,7 @@ export function QuotaPrompt () {
 
   const canUpgrade = user.plan === 'free'
   const isOverPlanLimit = takes.every(take => take.durationMs > getLimitMs(user.plan))
-  const textKey = isOverPlanLimit ? 'plan.tooLong' : 'plan.noRoom'
+  const textKey = isOverPlanLimit ? 'plan.tooLong' : 'plan.noSpace'
   const alternative = getAlternative(takes, isOverPlanLimit)
   if (isOfferVisible && !canUpgrade) setIsOfferVisible(false)
 

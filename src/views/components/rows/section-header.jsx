@@ -3,10 +3,10 @@ import { BORDER_WIDTH, PAGE_MARGIN, SIZES, SPACING, useStyles } from '#styles/in
 import { Text } from '../text/text.jsx'
 
 /** Heads a list. On the right it shows the string `detail`, or a control given as `children`. */
-export function SectionHeader ({ title, detail, style, children }) {
+export function SectionHeader ({ title, detail, children }) {
   const styles = useStyles(createStyles)
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <Text role='heading' variant='label' colour='textMuted' style={styles.text}>{title}</Text>
       {Boolean(detail) && (
         <Text variant='detail' colour='textMuted' align='right' style={styles.detail}>

@@ -31,7 +31,6 @@ export function PromptSheet ({
   isVisible,
   message,
   label,
-  placeholder,
   initialValue = '',
   maxLength = Infinity,
   inputProps,
@@ -102,7 +101,6 @@ export function PromptSheet ({
       <TextField
         ref={inputRef}
         label={label}
-        placeholder={placeholder}
         value={text}
         error={step === 'submitted' ? validationError ?? error : null}
         enterKeyHint='done'

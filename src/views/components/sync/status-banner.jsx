@@ -8,15 +8,15 @@ import { SPACING } from '#styles/index.js'
 import { Banner } from '#views/components/index.js'
 
 const OFFLINE_BANNER = { icon: 'cloud-off-outline', path: PENDING_PATH }
-const STUCK_BANNER = { icon: 'alert-circle-outline', path: PENDING_PATH }
+const FAILURE_BANNER = { icon: 'alert-circle-outline', path: PENDING_PATH }
 
 const BANNER_BY_KIND = {
   offline: OFFLINE_BANNER,
   offlineWithEdits: OFFLINE_BANNER,
   offlineWithTakes: OFFLINE_BANNER,
   overQuota: { icon: 'pause-circle-outline', path: STORAGE_PATH, actionKey: 'offline.fix' },
-  stuckEdits: STUCK_BANNER,
-  stuckTakes: STUCK_BANNER,
+  failingEdits: FAILURE_BANNER,
+  failingTakes: FAILURE_BANNER,
   takesNeedSpace: { icon: 'pause-circle-outline', path: PENDING_PATH }
 }
 

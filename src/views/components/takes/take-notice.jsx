@@ -15,7 +15,7 @@ const PERMANENT_ERROR_CODES = ['unsupported_file', 'take_too_long']
 function getNotice ({ id, albumId, name, sourceType }, { state, errorCode }) {
   if (state === 'waitingForSpace') {
     const action = pushPage(STORAGE_PATH)
-    return { messageKey: 'track.spaceNotice', labelKey: 'track.makeRoom', action }
+    return { messageKey: 'track.spaceNotice', labelKey: 'track.freeSpace', action }
   }
   if (state === 'needsDestination') {
     const action = setUploadPromptDismissed({ id, isPromptDismissed: false })

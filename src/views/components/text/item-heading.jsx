@@ -19,7 +19,7 @@ function isTooLong (title, columnCount) {
 }
 
 /** An album's or track's title, the string `children`. It is set smaller past two lines. */
-export function ItemHeading ({ markColour = 'none', align, style, children }) {
+export function ItemHeading ({ markColour = 'none', align, children }) {
   const { fontScale } = useWindowDimensions()
   const [width, handleLayout] = useLayoutWidth()
   const headingScale = Math.min(fontScale, MAX_HEADING_FONT_SCALE)
@@ -28,7 +28,7 @@ export function ItemHeading ({ markColour = 'none', align, style, children }) {
   const columnCount = countColumns(textWidth, TEXT_STYLES.itemHeading, headingScale)
 
   return (
-    <View onLayout={handleLayout} style={[styles.row, align === 'center' && styles.centred, style]}>
+    <View onLayout={handleLayout} style={[styles.row, align === 'center' && styles.centred]}>
       <MainHeading
         variant={width > 0 && isTooLong(children, columnCount) ? 'title' : 'itemHeading'}
         align={align}

@@ -44,7 +44,7 @@ export const WaitingEditRow = memo(function WaitingEditRow ({ mutation, onDiscar
     >
       {progress.hasFailed && (
         <View style={styles.failure}>
-          {progress.state === 'stuck' && (
+          {progress.state === 'failing' && (
             <Text variant='detail' colour='danger'>
               {t(getErrorMessageKeys(progress.errorCode))}
             </Text>

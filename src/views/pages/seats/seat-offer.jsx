@@ -28,7 +28,7 @@ export function SeatBenefitsCard ({ style }) {
   const { t } = useTranslation()
   return (
     <PlanCard style={[styles.card, style]}>
-      <DisplayText role='heading' style={TEXT_STYLES.title}>{t('seats.pitch')}</DisplayText>
+      <DisplayText role='heading' style={TEXT_STYLES.title}>{t('seats.offerTitle')}</DisplayText>
       <BenefitList audience='teacher' />
     </PlanCard>
   )

@@ -11,7 +11,7 @@ import { ExportSheet } from '#views/components/takes/export-sheet.jsx'
 import { joinSpokenParts } from '#views/components/text/text-parts.js'
 import { useFormatters } from '#views/hooks/use-formatters.js'
 
-/** A former album's titles are private, so the recording date tells its takes apart. */
+/** A former album's titles are private, so the recording date distinguishes its takes. */
 function useTakeDetail (take) {
   const { t } = useTranslation()
   const { formatDateTime } = useFormatters()
