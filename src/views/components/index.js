@@ -1,4 +1,4 @@
-export { Avatar, AvatarRow } from './artwork/avatar.jsx'
+export { Avatar, AvatarRow, getAvatarRowWidth } from './artwork/avatar.jsx'
 export { ColourMark, getColourName } from './artwork/colour-mark.jsx'
 export { Cover } from './artwork/cover.jsx'
 export { DarkSurface } from './artwork/dark-surface.jsx'

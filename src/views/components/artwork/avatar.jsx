@@ -49,6 +49,13 @@ export function Avatar ({ userId, name, source, size = 28, label, style }) {
   )
 }
 
+/** Returns the width to reserve for an AvatarRow of the default size. */
+export function getAvatarRowWidth (memberCount, maxTileCount) {
+  // The overflow tile can be up to two tiles wide.
+  const tileCount = Math.min(memberCount, maxTileCount + 1)
+  return tileCount * (ROW_TILE_SIZE + ROW_TILE_GAP)
+}
+
 /** Shows `members`, each `{ id, displayName, source }`, in at most `maxTileCount` tiles. */
 export function AvatarRow ({ members, size = ROW_TILE_SIZE, maxTileCount = 4, style }) {
   const { colours } = useTheme()

@@ -1,8 +1,8 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { BORDER_WIDTH, SIZES, SPACING } from '#styles/index.js'
-import { Decoration, ListRow, Text } from '#views/components/index.js'
+import { SIZES, SPACING } from '#styles/index.js'
+import { Decoration, ListRow, getAvatarRowWidth } from '#views/components/index.js'
 
 import { AlbumCover } from './album-cover.jsx'
 import { DetailLine } from './detail-line.jsx'
@@ -12,13 +12,18 @@ import { useAlbumItem } from './use-album-item.js'
 
 export const ALBUM_ROW_COVER_SIZE = 60
 
-const MEMBERS_WIDTH = 88
+const NARROW_WINDOW_WIDTH = 360
+const MAX_TILE_COUNT = 4
+const NARROW_MAX_TILE_COUNT = 2
 
 export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
   const item = useAlbumItem(albumId)
+  const { width } = useWindowDimensions()
   if (!item) return null
 
   const { album, trackText, takeText, durationText, newText, pendingText } = item
+  const maxTileCount = width < NARROW_WINDOW_WIDTH ? NARROW_MAX_TILE_COUNT : MAX_TILE_COUNT
+  const membersWidth = item.isShared ? getAvatarRowWidth(album.members.length, maxTileCount) : 0
   return (
     <View>
       <ListRow
@@ -26,6 +31,7 @@ export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
         aria-label={item.spokenLabel}
         title={album.title}
         titleLineCount={2}
+        titleLineStyle={[styles.titleLine, { marginRight: membersWidth }]}
         badgeLabel={newText}
         leading={<AlbumCover album={album} size={ALBUM_ROW_COVER_SIZE} />}
         // The key keeps a recycled row from showing another album's spinner.
@@ -34,12 +40,14 @@ export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
         screenReaderActions={moveActions}
         onPress={item.handlePress}
       >
-        <DetailLine parts={[trackText, takeText, pendingText]} />
-        <Text variant='detail' colour='textMuted' style={styles.duration}>{durationText}</Text>
+        <DetailLine
+          parts={[trackText, takeText, pendingText, durationText]}
+          style={styles.detail}
+        />
       </ListRow>
       {item.isShared && (
         <Decoration style={styles.members}>
-          <MemberAvatarRow members={album.members} />
+          <MemberAvatarRow members={album.members} maxTileCount={maxTileCount} />
         </Decoration>
       )}
     </View>
@@ -47,6 +55,7 @@ export const AlbumRow = memo(function AlbumRow ({ albumId, moveActions }) {
 })
 
 const styles = StyleSheet.create({
-  duration: { marginTop: SPACING.xs, marginRight: MEMBERS_WIDTH },
-  members: { right: SIZES.touchTarget + SPACING.md, bottom: SPACING.md + BORDER_WIDTH }
+  titleLine: { marginTop: SPACING.sm },
+  detail: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
+  members: { top: SPACING.md + SPACING.sm + 2, right: SIZES.touchTarget + SPACING.sm }
 })

@@ -17,6 +17,7 @@ export const ROW_AVATAR_SIZE = 44
 export function ListRow ({
   title,
   titleLineCount = 1,
+  titleLineStyle,
   detail,
   avatar,
   leading,
@@ -49,6 +50,7 @@ export function ListRow ({
           numberOfLines={titleLineCount}
           marks={titleAccessory}
           badgeLabel={badgeLabel}
+          style={titleLineStyle}
         >
           {title}
         </RowTitle>

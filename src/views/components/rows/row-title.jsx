@@ -4,9 +4,9 @@ import { Badge } from '../text/badge.jsx'
 import { Text } from '../text/text.jsx'
 
 /** A title with `marks`, which wrap below it with a badge. Other props go to Text. */
-export function RowTitle ({ marks, badgeLabel, ...textProps }) {
+export function RowTitle ({ marks, badgeLabel, style, ...textProps }) {
   return (
-    <View style={[styles.line, Boolean(badgeLabel) && styles.wrapping]}>
+    <View style={[styles.line, Boolean(badgeLabel) && styles.wrapping, style]}>
       <Text variant='bodyBold' style={styles.title} {...textProps} />
       {marks}
       {Boolean(badgeLabel) && <Badge label={badgeLabel} />}
