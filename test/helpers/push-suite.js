@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { after } from 'node:test'
 import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
-  createComment, createMember, createUploadingTake, getResponseData, startTestServer
+  createComment, createMember, createUploadingTake, getResponseData, setUpServer
 } from '#test/helpers/server/index.js'
 
 export function putPushToken ({ client }, fields) {
@@ -29,8 +28,7 @@ export async function startPushSuite () {
     },
     closeConnections () {}
   }
-  const testServer = await startTestServer({ pushSender })
-  after(() => testServer.stopServer())
+  const testServer = await setUpServer({ pushSender })
 
   /** Returns an `author` with a take, and another `member` whose device has `pushToken`. */
   async function createSharedTake ({ memberColumns, deviceLocale } = {}) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import { createSession } from '#server/auth/service.js'
 import { getAacFile, getSourceFile } from '#server/storage/files.js'
@@ -10,7 +10,7 @@ import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
   assertApiError, assertFields, connectSocket, createApiClient, createComment, createMember,
   createReadyTake, createTake, createTestUser, createTrack, createUploadingTake, getResponseData,
-  startTestServer
+  setUpServer
 } from '#test/helpers/server/index.js'
 
 const revokedTokens = []
@@ -25,9 +25,8 @@ const identityVerifier = {
 }
 
 const receiptVerifier = createFakeReceiptVerifier()
-const testServer = await startTestServer({ identityVerifier, receiptVerifier })
+const testServer = await setUpServer({ identityVerifier, receiptVerifier })
 const { baseUrl, context, database } = testServer
-after(() => testServer.stopServer())
 
 async function deleteAccount ({ client }) {
   await getResponseData(client.delete('/me'))

@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { SIGN_IN_CODE_LIFETIME_MS, SIGN_IN_EMAIL_RATE_LIMIT } from '@takesheet/common/limits.js'
 import { renderSignInEmail } from '#server/emails/sign-in-email.js'
 import { IP_RATE_LIMIT } from '#server/rate-limits/ip-rate-limit.js'
 import {
   assertApiError, assertFields, assertInvalidField, backdateRows, connectSocket, createApiClient,
-  createTestUser, startTestServer
+  createTestUser, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
+const testServer = await setUpServer()
 const { baseUrl, database, inbox } = testServer
 const anonymousClient = createApiClient(baseUrl)
-after(testServer.stopServer)
 
 const buildEmail = () => `${randomUUID()}@example.com`
 const postMagicLink = body => anonymousClient.post('/auth/magic-links', body)

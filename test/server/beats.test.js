@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { writeFile } from 'node:fs/promises'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { MINUTE_MS } from '@takesheet/common/time.js'
 import { BEAT_DETECTION_QUEUE, detectTakeBeats } from '#server/beats/service.js'
 import { convertTake } from '#server/conversion/service.js'
@@ -11,15 +11,14 @@ import {
 } from '#test/helpers/beats/signals.js'
 import {
   assertApiError, backdateRows, connectSocket, createMember, createReadyTake, createUploadingTake,
-  getSnapshot, putSource, startInProcessServer, startTestServer, waitUntil
+  getSnapshot, putSource, startInProcessServer, setUpServer, waitUntil
 } from '#test/helpers/server/index.js'
 import { createTestCluster } from '#test/helpers/server/test-cluster.js'
 
 const expectedBeats = listBeatTimes({ bpm: 113, endMs: 5000 })
 const bytes = encodeSignal(renderDrums(expectedBeats))
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 
 function postBeats ({ client, take }) {
   return client.post(`/takes/${take.id}/beats`)
@@ -154,8 +153,11 @@ describe('a failed detection', () => {
   test('is restarted by another worker after its worker is killed', async context => {
     const cluster = await createTestCluster()
     const api = await startInProcessServer({ ...cluster.variables, SERVER_ROLE: 'api' })
-    context.after(api.stopServer)
-    context.after(cluster.removeCluster)
+    const servers = [api]
+    context.after(async () => {
+      await Promise.all(servers.map(server => server.stopServer()))
+      await cluster.removeCluster()
+    })
     const owner = await createReadyTakeWithoutWorker(api)
     const killedWorker = await cluster.startWorkerWithHangingFfmpeg()
     await postBeats(owner)
@@ -165,7 +167,7 @@ describe('a failed detection', () => {
 
     await killedWorker.stopProcess('SIGKILL')
     await backdateRows(cluster.database('jobHeartbeats'), 'updatedAt', MINUTE_MS)
-    await cluster.startProcess({ SERVER_ROLE: 'worker' })
+    servers.push(await startInProcessServer({ ...cluster.variables, SERVER_ROLE: 'worker' }))
 
     assertBeatsMatch((await waitForDetection(owner)).data.beats, expectedBeats)
   })

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
   assertApiError, assertFields, assertInvalidField, buildComment, connectSocket, createComment,
-  createMember, createTake, createUploadingTake, getSnapshot, putSource, startTestServer,
+  createMember, createTake, createUploadingTake, getSnapshot, putSource, setUpServer,
   waitForConversion
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 
 async function createThread () {
   const author = await createUploadingTake(testServer, { durationMs: 5000 })

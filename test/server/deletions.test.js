@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import {
   assertApiError, assertFields, createMember, createTake, createUploadingTake, getSnapshot,
-  startTestServer
+  setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 
 /** Returns an album whose one track has a take by its creator and one by another member. */
 async function createSharedTrack () {

@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import sharp from 'sharp'
 import {
   BINARY_HEADERS, assertApiError, assertFields, assertInvalidField, buildTake, createAlbum,
   createComment, createMember, createTake, createTestUser, createTrack, createUploadingTake,
-  createUserWithTrack, getBytes, getSnapshot, putPicture, startTestServer
+  createUserWithTrack, getBytes, getSnapshot, putPicture, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 
 async function listAlbumTitles (client) {
   return (await client.get('/albums')).data.albums.map(album => album.title)

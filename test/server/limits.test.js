@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import { after, describe, mock, test } from 'node:test'
+import { describe, mock, test } from 'node:test'
 import * as limits from '@takesheet/common/limits.js'
 import { getAacFile } from '#server/storage/files.js'
 import {
   assertFields, buildComment, buildTake, createInvite, createTestUser, createUploadingTake,
-  getResponseData, insertRows, insertTakes, startTestServer
+  getResponseData, insertRows, insertTakes, setUpServer
 } from '#test/helpers/server/index.js'
 
 // Without a worker, the only queries are those of the requests.
-const testServer = await startTestServer({ environment: { SERVER_ROLE: 'api' } })
+const testServer = await setUpServer({ environment: { SERVER_ROLE: 'api' } })
 const { database } = testServer
-after(testServer.stopServer)
 
 async function insertAlbums ({ user }, rowCount) {
   const albumIds = await insertRows(database, 'albums', rowCount, { title: 'Album' })

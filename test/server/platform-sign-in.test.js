@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 import { MAX_DISPLAY_NAME_LENGTH } from '@takesheet/common/limits.js'
 import { createFakeIdentityVerifier } from '#dev/server/fake-identity-verifier.js'
 import {
-  assertApiError, createApiClient, createTestUser, getResponseData, startTestServer
+  assertApiError, createApiClient, createTestUser, getResponseData, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer({ identityVerifier: createFakeIdentityVerifier() })
+const testServer = await setUpServer({ identityVerifier: createFakeIdentityVerifier() })
 const client = createApiClient(testServer.baseUrl)
-after(() => testServer.stopServer())
 
 async function buildCredential ({ subject = randomUUID(), email, ...fields } = {}) {
   const { nonce } = await getResponseData(client.post('/auth/nonces'))

@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { sumNumbers } from '@takesheet/common/numbers.js'
 import { DAY_MS } from '@takesheet/common/time.js'
 import { buildStreamUrl } from '#server/playback/stream-url.js'
 import {
   assertApiError, assertFields, createApiClient, createMember, createReadyTake, createTake,
-  getBytes, getResponseData, startTestServer
+  getBytes, getResponseData, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
+const testServer = await setUpServer()
 const owner = await createReadyTake(testServer, { name: 'Võte 1/2 "live"' })
 const takeUrl = `/takes/${owner.take.id}`
 const aacBytes = await getResponseData(getBytes(owner.client, `${takeUrl}/stream`))
 const anonymousClient = createApiClient(testServer.baseUrl)
-after(testServer.stopServer)
 
 async function createMemberWithStreamUrl () {
   const member = await createMember(testServer, owner)

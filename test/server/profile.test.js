@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 import {
   assertApiError, assertFields, createMember, createTestUser, createUserWithTrack, getBytes,
-  getSnapshot, putPicture, startTestServer
+  getSnapshot, putPicture, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 
 test('an edit trims text and ignores fields that are not editable', async () => {
   const { client, user } = await createTestUser(testServer)

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { existsSync } from 'node:fs'
 import { utimes, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { DELETION_RETENTION_MS, IDLE_UPLOAD_LIFETIME_MS } from '@takesheet/common/limits.js'
 import { DAY_MS } from '@takesheet/common/time.js'
 import { getAacFile, getImageFile, getSourceFile } from '#server/storage/files.js'
@@ -11,13 +11,12 @@ import { runScheduledJob, waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
   assertApiError, assertFields, backdateRows, buildTake, createComment, createInvite, createMember,
   createReadyTake, createUploadingTake, createUserWithTrack, putChunk, putPicture, putSource,
-  startTestServer, waitForConversion
+  setUpServer, waitForConversion
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
+const testServer = await setUpServer()
 const { database, storage } = testServer.context
 const bytes = buildWav()
-after(testServer.stopServer)
 
 const runPurge = () => runScheduledJob(testServer, 'purge-expired-data')
 

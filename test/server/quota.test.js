@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { getLimitMs } from '@takesheet/common/plans.js'
 import { buildWav } from '#test/helpers/audio-files/index.js'
 import {
   assertApiError, assertFields, buildComment, buildTake, createAlbum, createInvite, createMember,
   createReadyTake, createTake, createTrack, createUploadingTake, getResponseData, insertTakes,
-  putSource, startTestServer, uploadTake, waitForConversion
+  putSource, setUpServer, uploadTake, waitForConversion
 } from '#test/helpers/server/index.js'
 
 const LIMIT_MS = getLimitMs('free')
 const bytes = buildWav({ durationMs: 1000 })
 
-const testServer = await startTestServer()
+const testServer = await setUpServer()
 const { database } = testServer
-after(testServer.stopServer)
 
 function createUserWithFreeQuota (remainingMs) {
   return createUploadingTake(testServer, { durationMs: LIMIT_MS - remainingMs })

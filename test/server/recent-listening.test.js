@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 import {
-  createMember, createTake, createUploadingTake, startTestServer
+  createMember, createTake, createUploadingTake, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 
 async function createSharedTake () {
   const creator = await createUploadingTake(testServer)

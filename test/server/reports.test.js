@@ -1,20 +1,19 @@
 import assert from 'node:assert/strict'
 import { execFile } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
   assertApiError, createTestUser, createUploadingTake, createUserWithTrack, getResponseData,
-  startTestServer
+  setUpServer
 } from '#test/helpers/server/index.js'
 
 const OPERATOR_EMAIL = 'operator@example.com'
 const REMOVE_COMMAND_PATH = fileURLToPath(import.meta.resolve('#server/remove.js'))
 
-const testServer = await startTestServer({ environment: { OPERATOR_EMAIL } })
-after(testServer.stopServer)
+const testServer = await setUpServer({ environment: { OPERATOR_EMAIL } })
 
 function postReport ({ client, album }) {
   return client.post(`/albums/${album.id}/reports`, { reason: 'Not their song' })

@@ -3,13 +3,13 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { subscribe, unsubscribe } from 'node:diagnostics_channel'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import cors from '@fastify/cors'
 import { createFakeIdentityVerifier } from '#dev/server/fake-identity-verifier.js'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import {
   assertApiError, assertInvalidField, createApiClient, createComment, createReadyTake,
-  createUploadingTake, getSnapshot, putPicture, startTestServer
+  createUploadingTake, getSnapshot, putPicture, setUpServer
 } from '#test/helpers/server/index.js'
 
 const EXPECTED_PUBLIC_API_ROUTES = [
@@ -43,7 +43,7 @@ function collectRoutes ({ fastify }) {
 }
 
 subscribe('fastify.initialization', collectRoutes)
-const testServer = await startTestServer({
+const testServer = await setUpServer({
   identityVerifier: createFakeIdentityVerifier(),
   receiptVerifier: createFakeReceiptVerifier(),
   prepareServer: server => server.register(cors)
@@ -56,7 +56,6 @@ await putPicture(owner.client, '/me/avatar')
 const nonMember = await addComment(await createUploadingTake(testServer))
 const anonymousClient = createApiClient(testServer.baseUrl)
 const apiRoutes = routes.filter(route => !route.schema.hide)
-after(testServer.stopServer)
 
 async function addComment (library) {
   return { ...library, comment: await createComment(library.client, { takeId: library.take.id }) }

@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { MAX_ALBUM_TITLE_LENGTH, WRONG_SEAT_CODE_RATE_LIMIT } from '@takesheet/common/limits.js'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import {
   createStudent, createStudents, createTeacher, endSubscription, postSeatCode
 } from '#test/helpers/billing/fixtures.js'
 import {
-  assertApiError, assertFields, createTestUser, getResponseData, startTestServer
+  assertApiError, assertFields, createTestUser, getResponseData, setUpServer
 } from '#test/helpers/server/index.js'
 
 const WRONG_CODE = 'ZZZZZZZZ'
 
 const receiptVerifier = createFakeReceiptVerifier()
-const testServer = await startTestServer({ receiptVerifier })
-after(() => testServer.stopServer())
+const testServer = await setUpServer({ receiptVerifier })
 
 function runConcurrently (count, callback) {
   return Promise.all(Array.from({ length: count }, (_, index) => callback(index)))

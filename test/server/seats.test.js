@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { getLimitMs } from '@takesheet/common/plans.js'
 import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import {
@@ -8,12 +8,11 @@ import {
 } from '#test/helpers/billing/fixtures.js'
 import {
   assertApiError, assertFields, connectSocket, createAlbum, createTake, createTrack,
-  getResponseData, getSnapshot, startTestServer
+  getResponseData, getSnapshot, setUpServer
 } from '#test/helpers/server/index.js'
 
 const receiptVerifier = createFakeReceiptVerifier()
-const testServer = await startTestServer({ receiptVerifier })
-after(() => testServer.stopServer())
+const testServer = await setUpServer({ receiptVerifier })
 
 function releaseSeat (teacher, student) {
   return getResponseData(teacher.client.delete(`/seats/claims/${student.user.id}`))

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 
 import { ALBUMS } from '#dev/seed/albums.js'
 import { seedDatabase } from '#dev/seed/index.js'
 import { EMPTY_LOGIN, JAVI, MARA } from '#dev/seed/test-logins.js'
 import { createSignedInClient } from '#dev/server/test-sessions.js'
-import { startTestServer } from '#test/helpers/server/index.js'
+import { setUpServer } from '#test/helpers/server/index.js'
 
 const SHORT_TAKE = {
   name: 'Take 1',
@@ -21,8 +21,7 @@ const albums = ALBUMS.slice(0, 2).map(album => {
   return { ...album, tracks: [{ ...album.tracks[0], takes: [SHORT_TAKE] }] }
 })
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 const { database } = testServer
 
 function createClient (email) {

@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { INVITE_LIFETIME_MS } from '@takesheet/common/limits.js'
 import {
   assertApiError, assertFields, backdateRows, connectSocket, createApiClient, createComment,
   createInvite, createMember, createTake, createTestUser, createUploadingTake, createUserWithTrack,
-  getSnapshot, putPicture, startTestServer
+  getSnapshot, putPicture, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
+const testServer = await setUpServer()
 const { baseUrl, database } = testServer
 const anonymousClient = createApiClient(baseUrl)
-after(testServer.stopServer)
 
 async function createSharedAlbum () {
   const creator = await createUploadingTake(testServer, { durationMs: 5000 })

@@ -2,17 +2,16 @@ import assert from 'node:assert/strict'
 import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { PassThrough } from 'node:stream'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import * as limits from '@takesheet/common/limits.js'
 import {
   BINARY_HEADERS, assertFields, buildTake, createTestUser, createUploadingTake, insertTakes,
-  putSource, startTestServer, waitUntil
+  putSource, setUpServer, waitUntil
 } from '#test/helpers/server/index.js'
 
 // Without a worker, the only queries are those of the requests.
-const testServer = await startTestServer({ environment: { SERVER_ROLE: 'api' } })
+const testServer = await setUpServer({ environment: { SERVER_ROLE: 'api' } })
 const { database } = testServer
-after(testServer.stopServer)
 
 test('a take that declares more than 4 hours is refused', async () => {
   const { client, track } = await createUploadingTake(testServer)

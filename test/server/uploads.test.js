@@ -2,20 +2,19 @@ import assert from 'node:assert/strict'
 import { appendFile, readdir, truncate } from 'node:fs/promises'
 import { join } from 'node:path'
 import { PassThrough, Readable } from 'node:stream'
-import { after, describe, test } from 'node:test'
+import { describe, test } from 'node:test'
 import { PEAK_COUNT, THUMBNAIL_PEAK_COUNT } from '@takesheet/common/takes.js'
 import { getSourceFile } from '#server/storage/files.js'
 import { buildAudioFile, buildWav } from '#test/helpers/audio-files/index.js'
 import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
   BINARY_HEADERS, assertApiError, assertFields, assertInvalidField, createMember, createReadyTake,
-  createUploadingTake, getBytes, putChunk, putSource, startTestServer, waitForConversion, waitUntil
+  createUploadingTake, getBytes, putChunk, putSource, setUpServer, waitForConversion, waitUntil
 } from '#test/helpers/server/index.js'
 
-const testServer = await startTestServer()
+const testServer = await setUpServer()
 const { database, storage } = testServer.context
 const bytes = buildWav({ durationMs: 1000 })
-after(testServer.stopServer)
 
 /** Returns a take whose first 1,000 bytes have arrived. */
 async function startUpload () {

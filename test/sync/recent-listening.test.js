@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 
 import { startSession } from '#core/session/index.js'
 import { createAppStore } from '#core/store.js'
 import {
-  createMember, createReadyTake, startTestServer, waitUntil
+  createMember, createReadyTake, setUpServer, waitUntil
 } from '#test/helpers/server/index.js'
 import { createFakeServices } from '#test/helpers/services/index.js'
 
-const testServer = await startTestServer()
-after(() => testServer.stopServer())
+const testServer = await setUpServer()
 
 test("the widget shows a bandmate's listening after launch", async context => {
   const owner = await createReadyTake(testServer)

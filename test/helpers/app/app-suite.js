@@ -1,16 +1,15 @@
-import { after, afterEach } from 'node:test'
+import { afterEach } from 'node:test'
 import { setImmediate as waitForEventLoop } from 'node:timers/promises'
 
-import { createUserWithTrack, startTestServer } from '#test/helpers/server/index.js'
+import { createUserWithTrack, setUpServer } from '#test/helpers/server/index.js'
 
 import { startTestApp } from './test-app.js'
 
 /** Starts one server for the test file. Each app from `startApp` stops after its test. */
 export async function startAppSuite (serverOptions) {
-  const testServer = await startTestServer(serverOptions)
+  const testServer = await setUpServer(serverOptions)
   const apps = []
   afterEach(() => apps.splice(0).forEach(app => app.stopApp()))
-  after(() => testServer.stopServer())
 
   async function startApp (account, serviceOptions) {
     const app = await startTestApp(testServer, account, serviceOptions)

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 
 import sharp from 'sharp'
 
@@ -9,15 +9,14 @@ import { WRONG_SEAT_CODE_RATE_LIMIT } from '@takesheet/common/limits.js'
 import { generateSeatCode } from '#server/seats/generate-seat-code.js'
 import {
   BINARY_HEADERS, createAlbum, createApiClient, createInvite, createMember, createTestUser,
-  createTrack, startTestServer
+  createTrack, setUpServer
 } from '#test/helpers/server/index.js'
 
 const SAFARI_USER_AGENT = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) ' +
   'AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.0 Mobile/15E148 Safari/604.1'
 const INSTAGRAM_USER_AGENT = SAFARI_USER_AGENT.replace('Safari/604.1', 'Instagram 350.0.0')
 
-const testServer = await startTestServer()
-after(testServer.stopServer)
+const testServer = await setUpServer()
 const { database, inbox, server } = testServer
 const visitor = createApiClient(testServer.baseUrl)
 

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 
 import { LANGUAGES } from '@takesheet/common/i18n.js'
 
 import { buildAppleAppSiteAssociation, buildAssetLinks } from '#server/web/app-associations.js'
 import { LEGAL_PAGE_KEY_BY_PATH } from '#server/web/legal-pages.js'
-import { createApiClient, startTestServer } from '#test/helpers/server/index.js'
+import { createApiClient, setUpServer } from '#test/helpers/server/index.js'
 
 const FINGERPRINTS = ['AB', '0F'].map(byte => Array(32).fill(byte).join(':'))
 
-const testServer = await startTestServer({
+const testServer = await setUpServer({
   environment: {
     PUBLIC_URL: 'https://takesheet.example',
     ALTERNATE_LINK_URL: 'https://open.takesheet.example/',
@@ -20,7 +20,6 @@ const testServer = await startTestServer({
     OPERATOR_EMAIL: 'Support <help@example.com>'
   }
 })
-after(testServer.stopServer)
 const visitor = createApiClient(testServer.baseUrl)
 
 await visitor.post('/auth/magic-links', { email: 'mara@example.com' })
