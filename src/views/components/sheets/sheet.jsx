@@ -92,8 +92,7 @@ export function Sheet ({ isVisible, inputRef, onClose, onHidden, ...contentProps
         <Pressable
           role='button'
           aria-label={t('common.dismiss')}
-          disabled={!hasOpened}
-          onPress={handleClose}
+          onPress={hasOpened ? handleClose : undefined}
           // VoiceOver would otherwise tap the centre of the screen, which the panel may cover.
           onAccessibilityTap={handleClose}
           onAccessibilityEscape={handleClose}
