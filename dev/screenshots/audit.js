@@ -8,13 +8,31 @@ const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch'
 const CONTROL_SELECTOR =
   ['button', 'input', 'textarea', ...CONTROL_ROLES.map(role => `[role=${role}]`)].join()
 
+/** Runs in the page. */
+function measureVisibleRatio (element) {
+  return new Promise(resolve => {
+    new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio)).observe(element)
+  })
+}
+
+/** axe compares a name with the text on screen, which has gaps in a partly visible row. */
+async function isScrollingArtifact (page, ruleId, { target: [selector] }) {
+  if (ruleId !== 'label-content-name-mismatch') return false
+  return await page.locator(selector).evaluate(measureVisibleRatio) < 1
+}
+
 async function findAxeViolations (page) {
   await page.evaluate(axe.source)
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
-  return violations
-    .filter(violation => REPORTED_IMPACTS.includes(violation.impact))
-    .flatMap(({ id, nodes }) => nodes.map(node => `axe ${id}: ${node.html}`))
-    .map(problem => problem.replace(/ (class|style)="[^"]*"/g, ''))
+  const problems = []
+  for (const { id, impact, nodes } of violations) {
+    if (!REPORTED_IMPACTS.includes(impact)) continue
+    for (const node of nodes) {
+      if (await isScrollingArtifact(page, id, node)) continue
+      problems.push(`axe ${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`)
+    }
+  }
+  return problems
 }
 
 /** Runs in the page. react-native-web ignores `hitSlop`, so that is read from React's props. */

@@ -79,6 +79,7 @@ export const CommentList = memo(function CommentList ({
         ref={listRef}
         hasRecordButton
         testID='comment-list'
+        tabIndex={0}
         data={items}
         renderItem={renderItem}
         getItemType={getItemType}

@@ -40,6 +40,8 @@ export function FormScrollView ({ onLayout, children, ...scrollViewProps }) {
       {isScrolled && <ScrollEdgeDivider />}
       <ScrollView
         ref={scrollViewRef}
+        // A hardware keyboard must be able to scroll content that has no control.
+        tabIndex={0}
         keyboardShouldPersistTaps='handled'
         onLayout={handleLayout}
         onScroll={handleScroll}
