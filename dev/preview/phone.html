@@ -9,6 +9,6 @@
   <body>
     <div id="app"></div>
     <div id="system"></div>
-    <script type="module" src="./phone.jsx"></script>
+    <script type="module" src="./phone.js"></script>
   </body>
 </html>

@@ -47,10 +47,12 @@ const selections = positionals.length > 0 ? positionals : fileNames
 const scenes = (await Promise.all(selections.map(loadScenes))).flat()
 
 const environment = await prepareEnvironment()
-const harness = await startHarness({ environment, microphoneWav: buildSongWav() })
-try {
-  await seedDatabase(harness)
-  for (const variantName of options.variant) {
+const microphoneWav = buildSongWav()
+for (const variantName of options.variant) {
+  // A page keeps large text until it is closed, so variants do not share a browser.
+  const harness = await startHarness({ environment, microphoneWav })
+  try {
+    await seedDatabase(harness)
     for (const { fileName, runScene } of scenes) {
       const pathPrefix = path.join(OUTPUT_DIRECTORY, variantName, fileName)
       const variant = VARIANTS[variantName]
@@ -62,7 +64,7 @@ try {
         .catch(error => reportProblem(pathPrefix, `${runScene.name} failed: ${error.message}`))
     }
     console.log(`Captured screenshots/${variantName}`)
+  } finally {
+    await harness.stopHarness()
   }
-} finally {
-  await harness.stopHarness()
 }

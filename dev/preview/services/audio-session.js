@@ -76,6 +76,7 @@ export function createAudioSession (device) {
   }
 }
 
+/** Returns the `audioOutput` service, and `closeAudioOutput`. */
 export function createAudioOutput () {
   let context
 
@@ -84,10 +85,12 @@ export function createAudioOutput () {
     return context
   }
 
-  return {
+  const audioOutput = {
     getContext,
     schedulingOffsetFrames: 0,
     getLatencyMs: async () => getContext().outputLatency * SECOND_MS,
     setEndedListener: (sourceNode, listener) => { sourceNode.onended = listener }
   }
+
+  return { audioOutput, closeAudioOutput: () => context?.close() }
 }

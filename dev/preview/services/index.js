@@ -64,6 +64,7 @@ function createSystemIntegration ({ log }) {
  * panel and the browser tests act on that phone.
  */
 export function createPreviewServices ({ device, systemUi, captureProcessorUrl }) {
+  const { audioOutput, closeAudioOutput } = createAudioOutput()
   const fileStore = createFileStore(device)
   const fileImport = createFileImport(device, fileStore)
   const { links, openLink } = createLinks(device, systemUi)
@@ -79,7 +80,7 @@ export function createPreviewServices ({ device, systemUi, captureProcessorUrl }
     serverUrl: device.serverUrl,
     platform: 'ios',
     appState: createAppState(device),
-    audioOutput: createAudioOutput(),
+    audioOutput,
     audioRoute: { openCastSettings: showAudioOutputs },
     audioSession: createAudioSession(device),
     billing,
@@ -124,5 +125,12 @@ export function createPreviewServices ({ device, systemUi, captureProcessorUrl }
     getLog: () => device.log
   }
 
-  return { services, controls }
+  /** Releases the microphone, the audio output and the phone's connections. */
+  async function stopServices () {
+    await services.recorder.stopRecording()
+    await closeAudioOutput()
+    await device.updateSettings({ isOffline: true })
+  }
+
+  return { services, controls, stopServices }
 }

@@ -15,6 +15,7 @@ export function createStreamPlayer () {
 
   /** Reports a change that the app did not request, such as one by a media key. */
   function reportPlayState () {
+    if (!audioRef.current) return
     const { paused, ended, error } = audioRef.current
     if (ended || error || paused !== isPlaybackRequested) return
     isPlaybackRequested = !paused

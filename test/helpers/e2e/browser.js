@@ -19,28 +19,39 @@ const PLAYWRIGHT_FEATURES = [
   'PreconnectToSearch', 'ThirdPartyStoragePartitioning'
 ]
 
-/** Launches Chromium with `microphoneWav` playing in a loop as its microphone. */
-export async function launchBrowser (microphoneWav = buildWav({ durationMs: 2000 })) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'takesheet-browser-'))
-  const microphonePath = path.join(directory, 'microphone.wav')
+// State 3 keeps Chromium's Energy Saver on, which draws 30 frames a second.
+const ENERGY_SAVER_SETTINGS = { performance_tuning: { battery_saver_mode: { state: 3 } } }
+
+/**
+ * Launches Chromium with `microphoneWav` playing in a loop as its microphone. It draws on the CPU;
+ * `hasReducedRendering` halves its frame rate and its resolution.
+ */
+export async function launchBrowser ({
+  microphoneWav = buildWav({ durationMs: 2000 }), hasReducedRendering = false
+} = {}) {
+  const profileDirectory = await mkdtemp(path.join(tmpdir(), 'takesheet-browser-'))
+  const microphonePath = path.join(profileDirectory, 'microphone.wav')
   await writeFile(microphonePath, microphoneWav)
+  const args = [
+    `--disable-features=${[...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_FEATURES].join(',')}`,
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${microphonePath}`,
+    '--autoplay-policy=no-user-gesture-required'
+  ]
 
-  const browser = await chromium.launch({
-    executablePath: await which(CHROMIUM_PATH),
-    args: [
-      `--disable-features=${[...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_FEATURES].join(',')}`,
-      // The phones of one context share its renderer process.
-      '--process-per-site',
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${microphonePath}`,
-      '--autoplay-policy=no-user-gesture-required'
-    ]
-  })
-
-  async function closeBrowser () {
-    await browser.close()
-    await rm(directory, { recursive: true })
+  if (hasReducedRendering) {
+    const settingsPath = path.join(profileDirectory, 'Local State')
+    await writeFile(settingsPath, JSON.stringify(ENERGY_SAVER_SETTINGS))
+    args.push('--force-device-scale-factor=0.5')
   }
 
-  return { browser, closeBrowser }
+  const executablePath = await which(CHROMIUM_PATH)
+  const profile = await chromium.launchPersistentContext(profileDirectory, { executablePath, args })
+
+  async function closeBrowser () {
+    await profile.close()
+    await rm(profileDirectory, { recursive: true })
+  }
+
+  return { browser: profile.browser(), closeBrowser }
 }

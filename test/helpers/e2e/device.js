@@ -27,7 +27,7 @@ function callFileControl (page, name, files) {
 }
 
 /** Returns what a test can do to the phone. A file is `{ fileName, bytes, createdAt? }`. */
-function createPhoneActions (page, launchApp) {
+function createPhoneActions (page) {
   const updateSettings = changes => callControl(page, 'updateSettings', changes)
   const readLog = () => callControl(page, 'getLog')
 
@@ -46,7 +46,10 @@ function createPhoneActions (page, launchApp) {
     /** Kills the app and launches it again, by `link` or with `sharedFiles` if they are given. */
     async restartApp ({ link, sharedFiles } = {}) {
       if (sharedFiles) await callFileControl(page, 'queueFiles', sharedFiles)
-      await launchApp(link && { link })
+      const url = new URL(page.url())
+      if (link) url.searchParams.set('link', link)
+      await page.goto(url.href)
+      await page.waitForFunction(() => Boolean(window.phone))
     },
 
     /** Taps `locator`, and chooses `files` in the picker that it opens. */
@@ -72,23 +75,15 @@ function createPhoneActions (page, launchApp) {
   }
 }
 
-/** Launches the app on a new phone in `context`, signed in as `email` if it is given. */
-export async function createDevice ({ context, previewUrl, email }) {
+/** Launches the app on a new phone in `page`, signed in as `email` if it is given. */
+export async function launchDevice (page, email) {
   const deviceId = randomUUID()
-  const page = await context.newPage()
-
-  async function launchApp (parameters) {
-    const query = new URLSearchParams({ device: deviceId, ...parameters })
-    await page.goto(`${previewUrl}/phone.html?${query}`)
-    await page.waitForFunction(() => Boolean(window.phone))
-  }
-
-  await launchApp(email && { signIn: email })
+  await page.evaluate(options => window.launchPhone(options), { deviceId, email })
 
   return {
     page,
     deviceId,
-    ...createPhoneActions(page, launchApp),
-    ...createGestures(await context.newCDPSession(page))
+    ...createPhoneActions(page),
+    ...createGestures(await page.context().newCDPSession(page))
   }
 }

@@ -12,11 +12,10 @@ import { createSignedInClient, createTestSession } from '#dev/server/test-sessio
 import { startTestServer } from '#test/helpers/server/index.js'
 
 import { launchBrowser } from './browser.js'
-import { createContextPool } from './context-pool.js'
-import { createDevice, VIEWPORTS } from './device.js'
+import { launchDevice, VIEWPORTS } from './device.js'
+import { createPagePool } from './page-pool.js'
 
 const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/preview')
-const EMPTY_PAGE_PATH = '/empty.html'
 
 const PHONE_OPTIONS = {
   viewport: VIEWPORTS.standard,
@@ -27,20 +26,19 @@ const PHONE_OPTIONS = {
 }
 
 async function registerBuiltFiles (server) {
-  server.register(fastifyStatic, { root: BUILD_DIRECTORY })
-  server.get(EMPTY_PAGE_PATH, (request, reply) => reply.type('text/html').send(''))
+  server.register(fastifyStatic, { root: BUILD_DIRECTORY, maxAge: '1d', immutable: true })
 }
 
 /** Starts a real server on a database of its own, the built preview, and Chromium. */
-export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
+export async function startHarness ({ environment, ...browserOptions } = {}) {
   assert.ok(existsSync(BUILD_DIRECTORY), 'build/preview is missing: run node cli/build-preview.js')
 
   const pushRelay = createPushRelay()
   const [server, { browser, closeBrowser }] = await Promise.all([
     startTestServer({
-      ...createFakePlatforms(pushRelay), shouldCacheConversions: false, ...serverOptions
+      ...createFakePlatforms(pushRelay), shouldCacheConversions: false, environment
     }),
-    launchBrowser(microphoneWav)
+    launchBrowser(browserOptions)
   ])
   const preview = await startPreviewServer({
     port: 0,
@@ -50,22 +48,22 @@ export async function startHarness ({ microphoneWav, ...serverOptions } = {}) {
     listEmails: () => server.inbox.messages,
     createTestSession: email => createTestSession(server.context, email)
   })
-  const contextPool = createContextPool(browser, preview.url + EMPTY_PAGE_PATH)
+  const pagePool = createPagePool(browser, `${preview.url}/phone.html`)
 
   return {
     server,
     previewUrl: preview.url,
-    openContext: contextPool.openContext,
+    openContext: pagePool.openContext,
     /** Has the signature that `seedDatabase` takes. */
     createClient: email => createSignedInClient(server.context, server.baseUrl, email),
 
     /** `user` is anything with an `email`. Other options are those of Playwright's newContext. */
     async openDevice ({ user, ...contextOptions } = {}) {
-      const context = await contextPool.getSharedContext({ ...PHONE_OPTIONS, ...contextOptions })
-      return createDevice({ context, previewUrl: preview.url, email: user?.email })
+      const page = await pagePool.acquirePage({ ...PHONE_OPTIONS, ...contextOptions })
+      return launchDevice(page, user?.email)
     },
 
-    closeDevices: contextPool.closePages,
+    closeDevices: pagePool.releasePages,
 
     async stopHarness () {
       await closeBrowser()

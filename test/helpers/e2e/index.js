@@ -11,7 +11,7 @@ let harness
 /** Returns the harness that this process's test files share, and closes devices after each test. */
 export async function setUpHarness () {
   if (!harness) {
-    harness = await startHarness()
+    harness = await startHarness({ hasReducedRendering: true })
     runAfterAllFiles(harness.stopHarness)
   }
   afterEach(harness.closeDevices)
