@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { mock } from 'node:test'
 import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
   createComment, createMember, createUploadingTake, getResponseData, setUpServer
@@ -14,21 +15,17 @@ export async function registerDevice (account, { token = randomUUID(), locale } 
 }
 
 /**
- * Starts a server for one test file. Its push sender records each attempt, and returns the token's
- * entry in `resultsByToken` or else `sent`.
+ * Sets up the server for one test file. Its push sender records each attempt, and returns the
+ * token's entry in `resultsByToken` or else `sent`.
  */
 export async function startPushSuite () {
   const attempts = []
   const resultsByToken = new Map()
-  const pushSender = {
-    supportsPlatform: () => true,
-    async sendMessage ({ token }, message) {
-      attempts.push({ token, message })
-      return resultsByToken.get(token) ?? { status: 'sent' }
-    },
-    closeConnections () {}
-  }
-  const testServer = await setUpServer({ pushSender })
+  const testServer = await setUpServer()
+  mock.method(testServer.context.pushSender, 'sendMessage', async ({ token }, message) => {
+    attempts.push({ token, message })
+    return resultsByToken.get(token) ?? { status: 'sent' }
+  })
 
   /** Returns an `author` with a take, and another `member` whose device has `pushToken`. */
   async function createSharedTake ({ memberColumns, deviceLocale } = {}) {

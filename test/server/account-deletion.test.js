@@ -2,7 +2,6 @@ import assert from 'node:assert/strict'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { test } from 'node:test'
-import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import { createSession } from '#server/auth/service.js'
 import { getAacFile, getSourceFile } from '#server/storage/files.js'
 import { createStudent, createTeacher, getPlan, getPool } from '#test/helpers/billing/fixtures.js'
@@ -24,8 +23,7 @@ const identityVerifier = {
   }
 }
 
-const receiptVerifier = createFakeReceiptVerifier()
-const testServer = await setUpServer({ identityVerifier, receiptVerifier })
+const testServer = await setUpServer({ identityVerifier })
 const { baseUrl, context, database } = testServer
 
 async function deleteAccount ({ client }) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { after, describe, test } from 'node:test'
 import { loadConfig } from '#server/config.js'
 import {
-  assertFields, createApiClient, createInvite, createReadyTake, createUserWithTrack, waitUntil
+  assertFields, createApiClient, createInvite, createUserWithTrack, uploadTake, waitUntil
 } from '#test/helpers/server/index.js'
 import { createTestCluster } from '#test/helpers/server/test-cluster.js'
 
@@ -59,7 +59,8 @@ describe('the log', () => {
   })
 
   test('holds no token, code, signature or email address', async () => {
-    const { client, token, user, album, take } = await createReadyTake(server)
+    const { client, token, user, album, track } = await createUserWithTrack(server)
+    const take = await uploadTake(client, { trackId: track.id })
     const invite = await createInvite(client, album.id)
     const streamUrl = (await client.post(`/takes/${take.id}/stream-url`)).data.url
     await client.post('/auth/magic-links', { email: user.email })

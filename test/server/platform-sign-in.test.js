@@ -2,12 +2,11 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { MAX_DISPLAY_NAME_LENGTH } from '@takesheet/common/limits.js'
-import { createFakeIdentityVerifier } from '#dev/server/fake-identity-verifier.js'
 import {
   assertApiError, createApiClient, createTestUser, getResponseData, setUpServer
 } from '#test/helpers/server/index.js'
 
-const testServer = await setUpServer({ identityVerifier: createFakeIdentityVerifier() })
+const testServer = await setUpServer()
 const client = createApiClient(testServer.baseUrl)
 
 async function buildCredential ({ subject = randomUUID(), email, ...fields } = {}) {

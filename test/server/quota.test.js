@@ -57,7 +57,10 @@ describe('usage', () => {
   })
 
   test('excludes a failed take', async () => {
-    const owner = await createReadyTake(testServer, { bytes: Buffer.from('text'), durationMs: 50 })
+    const owner = await createUploadingTake(testServer, { durationMs: 50 })
+
+    await putSource(owner.client, owner.take.id, Buffer.from('text'))
+    await waitForConversion(owner.client, owner.take.id)
 
     assert.equal(await getUsedMs(owner), 0)
   })

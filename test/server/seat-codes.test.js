@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import { MAX_ALBUM_TITLE_LENGTH, WRONG_SEAT_CODE_RATE_LIMIT } from '@takesheet/common/limits.js'
-import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import {
   createStudent, createStudents, createTeacher, endSubscription, postSeatCode
 } from '#test/helpers/billing/fixtures.js'
@@ -11,8 +10,7 @@ import {
 
 const WRONG_CODE = 'ZZZZZZZZ'
 
-const receiptVerifier = createFakeReceiptVerifier()
-const testServer = await setUpServer({ receiptVerifier })
+const testServer = await setUpServer()
 
 function runConcurrently (count, callback) {
   return Promise.all(Array.from({ length: count }, (_, index) => callback(index)))

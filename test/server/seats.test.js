@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import { getLimitMs } from '@takesheet/common/plans.js'
-import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import {
   buySeats, createStudent, createStudents, createTeacher, endSubscription, getPlan, getPool,
   postSeatCode
@@ -11,8 +10,7 @@ import {
   getResponseData, getSnapshot, setUpServer
 } from '#test/helpers/server/index.js'
 
-const receiptVerifier = createFakeReceiptVerifier()
-const testServer = await setUpServer({ receiptVerifier })
+const testServer = await setUpServer()
 
 function releaseSeat (teacher, student) {
   return getResponseData(teacher.client.delete(`/seats/claims/${student.user.id}`))

@@ -9,7 +9,8 @@ import { buildAudioFile, buildWav } from '#test/helpers/audio-files/index.js'
 import { waitForDueJobs } from '#test/helpers/jobs/index.js'
 import {
   BINARY_HEADERS, assertApiError, assertFields, assertInvalidField, createMember, createReadyTake,
-  createUploadingTake, getBytes, putChunk, putSource, setUpServer, waitForConversion, waitUntil
+  createUploadingTake, createUserWithTrack, getBytes, putChunk, putSource, setUpServer, uploadTake,
+  waitForConversion, waitUntil
 } from '#test/helpers/server/index.js'
 
 const testServer = await setUpServer()
@@ -38,8 +39,13 @@ function createFullDiskError () {
 }
 
 describe('conversion', () => {
+  async function uploadFirstTake (fields) {
+    const { client, track } = await createUserWithTrack(testServer)
+    return uploadTake(client, { trackId: track.id, ...fields })
+  }
+
   test('makes a take ready with its measured duration and peaks', async () => {
-    const { take } = await createReadyTake(testServer, { bytes, durationMs: 60_000 })
+    const take = await uploadFirstTake({ bytes, durationMs: 60_000 })
 
     assertFields(take, { status: 'ready', durationMs: 1000, sourceExtension: 'wav' })
     assert.equal(take.peaks.length, PEAK_COUNT)
@@ -47,7 +53,7 @@ describe('conversion', () => {
   })
 
   test('removes trimStartMs from the start', async () => {
-    const { take } = await createReadyTake(testServer, { bytes, trimStartMs: 250 })
+    const take = await uploadFirstTake({ bytes, trimStartMs: 250 })
 
     assert.equal(take.durationMs, 750)
   })
@@ -57,9 +63,7 @@ describe('conversion', () => {
       const ffmpegArgs = ['-metadata', 'date=2024-01-05T20:30:00']
       const mp3Bytes = await buildAudioFile('mp3', { ffmpegArgs })
 
-      const { take } = await createReadyTake(testServer, {
-        bytes: mp3Bytes, sourceType: 'import', timeZone
-      })
+      const take = await uploadFirstTake({ bytes: mp3Bytes, sourceType: 'import', timeZone })
 
       assert.equal(take.recordedAt, '2024-01-05T18:30:00.000Z')
     })
@@ -67,7 +71,7 @@ describe('conversion', () => {
 
   for (const text of ['', 'not audio']) {
     test(`fails the source ${JSON.stringify(text)} with unsupported_file`, async () => {
-      const { take } = await createReadyTake(testServer, { bytes: Buffer.from(text) })
+      const take = await uploadFirstTake({ bytes: Buffer.from(text) })
 
       assertFields(take, { status: 'failed', failureCode: 'unsupported_file' })
     })

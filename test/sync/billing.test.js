@@ -8,7 +8,6 @@ import {
 } from '#core/billing/index.js'
 import { selectConfirmedUser } from '#core/session/index.js'
 import { selectToast } from '#core/toasts/index.js'
-import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import { failRequests, runOperation, startAppSuite } from '#test/helpers/app/index.js'
 import { getPlan } from '#test/helpers/billing/fixtures.js'
 import { createTestUser, waitUntil } from '#test/helpers/server/index.js'
@@ -16,8 +15,7 @@ import { createTestUser, waitUntil } from '#test/helpers/server/index.js'
 const VERIFY_PATTERN = /^POST \/billing\/verify/
 const STORE_OUTAGE = { status: 503, body: JSON.stringify({ code: 'store_unavailable' }) }
 
-const receiptVerifier = createFakeReceiptVerifier()
-const { testServer, startApp } = await startAppSuite({ receiptVerifier })
+const { testServer, startApp } = await startAppSuite()
 
 async function startBuyer () {
   const account = await createTestUser(testServer)
@@ -196,7 +194,7 @@ test('Restore says when the subscription belongs to another user', async () => {
 test('Restore does not count an expired subscription', async () => {
   const { app, account } = await startBuyer()
   const { receipt } = await addStorePurchase(app, account, { isFinished: true })
-  receiptVerifier.expireReceipt(receipt)
+  testServer.context.receiptVerifier.expireReceipt(receipt)
 
   assert.deepEqual(await runOperation(app, restorePurchases()), { result: 'nothingToRestore' })
 })

@@ -11,7 +11,6 @@ import {
 import { deleteTakeWithUndo } from '#core/takes/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { keepUpload } from '#core/uploads/index.js'
-import { createFakeReceiptVerifier } from '#dev/server/fake-receipt-verifier.js'
 import { recordDraft, startTakeRecording } from '#test/helpers/app/app-recorder.js'
 import {
   keepTake, runOperation, startAppSuite, waitForTakeStatus
@@ -19,8 +18,7 @@ import {
 import { insertUsage } from '#test/helpers/billing/fixtures.js'
 import { createMember, createUserWithTrack, getResponseData } from '#test/helpers/server/index.js'
 
-const receiptVerifier = createFakeReceiptVerifier()
-const { testServer, startApp } = await startAppSuite({ receiptVerifier })
+const { testServer, startApp } = await startAppSuite()
 
 async function startWithFullPlan () {
   const owner = await createUserWithTrack(testServer)

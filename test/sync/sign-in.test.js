@@ -15,7 +15,6 @@ import {
   selectCodeAttempt, sendSignInEmail, signInWithCode, signInWithPlatform
 } from '#core/sign-in/index.js'
 import { selectToast } from '#core/toasts/index.js'
-import { createFakeIdentityVerifier } from '#dev/server/fake-identity-verifier.js'
 import {
   failRequests, keepTake, runOperation, startAppSuite, waitForStorage
 } from '#test/helpers/app/index.js'
@@ -23,8 +22,7 @@ import {
   createInvite, createTestUser, createUserWithTrack, waitUntil
 } from '#test/helpers/server/index.js'
 
-const identityVerifier = createFakeIdentityVerifier()
-const { testServer, startApp } = await startAppSuite({ identityVerifier })
+const { testServer, startApp } = await startAppSuite()
 
 function waitForSessionStatus (app, expectedStatus) {
   return app.waitForState(state => selectSessionStatus(state) === expectedStatus)

@@ -5,9 +5,9 @@ import { createUserWithTrack, setUpServer } from '#test/helpers/server/index.js'
 
 import { startTestApp } from './test-app.js'
 
-/** Starts one server for the test file. Each app from `startApp` stops after its test. */
-export async function startAppSuite (serverOptions) {
-  const testServer = await setUpServer(serverOptions)
+/** Sets up the server for the test file. Each app from `startApp` stops after its test. */
+export async function startAppSuite () {
+  const testServer = await setUpServer()
   const apps = []
   afterEach(() => apps.splice(0).forEach(app => app.stopApp()))
 

@@ -63,8 +63,11 @@ export function buildWav ({
   metadataChunks = []
 } = {}) {
   const frameCount = Math.round(durationMs * sampleRate / SECOND_MS)
-  const floats = new Float32Array(frameCount * channelCount).map((_, index) =>
-    getSample(Math.floor(index / channelCount) / sampleRate, index % channelCount))
-  const samples = isFloat ? floats : new Int16Array(floats.map(sample => sample * MAX_INT16))
+  const [SampleArray, fullScale] = isFloat ? [Float32Array, 1] : [Int16Array, MAX_INT16]
+  const samples = new SampleArray(frameCount * channelCount)
+  for (let index = 0; index < samples.length; index++) {
+    const seconds = Math.floor(index / channelCount) / sampleRate
+    samples[index] = fullScale * getSample(seconds, index % channelCount)
+  }
   return encodeWav(samples, { sampleRate, channelCount, metadataChunks })
 }

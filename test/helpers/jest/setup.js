@@ -18,7 +18,7 @@ function mockEmittingModule (resultByMethodName) {
 }
 
 // React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 10
+Error.stackTraceLimit = 4
 
 // react-native-modal calls InteractionManager, which React Native 0.86 deprecates.
 const printWarning = console.warn

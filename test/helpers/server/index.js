@@ -1,6 +1,7 @@
 export * from './api-client.js'
 export * from './assertions.js'
 export * from './fixtures.js'
+export * from './requests.js'
 export * from './rows.js'
 export * from './shared-server.js'
 export * from './smtp-inbox.js'

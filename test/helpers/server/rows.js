@@ -1,6 +1,6 @@
 // Direct database writes, for states that would take the API days or thousands of requests.
 import { randomUUID } from 'node:crypto'
-import { buildTake } from './fixtures.js'
+import { buildTake } from './requests.js'
 
 /** Moves the time in `column` back by `ageMs`, for the rows of a knex `query`. */
 export function backdateRows (query, column, ageMs) {

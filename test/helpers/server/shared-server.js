@@ -7,7 +7,7 @@ import { startTestServer } from './test-server.js'
 
 let sharedServer
 
-async function clearServerData ({ database, inbox, pushes }) {
+async function clearServerData ({ context, database, inbox, pushes }) {
   await database('pgboss.job').whereNot({ state: 'active' }).delete()
   await waitForDueJobs({ database })
   const tableNames = await database('pgTables')
@@ -15,6 +15,7 @@ async function clearServerData ({ database, inbox, pushes }) {
     .whereNot('tablename', 'like', 'knex%')
     .pluck('tablename')
   await database.raw('truncate ??', [tableNames])
+  await context.storage.removeTemporaryFiles(0)
   inbox.messages.length = 0
   pushes.length = 0
 }

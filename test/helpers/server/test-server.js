@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { createFakePushSender } from '#dev/server/fake-push-sender.js'
+import { createFakePlatforms } from '#dev/server/platform-fakes.js'
 import { buildServer } from '#server/build-server.js'
 import { loadConfig } from '#server/config.js'
 import { convertSourceWithCache } from './conversion-cache.js'
@@ -37,14 +37,14 @@ export async function createTestEnvironment () {
 
 /**
  * `prepareServer(server)` runs before `listen`. With `shouldCacheConversions` false, ffmpeg runs
- * for every upload. The other options go to `buildServer`.
+ * for every upload. The other options replace the fakes that `buildServer` receives.
  */
 export async function startInProcessServer (variables, options = {}) {
   const { prepareServer, shouldCacheConversions = true, ...services } = options
   const config = loadConfig(variables)
   const pushes = []
-  const pushSender = createFakePushSender({ onMessage: push => pushes.push(push) })
-  const server = await buildServer({ config, pushSender, ...services })
+  const fakePlatforms = createFakePlatforms({ relayMessage: push => pushes.push(push) })
+  const server = await buildServer({ config, ...fakePlatforms, ...services })
   if (shouldCacheConversions) server.context.convertSource = convertSourceWithCache
   await prepareServer?.(server)
   const baseUrl = await server.listen({ host: config.host, port: config.port })
