@@ -28,7 +28,9 @@ function createProject (platform) {
     // Metro uses this entry. Gesture Handler imports from it too, which would load a second copy.
     moduleNameMapper: { '^react-native-reanimated$': 'react-native-reanimated/src' },
     roots: ['<rootDir>/test'],
-    testMatch: ['<rootDir>/test/{screens,services}/**/*.test.{js,jsx}'],
+    testMatch: [
+      '<rootDir>/test/screens/index.js', '<rootDir>/test/{screens,services}/**/*.test.{js,jsx}'
+    ],
     cacheDirectory: '<rootDir>/node_modules/.cache/jest',
     // Our code goes through the phone's Babel configuration. SWC compiles the 1,000 modules of the
     // libraries several times faster.

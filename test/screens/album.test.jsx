@@ -14,11 +14,6 @@ import {
 import { JAVI } from '#test/helpers/library-entities.js'
 
 jest.useFakeTimers()
-// The spy for `listRenderedIds`.
-jest.mock('#views/components/library/use-pending-text.js', () => {
-  const actualModule = jest.requireActual('#views/components/library/use-pending-text.js')
-  return { usePendingText: jest.fn(actualModule.usePendingText) }
-})
 
 function renderAlbumPage (fields) {
   const actions = [loadAlbums(indexById([{ ...SPRING_EP, ...fields }, DEMOS])), finishSync()]

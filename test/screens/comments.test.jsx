@@ -16,15 +16,20 @@ import { selectToast } from '#core/toasts/index.js'
 import { dispatchActions, pressControl } from '#test/helpers/jest/interactions.js'
 import { ALBUM, USER, renderPlayer, takeId } from '#test/helpers/jest/player-page.jsx'
 import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
+import * as formattersModule from '#views/hooks/use-formatters.js'
 
 jest.useFakeTimers()
 
 // Each render of a comment row formats its age once.
 const mockFormatAge = jest.fn(() => '2 h')
-jest.mock('#views/hooks/use-formatters.js', () => {
-  const { useFormatters } = jest.requireActual('#views/hooks/use-formatters.js')
-  return { useFormatters: () => ({ ...useFormatters(), formatAge: mockFormatAge }) }
+
+beforeAll(() => {
+  const { useFormatters } = formattersModule
+  jest.spyOn(formattersModule, 'useFormatters')
+    .mockImplementation(() => ({ ...useFormatters(), formatAge: mockFormatAge }))
 })
+
+afterAll(() => formattersModule.useFormatters.mockRestore())
 
 const COMMENT_REJECTION = rejectMutation({
   mutation: { id: 'mutation', payload: { body: 'late snare' } },

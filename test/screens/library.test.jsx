@@ -16,11 +16,6 @@ import { requestSystemBack } from '#test/helpers/jest/system-back.js'
 import { Cover } from '#views/components/index.js'
 
 jest.useFakeTimers()
-// The spy for `listRenderedIds`.
-jest.mock('#views/components/library/use-pending-text.js', () => {
-  const actualModule = jest.requireActual('#views/components/library/use-pending-text.js')
-  return { usePendingText: jest.fn(actualModule.usePendingText) }
-})
 
 async function typeQuery (query) {
   fireEvent.changeText(screen.getByLabelText('Search'), query)

@@ -13,8 +13,6 @@ import { finishAnimations } from '#test/helpers/jest/render-view.jsx'
 import { buildStoredTake } from '#test/helpers/library-entities.js'
 
 jest.useFakeTimers()
-jest.mock('#core/api/client.js')
-jest.mock('socket.io-client', () => ({ io: () => ({ active: true, on () {}, disconnect () {} }) }))
 
 const TOKEN = 'abcdefghijklmnopqrstuv'
 const USER = {

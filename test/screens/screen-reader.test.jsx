@@ -11,11 +11,6 @@ import {
 } from '#test/helpers/jest/screen-reader.js'
 
 jest.useFakeTimers()
-jest.mock('#core/api/client.js')
-jest.mock('socket.io-client', () => ({ io: () => ({ active: true, on () {}, disconnect () {} }) }))
-// These two need an AudioContext.
-jest.mock('#core/player/buffer-engine.js')
-jest.mock('#core/recorder/click-sagas.js')
 
 describe('recording', () => {
   test('records a take with a count-in and keeps it in a chosen track', async () => {

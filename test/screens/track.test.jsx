@@ -15,14 +15,11 @@ import {
 } from '#test/helpers/jest/track-page.jsx'
 import { ChooseTrackSheet } from '#views/components/destination/choose-track-sheet.jsx'
 import { ImportSheets } from '#views/components/imports/import-sheets.jsx'
-import { useTakeStatus } from '#views/pages/track/use-take-status.js'
+import * as takeStatusModule from '#views/pages/track/use-take-status.js'
 
 jest.useFakeTimers()
 // Every row calls this hook with its take, so the calls show which rows have rendered.
-jest.mock('#views/pages/track/use-take-status.js', () => {
-  const actualModule = jest.requireActual('#views/pages/track/use-take-status.js')
-  return { useTakeStatus: jest.fn(actualModule.useTakeStatus) }
-})
+const useTakeStatus = jest.spyOn(takeStatusModule, 'useTakeStatus')
 
 describe('TrackPage', () => {
   test('lists the newest recording first', async () => {

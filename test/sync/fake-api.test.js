@@ -121,13 +121,18 @@ async function callRoute ({ method, url }, library) {
   return getResponseData(library.client.request({ method, url: buildPath(url, library), data }))
 }
 
+const validatingServer = Fastify({
+  ajv: { customOptions: { coerceTypes: false, removeAdditional: false } }
+})
+validatingServer.post('/', async request => {
+  const validateData = request.compileValidationSchema(request.body.schema)
+  return validateData(request.body.data) ? [] : validateData.errors
+})
+
 /** Validates `data` as a request body, which is neither coerced nor filtered. */
 async function assertMatchesSchema (data, schema) {
-  const customOptions = { coerceTypes: false, removeAdditional: false }
-  const validator = Fastify({ ajv: { customOptions } })
-  validator.post('/', { schema: { body: schema } }, async () => 'valid')
-  const response = await validator.inject({ method: 'POST', url: '/', payload: data })
-  assert.equal(response.body, 'valid')
+  const response = await validatingServer.inject().post('/').payload({ data, schema })
+  assert.deepEqual(response.json(), [])
 }
 
 describe('routes', () => {

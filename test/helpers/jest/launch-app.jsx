@@ -1,9 +1,12 @@
 // Runs the whole app, with its sagas, on fake services and fixed responses.
 import { render } from '@testing-library/react-native'
 import { Button, Platform, View } from 'react-native'
+import socketClient from 'socket.io-client'
 
-import { sendHttpRequest } from '#core/api/client.js'
+import * as apiClient from '#core/api/client.js'
 import { ApiError } from '#core/api/index.js'
+import * as bufferEngine from '#core/player/buffer-engine.js'
+import * as clickSagas from '#core/recorder/click-sagas.js'
 import { SESSION_SECRET_NAME } from '#core/session/secrets.js'
 import { encodeStoredValue } from '#core/storage/index.js'
 import { createFakeServices } from '#test/helpers/services/index.js'
@@ -18,14 +21,19 @@ const COMPONENTS = {
   PlatformSignInButton: ({ label, onPress }) => <Button title={label} onPress={onPress} />
 }
 
+jest.spyOn(socketClient, 'io').mockReturnValue({ active: true, on () {}, disconnect () {} })
+// These two need an AudioContext.
+jest.spyOn(bufferEngine, 'runBufferEngine').mockImplementation(() => {})
+jest.spyOn(clickSagas, 'playClick').mockImplementation(() => {})
+
 /**
  * Returns the fake services. A response is an ApiError, a body, or a promise or a function of the
- * request that gives one. The test file must mock `#core/api/client.js` and `socket.io-client`.
+ * request that gives one.
  */
 export async function launchApp ({
   user, responsesByPath = {}, defaultResponse = new ApiError({ code: 'offline' }), deviceState
 } = {}) {
-  sendHttpRequest.mockImplementation(async (connection, request) => {
+  jest.spyOn(apiClient, 'sendHttpRequest').mockImplementation(async (connection, request) => {
     const response = responsesByPath[request.path] ?? defaultResponse
     if (response instanceof ApiError) throw response
     return typeof response === 'function' ? response(request) : response

@@ -6,7 +6,7 @@ import { indexById } from '#core/utils/entities.js'
 import { dispatchActions } from '#test/helpers/jest/interactions.js'
 import { renderWithStore } from '#test/helpers/jest/render-with-store.jsx'
 import { buildStoredAlbum, buildStoredTake, JAVI, MARA } from '#test/helpers/library-entities.js'
-import { usePendingText } from '#views/components/library/use-pending-text.js'
+import * as pendingTextModule from '#views/components/library/use-pending-text.js'
 import { StackNavigator } from '#views/navigation/index.js'
 import { AlbumPage } from '#views/pages/album/album-page.jsx'
 import { LibraryPage } from '#views/pages/library/library-page.jsx'
@@ -34,10 +34,10 @@ export function renderPages (actions = LOAD_ACTIONS, paths = [LIBRARY_PATH]) {
 
 /**
  * Returns the ids of the albums and tracks whose rows render after `action`. Every row calls
- * `usePendingText` with its entity's id, so the test file must replace that hook with a spy.
+ * `usePendingText` with its entity's id.
  */
 export async function listRenderedIds (store, action) {
-  usePendingText.mockClear()
+  const usePendingText = jest.spyOn(pendingTextModule, 'usePendingText').mockClear()
   await dispatchActions(store, action)
   return [...new Set(usePendingText.mock.calls.flat())].sort()
 }

@@ -1,5 +1,4 @@
-// A fixed library, and the steps that navigate it with a screen reader. See launch-app.jsx for the
-// modules that the test file must mock.
+// A fixed library, and the steps that navigate it with a screen reader.
 
 import { act, fireEvent, screen } from '@testing-library/react-native'
 

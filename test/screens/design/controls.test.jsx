@@ -116,6 +116,8 @@ describe('FormScrollView', () => {
     return jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
   }
 
+  afterEach(() => View.prototype.measureLayout.mockReset())
+
   function resizeViewport (height) {
     fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height } } })
   }
