@@ -8,8 +8,8 @@ import { transformAsync } from '@babel/core'
 const CACHE_DIRECTORY = path.join(import.meta.dirname, '../../node_modules/.cache/worklets')
 const PLUGIN_VERSION = createRequire(import.meta.url)('react-native-worklets/package.json').version
 
-const MODULE_ID_PATTERN =
-  /\/(src\/views|node_modules\/react-native-(reanimated|worklets|gesture-handler))\/.*\.jsx?$/
+// In a browser, only a caller of Reanimated's hooks needs the plugin, for their dependency lists.
+const MODULE_ID_PATTERN = /\/(src\/views|ReanimatedSwipeable)\/.*\.jsx?$/
 // Matches the 'worklet' directive and each call whose callbacks Babel turns into worklets.
 const WORKLET_CODE_PATTERN = new RegExp([
   '[\'"]worklet[\'"]',
