@@ -1,5 +1,5 @@
-// A test's starting state. These insert rows through the server's queries, which takes a tenth of
-// the time of the same requests. To test how an entity is created, use requests.js.
+// A test's starting state. These insert rows through the server's queries, which is several times
+// faster than the same requests. To test how an entity is created, use requests.js.
 import { randomUUID } from 'node:crypto'
 import { insertAlbum } from '#server/albums/queries.js'
 import { createSession } from '#server/auth/service.js'
@@ -12,6 +12,15 @@ import { buildWav } from '#test/helpers/audio-files/index.js'
 import { createApiClient, getResponseData } from './api-client.js'
 import { convertSourceWithCache } from './conversion-cache.js'
 import { buildTake, createInvite, getTake } from './requests.js'
+
+const wavBytesByDurationMs = new Map()
+
+function getWavBytes (durationMs) {
+  if (!wavBytesByDurationMs.has(durationMs)) {
+    wavBytesByDurationMs.set(durationMs, buildWav({ durationMs }))
+  }
+  return wavBytesByDurationMs.get(durationMs)
+}
 
 /** Inserts a user with `columns` and a session. Returns `{ user, token, client }`. */
 export async function createTestUser ({ baseUrl, database }, columns) {
@@ -65,7 +74,7 @@ async function storeAudioFiles (storage, take, sourceBytes) {
 /** Like `createUserWithTrack`, with a `ready` take of `bytes`, by default a WAV of `durationMs`. */
 export async function createReadyTake (testServer, { bytes, ...fields } = {}) {
   const { database, storage } = testServer.context
-  const sourceBytes = bytes ?? buildWav({ durationMs: fields.durationMs })
+  const sourceBytes = bytes ?? getWavBytes(fields.durationMs)
   const owner = await createUserWithTrack(testServer)
   const take = await findTake(database, await insertOwnerTake(database, owner, fields))
   const analysis = await storeAudioFiles(storage, take, sourceBytes)

@@ -12,6 +12,8 @@ const ADTS_HEADER_BYTE_COUNT = 7
 const ADTS_PACKET_COUNT = 95
 
 const adtsBytes = await buildAudioFile('aac', { durationMs: 2000 })
+const wholeCopy = await convertRecording(adtsBytes)
+const trimmedCopy = await convertRecording(adtsBytes, { trimStartMs: 510 })
 
 function convertRecording (bytes, options) {
   return convertBytes(bytes, { sourceType: 'recording', ...options })
@@ -21,16 +23,13 @@ function countCopiedPackets (conversion, sourceBytes) {
   return readIndexedPackets(conversion).filter(packet => sourceBytes.includes(packet)).length
 }
 
-test('copies every packet of a 192 kbps ADTS recording', async () => {
-  const conversion = await convertRecording(adtsBytes)
-
-  assert.equal(countCopiedPackets(conversion, adtsBytes), ADTS_PACKET_COUNT)
+test('copies every packet of a 192 kbps ADTS recording', () => {
+  assert.equal(countCopiedPackets(wholeCopy, adtsBytes), ADTS_PACKET_COUNT)
 })
 
 test('trims a copy to the last packet boundary before trimStartMs', async () => {
   const expectedStartSample = 23 * FRAMES_PER_PACKET
-
-  const { m4aBytes, packetIndex } = await convertRecording(adtsBytes, { trimStartMs: 510 })
+  const { m4aBytes, packetIndex } = trimmedCopy
 
   const [samples] = await decodeChannels(m4aBytes)
   const [sourceSamples] = await decodeChannels(adtsBytes)
@@ -42,13 +41,11 @@ test('trims a copy to the last packet boundary before trimStartMs', async () => 
   )
 })
 
-test('indexes only the remaining packets of a trimmed copy', async () => {
+test('indexes only the remaining packets of a trimmed copy', () => {
   const expectedPacketCount = ADTS_PACKET_COUNT - 23
 
-  const conversion = await convertRecording(adtsBytes, { trimStartMs: 510 })
-
-  assert.equal(countCopiedPackets(conversion, adtsBytes), expectedPacketCount)
-  assert.equal(conversion.packetIndex.sampleCount, expectedPacketCount * FRAMES_PER_PACKET)
+  assert.equal(countCopiedPackets(trimmedCopy, adtsBytes), expectedPacketCount)
+  assert.equal(trimmedCopy.packetIndex.sampleCount, expectedPacketCount * FRAMES_PER_PACKET)
 })
 
 test('drops only the partial last packet of a truncated recording', async () => {
@@ -70,7 +67,7 @@ test('accepts a recording that ends in unwritten blocks', async () => {
 })
 
 test('encodes a recording that has an undecodable packet', async () => {
-  const packet = readIndexedPackets(await convertRecording(adtsBytes))[40]
+  const packet = readIndexedPackets(wholeCopy)[40]
   const packetOffset = adtsBytes.indexOf(packet)
   const damagedBytes = Buffer.from(adtsBytes).fill(0x55, packetOffset, packetOffset + packet.length)
 
@@ -81,7 +78,7 @@ test('encodes a recording that has an undecodable packet', async () => {
 })
 
 test('encodes a recording whose damaged packet header stops a copy', async () => {
-  const packet = readIndexedPackets(await convertRecording(adtsBytes))[40]
+  const packet = readIndexedPackets(wholeCopy)[40]
   const headerOffset = adtsBytes.indexOf(packet) - ADTS_HEADER_BYTE_COUNT
   const damagedBytes = Buffer.from(adtsBytes)
   // These two bits make the header declare a checksum and a second data block.
