@@ -47,7 +47,6 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
     <>
       {isMain && <Icon name='star' size={16} />}
       <ColourMark colour={take.colour} />
-      {isDownloaded && <Icon name='arrow-down-circle' size={14} colour='textMuted' />}
     </>
   )
 
@@ -67,9 +66,12 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
         >
           {take.name}
         </RowTitle>
-        {status.label && !status.isLabelInTimeline
-          ? <DetailLine parts={[date, status.label]} />
-          : <Text variant='detail' colour='textMuted'>{date}</Text>}
+        <View style={styles.detailRow}>
+          {status.label && !status.isLabelInTimeline
+            ? <DetailLine parts={[date, status.label]} style={styles.detail} />
+            : <Text variant='detail' colour='textMuted' style={styles.detail}>{date}</Text>}
+          {isDownloaded && <Icon name='arrow-down-circle' size={14} colour='textMuted' />}
+        </View>
       </View>
       <TakeTimeline take={take} status={status} isCurrent={isCurrent} />
     </Touchable>
@@ -77,5 +79,7 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 6, paddingVertical: SPACING.md, paddingHorizontal: PAGE_MARGIN }
+  summary: { gap: 6, paddingVertical: SPACING.md, paddingHorizontal: PAGE_MARGIN },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  detail: { flexShrink: 1 }
 })
