@@ -134,6 +134,7 @@ test('dragging a playing take scrubs it audibly', async () => {
   await phone.page.evaluate(() => {
     const startSource = AudioBufferSourceNode.prototype.start
     AudioBufferSourceNode.prototype.start = function (startSeconds) {
+      AudioBufferSourceNode.prototype.start = startSource
       window.hasPlayedGrain = true
       startSource.call(this, startSeconds)
     }

@@ -60,8 +60,8 @@ function createSystemIntegration ({ log }) {
 }
 
 /**
- * Returns the browser stand-ins for the phone's `services`, and the `controls` with which the
- * panel and the browser tests act on that phone.
+ * Returns the browser stand-ins for the phone's `services`, the `controls` with which the panel
+ * and the browser tests act on that phone, and `stopServices`.
  */
 export function createPreviewServices ({ device, systemUi, captureProcessorUrl }) {
   const { audioOutput, closeAudioOutput } = createAudioOutput()
