@@ -80,6 +80,8 @@ export function TakeSummary ({ take, status, isMain, isCurrent, ...touchableProp
 
 const styles = StyleSheet.create({
   summary: { gap: 6, paddingVertical: SPACING.md, paddingHorizontal: PAGE_MARGIN },
-  detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  detailRow: {
+    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm
+  },
   detail: { flexShrink: 1 }
 })
