@@ -1,6 +1,4 @@
 /* global window */
-import { randomUUID } from 'node:crypto'
-
 import { waitUntil } from '#test/helpers/server/wait-until.js'
 
 import { createGestures } from './gestures.js'
@@ -75,11 +73,8 @@ function createPhoneActions (page) {
   }
 }
 
-/** Launches the app on a new phone in `page`, signed in as `email` if it is given. */
-export async function launchDevice (page, email) {
-  const deviceId = randomUUID()
-  await page.evaluate(options => window.launchPhone(options), { deviceId, email })
-
+/** Returns the actions and gestures for the phone `deviceId`, which runs in `page`. */
+export async function createDevice (page, deviceId) {
   return {
     page,
     deviceId,

@@ -1,4 +1,6 @@
+/* global window */
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
@@ -12,7 +14,7 @@ import { createSignedInClient, createTestSession } from '#dev/server/test-sessio
 import { startTestServer } from '#test/helpers/server/index.js'
 
 import { launchBrowser } from './browser.js'
-import { launchDevice, VIEWPORTS } from './device.js'
+import { createDevice, VIEWPORTS } from './device.js'
 import { createPagePool } from './page-pool.js'
 
 const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/preview')
@@ -60,7 +62,9 @@ export async function startHarness ({ environment, ...browserOptions } = {}) {
     /** `user` is anything with an `email`. Other options are those of Playwright's newContext. */
     async openDevice ({ user, ...contextOptions } = {}) {
       const page = await pagePool.acquirePage({ ...PHONE_OPTIONS, ...contextOptions })
-      return launchDevice(page, user?.email)
+      const deviceId = randomUUID()
+      await page.evaluate(options => window.launchPhone(options), { deviceId, email: user?.email })
+      return createDevice(page, deviceId)
     },
 
     closeDevices: pagePool.releasePages,
