@@ -41,9 +41,7 @@ function collectRoutes ({ fastify }) {
 }
 
 subscribe('fastify.initialization', collectRoutes)
-const testServer = await setUpServer({
-  prepareServer: server => server.register(cors)
-})
+const testServer = await setUpServer({ prepareServer: server => server.register(cors) })
 unsubscribe('fastify.initialization', collectRoutes)
 
 const owner = await addComment(await createReadyTake(testServer))

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
+import { ReactNativeModal } from 'react-native-modal'
 import { finishAnimations, renderView } from '#test/helpers/jest/render-view.jsx'
 import { ActionSheet, PromptSheet, Sheet } from '#views/components/index.js'
 
@@ -29,6 +30,12 @@ function getShownTitles () {
 function pressButton (name) {
   fireEvent.press(screen.getByRole('button', { name }))
 }
+
+test('a sheet that has never been visible mounts no modal', () => {
+  renderView(<Sheet isVisible={false} title='Sort' />)
+
+  expect(screen.UNSAFE_queryByType(ReactNativeModal)).toBeNull()
+})
 
 test('the system back request closes a sheet', async () => {
   await openSheet(Sheet)
