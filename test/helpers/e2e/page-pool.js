@@ -5,8 +5,18 @@ import { isDeepStrictEqual } from 'node:util'
 const ACTION_TIMEOUT_MS = 60_000
 const PERMISSIONS = ['microphone', 'clipboard-read', 'clipboard-write']
 
+/** Chromium uses the first touch after a fling to stop it, and sends no click for that touch. */
+async function stopFling (page) {
+  const cdpSession = await page.context().newCDPSession(page)
+  const touchPoints = [{ x: 1, y: 1 }]
+  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints })
+  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] })
+  await cdpSession.detach()
+}
+
 async function resetPage (page) {
   await page.evaluate(() => window.phone.stopPhone())
+  await stopFling(page)
   await page.unrouteAll({ behavior: 'ignoreErrors' })
 }
 
