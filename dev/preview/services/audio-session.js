@@ -76,7 +76,7 @@ export function createAudioSession (device) {
   }
 }
 
-/** Returns the `audioOutput` service, and `closeAudioOutput`. */
+/** Returns the `audioOutput` service, and `suspendAudioOutput`. */
 export function createAudioOutput () {
   let context
 
@@ -92,5 +92,6 @@ export function createAudioOutput () {
     setEndedListener: (sourceNode, listener) => { sourceNode.onended = listener }
   }
 
-  return { audioOutput, closeAudioOutput: () => context?.close() }
+  // A stopped app suspends the context after its fade-out, which a closed context would refuse.
+  return { audioOutput, suspendAudioOutput: () => context?.suspend() }
 }

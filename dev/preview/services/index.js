@@ -64,7 +64,7 @@ function createSystemIntegration ({ log }) {
  * and the browser tests act on that phone, and `stopServices`.
  */
 export function createPreviewServices ({ device, systemUi, captureProcessorUrl }) {
-  const { audioOutput, closeAudioOutput } = createAudioOutput()
+  const { audioOutput, suspendAudioOutput } = createAudioOutput()
   const fileStore = createFileStore(device)
   const fileImport = createFileImport(device, fileStore)
   const { links, openLink } = createLinks(device, systemUi)
@@ -128,7 +128,7 @@ export function createPreviewServices ({ device, systemUi, captureProcessorUrl }
   /** Releases the microphone, the audio output and the phone's connections. */
   async function stopServices () {
     await services.recorder.stopRecording()
-    await closeAudioOutput()
+    await suspendAudioOutput()
     await device.updateSettings({ isOffline: true })
   }
 
